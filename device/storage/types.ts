@@ -1,0 +1,6 @@
+export interface KeyValueStore {
+  /** `key` may contain only letters, digits, `.`, `-` and `_`. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
