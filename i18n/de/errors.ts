@@ -1,0 +1,6 @@
+import type { errors as english } from '../en/errors';
+import type { Translation } from '../types';
+
+export const errors: Translation<typeof english> = {
+  unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
+};
