@@ -1,0 +1,15 @@
+import { createCanvas } from '@napi-rs/canvas';
+
+import { TILE_SIZE } from '@/domain/geometry/mercator';
+
+import { drawTownTile, type TileAddress, type TownStyle } from './drawTownTile';
+
+export const TOWN_ATTRIBUTION = 'Lindenau demo map';
+export const TOWN_MAX_ZOOM = 18;
+
+/** Node only. */
+export function renderTilePng(tile: TileAddress, style: TownStyle = 'standard'): Promise<Buffer> {
+  const canvas = createCanvas(TILE_SIZE, TILE_SIZE);
+  drawTownTile(canvas.getContext('2d'), tile, style);
+  return canvas.encode('png');
+}
