@@ -1,0 +1,40 @@
+"""The routes and their OpenAPI document. Importing this module reads no settings."""
+
+import json
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from trenchline import health
+from trenchline.error_handlers import register_error_handlers
+from trenchline.schemas import ErrorResponse
+
+ROUTERS = [
+    health.router,
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+def create_api() -> FastAPI:
+    api = FastAPI(
+        title="Trenchline",
+        version=version("trenchline"),
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        responses={"4XX": {"model": ErrorResponse, "description": "Rejected request"}},
+        # The documentation pages load scripts from a third-party CDN.
+        docs=None,
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def render_openapi() -> str:
+    return json.dumps(create_api().openapi(), indent=2) + "\n"

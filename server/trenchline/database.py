@@ -1,0 +1,65 @@
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from enum import StrEnum
+from functools import cache
+
+from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session
+
+from trenchline.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 30
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        float: Double,
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(StrEnum, values_callable=lambda members: [item.value for item in members]),
+    }
+
+
+@cache
+def get_engine() -> Engine:
+    settings = DatabaseSettings()
+    return create_engine(
+        make_url(settings.database_url).set(drivername="postgresql+psycopg"),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+
+
+@contextmanager
+def open_transaction() -> Iterator[Session]:
+    """Commit on success, roll back on an exception.
+
+    Call this inside a synchronous handler, never from a FastAPI dependency. A dependency holds
+    its connection while it waits for a worker thread, which deadlocks the pool under load.
+    """
+    with Session(get_engine(), expire_on_commit=False) as session, session.begin():
+        yield session
+    for callback in session.info.get("commit_callbacks", {}).values():
+        callback()
+
+
+def run_after_commit(session: Session, key: object, callback: Callable[[], None]) -> None:
+    """Run `callback` once `open_transaction` has committed and released its connection.
+
+    A later callback with an equal `key` replaces the earlier one.
+    """
+    session.info.setdefault("commit_callbacks", {})[key] = callback

@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from trenchline.errors import MembershipRequiredError
+from trenchline.memberships.models import Membership, MembershipState
+
+
+def require_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership:
+    """Return the active membership. An unknown or deleted project gives the same error."""
+    membership = session.scalar(
+        select(Membership).where(
+            Membership.project_id == project_id,
+            Membership.user_id == user_id,
+            Membership.state == MembershipState.ACTIVE,
+        )
+    )
+    if membership is None:
+        raise MembershipRequiredError(project_id)
+    return membership

@@ -1,0 +1,41 @@
+"""The per-project change counter behind the sync cursor.
+
+A writer holds the project's row lock from its first increment until it commits, so sequence
+numbers become visible in ascending order and a cursor never skips a row. Each changed row
+takes a number of its own, so a page can end inside a large transaction.
+"""
+
+from typing import Protocol
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, Session
+
+from trenchline.errors import MembershipRequiredError
+from trenchline.projects.models import Project
+
+
+class SequencedRow(Protocol):
+    change_sequence: Mapped[int]
+
+
+def lock_project(session: Session, project_id: UUID) -> Project:
+    """Lock the project until the transaction ends. Lock several projects in id order."""
+    session.flush()
+    project = session.get(
+        Project, project_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if project is None:
+        raise MembershipRequiredError(project_id)
+    return project
+
+
+def advance_cursor(project: Project, row_count: int = 1) -> range:
+    """Reserve `row_count` sequence numbers. `project` must come from `lock_project`."""
+    first_sequence = project.cursor + 1
+    project.cursor += row_count
+    return range(first_sequence, first_sequence + row_count)
+
+
+def record_change(project: Project, row: SequencedRow) -> None:
+    """Include `row` in the next pull, leaving its version unchanged."""
+    row.change_sequence = advance_cursor(project).start

@@ -1,0 +1,33 @@
+"""Columns shared by the tables that devices synchronise."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from trenchline.database import Base
+
+
+class VersionedRow(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    version: Mapped[int]
+    change_sequence: Mapped[int] = mapped_column(BigInteger)
+    created_at: Mapped[datetime]
+    created_by: Mapped[UUID]
+    updated_at: Mapped[datetime]
+    updated_by: Mapped[UUID]
+
+
+class ProjectRow(VersionedRow):
+    __abstract__ = True
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), sort_order=-1
+    )
+
+
+def create_cursor_index() -> Index:
+    return Index(None, "project_id", "change_sequence")
