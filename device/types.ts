@@ -26,6 +26,7 @@ import type {
   IdAdapter,
   KeepAwakeAdapter,
   LocaleAdapter,
+  SafeAreaAdapter,
   SystemSettingsAdapter,
 } from './system/types';
 import type { TransferAdapter } from './transfer/types';
@@ -50,6 +51,7 @@ export interface HeadlessDevice {
 
 /** Everything that the app needs from the phone. */
 export interface Device extends HeadlessDevice {
+  safeArea: SafeAreaAdapter;
   camera: CameraAdapter;
   photoLibrary: PhotoLibraryAdapter;
   documentPicker: DocumentPickerAdapter;

@@ -16,11 +16,11 @@ export interface ByteRange {
  * reject with `DiskFullError` when storage runs out.
  */
 export interface FilesAdapter {
-  /** Stores the temporary file that a camera, picker, resizer or printer returned. */
+  /** Moves in the temporary file of a camera, picker or resizer; `sourceUri` is then invalid. */
   importFile(sourceUri: string, path: string): Promise<void>;
-  /** Atomic: a crash leaves either the previous or the new content. */
+  /** A failed write keeps the previous content, and a crash never leaves a partial file. */
   writeText(path: string, text: string): Promise<void>;
-  /** Atomic, like `writeText`. */
+  /** With the guarantees of `writeText`. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates the file if it does not exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;

@@ -1,3 +1,5 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
 import type { Unsubscribe } from '../common';
 
 export interface AppStateAdapter {
@@ -30,4 +32,9 @@ export interface HapticsAdapter {
 export interface KeepAwakeAdapter {
   /** Keeps the screen on until the returned function is called. */
   activate(): Unsubscribe;
+}
+
+export interface SafeAreaAdapter {
+  /** Supplies the insets that react-native-safe-area-context's hooks return. */
+  Provider: ComponentType<PropsWithChildren>;
 }

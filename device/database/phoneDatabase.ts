@@ -1,0 +1,49 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import { openDatabaseAsync, type SQLiteBindParams, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { DatabaseAdapter } from './types';
+
+// With synchronous = NORMAL, a commit in WAL mode can be lost when the battery dies.
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;';
+
+/**
+ * Drizzle's driver never finalizes the statements it prepares, and expo-sqlite keeps each one
+ * until the connection closes. This client has the one method that the driver calls, and
+ * finalizes the native statement after each execution.
+ */
+function createFinalizingClient(client: SQLiteDatabase): SQLiteDatabase {
+  function executeStatement(
+    source: string,
+    method: 'executeSync' | 'executeForRawResultSync',
+    parameters: SQLiteBindParams,
+  ) {
+    const statement = client.prepareSync(source);
+    try {
+      const result = statement[method]<object>(parameters);
+      const rows = result.getAllSync();
+      const { changes, lastInsertRowId } = result;
+      return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] };
+    } finally {
+      statement.finalizeSync();
+    }
+  }
+
+  const prepareSync = (source: string) => ({
+    executeSync: (parameters: SQLiteBindParams) =>
+      executeStatement(source, 'executeSync', parameters),
+    executeForRawResultSync: (parameters: SQLiteBindParams) =>
+      executeStatement(source, 'executeForRawResultSync', parameters),
+  });
+  return { prepareSync } as unknown as SQLiteDatabase;
+}
+
+export const phoneDatabase: DatabaseAdapter = {
+  async open(name) {
+    const client = await openDatabaseAsync(name);
+    await client.execAsync(CONNECTION_PRAGMAS);
+    const db = drizzle(createFinalizingClient(client));
+    return { db, migrate: (bundle) => migrate(db, bundle), close: () => client.closeAsync() };
+  },
+};
