@@ -15,7 +15,11 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    // three's CommonJS entry point only re-exports this ES module through require(esm).
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/.data', '<rootDir>/dist'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
