@@ -1,0 +1,121 @@
+import { sql } from 'drizzle-orm';
+
+import type { EntityName, Fields } from '@/domain/entities';
+
+import { getEntityTable } from './entityTables';
+import type { Patch, RowKey } from './patches';
+import { REFERENCES, type Reference } from './references';
+import { findRow } from './rows';
+import type { Database, OutboxItem } from './types';
+
+/** The part of an outbox item that determines its local effects. */
+export type Change = Pick<
+  OutboxItem,
+  'projectId' | 'entity' | 'entityId' | 'op' | 'payload' | 'changedAt'
+>;
+
+const CREATOR_FIELDS: Partial<Record<EntityName, string>> = {
+  fieldReport: 'authorId',
+  comment: 'authorId',
+  document: 'uploadedBy',
+};
+
+/** Predicts what the server does with `change`, as patches on local rows. */
+export function computePatches(db: Database, change: Change, userId: string): Patch[] {
+  switch (change.op) {
+    case 'create':
+      return computeCreatePatches(db, change, userId);
+    case 'update':
+      return [computeUpdatePatch(db, change, change.payload, change.changedAt, userId)];
+    case 'delete':
+      return computeDeletePatches(db, change.projectId, change);
+  }
+}
+
+function computeCreatePatches(db: Database, change: Change, userId: string): Patch[] {
+  const { entity, entityId, payload, changedAt } = change;
+  const fields = {
+    ...payload,
+    ...(entity === 'task' && payload.status === 'done' && { progress: 100 }),
+    ...(entity === 'membership' && { email: payload.invitedEmail }),
+    id: entityId,
+    projectId: change.projectId,
+    createdAt: changedAt,
+    updatedAt: changedAt,
+    updatedBy: userId,
+    [CREATOR_FIELDS[entity] ?? 'createdBy']: userId,
+  };
+  const reportPatches = entity === 'fieldReport' ? computeReportPatches(db, payload, userId) : [];
+  return [{ entity, entityId, op: 'create', fields }, ...reportPatches];
+}
+
+function computeReportPatches(db: Database, report: Fields, userId: string): Patch[] {
+  const entity = report.taskId ? 'task' : 'feature';
+  const entityId = String(report.taskId ?? report.featureId);
+  const capturedAt = String(report.capturedAt);
+  const changes = {
+    ...(report.status != null && { status: report.status }),
+    ...(report.progress != null && entity === 'task' && { progress: report.progress }),
+  };
+  const subject = findRow(db, entity, entityId);
+  if (!subject || Object.keys(changes).length === 0) return [];
+  const isOutdated =
+    subject.statusChangedAt !== null &&
+    Date.parse(capturedAt) < Date.parse(subject.statusChangedAt);
+  return isOutdated
+    ? []
+    : [computeUpdatePatch(db, { entity, entityId }, changes, capturedAt, userId)];
+}
+
+function computeUpdatePatch(
+  db: Database,
+  { entity, entityId }: RowKey,
+  changes: Fields,
+  changedAt: string,
+  userId: string,
+): Patch {
+  const fields: Fields = { ...changes, updatedAt: changedAt, updatedBy: userId };
+  if ('status' in changes || 'progress' in changes) {
+    fields.statusChangedAt = changedAt;
+    const isDoneTask =
+      entity === 'task' && (changes.status ?? findRow(db, entity, entityId)?.status) === 'done';
+    if (isDoneTask) fields.progress = 100;
+  }
+  if ('reviewState' in changes) {
+    fields.reviewedBy = userId;
+    fields.reviewedAt = changedAt;
+  }
+  return { entity, entityId, op: 'update', fields };
+}
+
+function findReferringIds(
+  db: Database,
+  projectId: string,
+  reference: Reference,
+  targetId: string,
+): string[] {
+  const table = getEntityTable(reference.entity);
+  return db
+    .select({ id: table.id })
+    .from(table)
+    .where(sql`${sql.identifier(reference.field)} = ${targetId} and projectId = ${projectId}`)
+    .all()
+    .map((row) => row.id);
+}
+
+function computeDeletePatches(
+  db: Database,
+  projectId: string,
+  { entity, entityId }: RowKey,
+): Patch[] {
+  const dependantPatches = REFERENCES.filter(({ target }) => target === entity).flatMap(
+    (reference) =>
+      findReferringIds(db, projectId, reference, entityId).flatMap((id): Patch[] => {
+        const key = { entity: reference.entity, entityId: id };
+        return reference.onDelete === 'cascade'
+          ? computeDeletePatches(db, projectId, key)
+          : [{ ...key, op: 'update', fields: { [reference.field]: null } }];
+      }),
+  );
+  return [{ entity, entityId, op: 'delete', fields: {} }, ...dependantPatches];
+}

@@ -1,0 +1,165 @@
+import { and, count, desc, eq, isNotNull, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+
+import { features, fieldReports, tasks } from '../schema';
+import type { Database } from '../types';
+
+export interface Progress {
+  /** Weighted percentage from 0 to 100, unrounded. */
+  progress: number;
+  taskCount: number;
+  doneCount: number;
+  overdueCount: number;
+}
+
+interface BuiltLengthFilter {
+  featureId?: string;
+  /** ISO 8601 instant; only reports captured before it count. */
+  before?: string;
+}
+
+export function isTaskOverdue(today: string): SQL {
+  return sql`(${tasks.dueDate} < ${today} and ${tasks.status} <> 'done')`;
+}
+
+function getProgressColumns(today: string) {
+  return {
+    progress: sql<number>`coalesce(total(${tasks.progress} * ${tasks.weight}) / sum(${tasks.weight}), 0)`,
+    taskCount: count(),
+    doneCount: sql<number>`count(*) filter (where ${tasks.status} = 'done')`,
+    overdueCount: sql<number>`count(*) filter (where ${isTaskOverdue(today)})`,
+  };
+}
+
+export function getProjectProgress(db: Database, projectId: string, today: string): Progress {
+  const row = db
+    .select(getProgressColumns(today))
+    .from(tasks)
+    .where(eq(tasks.projectId, projectId))
+    .get();
+  return row ?? { progress: 0, taskCount: 0, doneCount: 0, overdueCount: 0 };
+}
+
+/** Packages without tasks are absent from the result. */
+export function listPackageProgress(
+  db: Database,
+  projectId: string,
+  today: string,
+): (Progress & { workPackageId: string })[] {
+  return db
+    .select({ workPackageId: tasks.workPackageId, ...getProgressColumns(today) })
+    .from(tasks)
+    .where(eq(tasks.projectId, projectId))
+    .groupBy(tasks.workPackageId)
+    .all();
+}
+
+function matchCountedReports(projectId: string, { featureId, before }: BuiltLengthFilter) {
+  return and(
+    eq(fieldReports.projectId, projectId),
+    isNotNull(fieldReports.builtLengthM),
+    ne(fieldReports.reviewState, 'returned'),
+    featureId ? eq(fieldReports.featureId, featureId) : undefined,
+    before ? lt(fieldReports.capturedAt, before) : undefined,
+  );
+}
+
+/** The latest total of each task, and of each route's direct reports. */
+function selectCurrentLengths(db: Database, projectId: string, filter: BuiltLengthFilter) {
+  return db
+    .select({
+      featureId: fieldReports.featureId,
+      taskId: fieldReports.taskId,
+      // SQLite takes the other columns from the row that holds this maximum.
+      latestCapturedAt: sql`max(${fieldReports.capturedAt})`.as('latestCapturedAt'),
+      builtLengthM: fieldReports.builtLengthM,
+    })
+    .from(fieldReports)
+    .where(and(matchCountedReports(projectId, filter), isNotNull(fieldReports.featureId)))
+    .groupBy(fieldReports.featureId, fieldReports.taskId)
+    .as('currentLengths');
+}
+
+/** The largest current total per route, so that digging and then blowing fibre count once. */
+function selectRouteLengths(db: Database, projectId: string, filter: BuiltLengthFilter) {
+  const current = selectCurrentLengths(db, projectId, filter);
+  return db
+    .select({
+      featureId: features.id,
+      builtLengthM: sql<number>`max(${current.builtLengthM})`.as('routeLengthM'),
+    })
+    .from(current)
+    .innerJoin(features, and(eq(features.id, current.featureId), eq(features.kind, 'route')))
+    .groupBy(current.featureId);
+}
+
+export function listRouteBuiltLengths(
+  db: Database,
+  projectId: string,
+  filter: BuiltLengthFilter = {},
+): { featureId: string; builtLengthM: number }[] {
+  return selectRouteLengths(db, projectId, filter).all();
+}
+
+export function getProjectBuiltLength(
+  db: Database,
+  projectId: string,
+  filter: BuiltLengthFilter = {},
+): number {
+  const routes = selectRouteLengths(db, projectId, filter).as('routes');
+  return (
+    db
+      .select({ total: sql<number>`total(${routes.builtLengthM})` })
+      .from(routes)
+      .get()?.total ?? 0
+  );
+}
+
+/** Per package, each route counts once with the largest total among that package's tasks. */
+export function listPackageBuiltLengths(
+  db: Database,
+  projectId: string,
+  filter: BuiltLengthFilter = {},
+): { workPackageId: string; builtLengthM: number }[] {
+  const current = selectCurrentLengths(db, projectId, filter);
+  const routes = db
+    .select({
+      workPackageId: tasks.workPackageId,
+      builtLengthM: sql<number>`max(${current.builtLengthM})`.as('routeLengthM'),
+    })
+    .from(current)
+    .innerJoin(tasks, eq(tasks.id, current.taskId))
+    .innerJoin(features, and(eq(features.id, current.featureId), eq(features.kind, 'route')))
+    .groupBy(tasks.workPackageId, current.featureId)
+    .as('routes');
+  return db
+    .select({
+      workPackageId: routes.workPackageId,
+      builtLengthM: sql<number>`total(${routes.builtLengthM})`,
+    })
+    .from(routes)
+    .groupBy(routes.workPackageId)
+    .all();
+}
+
+/** The total that the next report of a task, or directly on a route, continues from. */
+export function getLatestBuiltLength(
+  db: Database,
+  projectId: string,
+  subject: { taskId?: string | null; featureId?: string | null },
+): number | null {
+  const { taskId, featureId } = subject;
+  if (!taskId && !featureId) return null;
+  const row = db
+    .select({ builtLengthM: fieldReports.builtLengthM })
+    .from(fieldReports)
+    .where(
+      and(
+        matchCountedReports(projectId, { featureId: featureId ?? undefined }),
+        taskId ? eq(fieldReports.taskId, taskId) : isNull(fieldReports.taskId),
+      ),
+    )
+    .orderBy(desc(fieldReports.capturedAt))
+    .limit(1)
+    .get();
+  return row?.builtLengthM ?? null;
+}

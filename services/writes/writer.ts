@@ -1,0 +1,218 @@
+import { computePatches, type Change } from '@/db/effects';
+import { addPatch } from '@/db/patches';
+import { findRow } from '@/db/rows';
+import { localFiles, outboxItems, projectStates, uploads } from '@/db/schema';
+import type { Store } from '@/db/store';
+import type { EntityRows, OutboxItem } from '@/db/types';
+import type { IdAdapter } from '@/device/system/types';
+import type { EntityName, Fields, FilePurpose } from '@/domain/entities';
+import { getChangedFields, pickFields } from '@/domain/merge';
+import { normalizeJson, normalizeText } from '@/domain/text';
+import { requiresWifi } from '@/domain/transfers';
+
+import type { CurrentUser } from '../auth/session';
+import type { StoredFile } from '../files/fileStore';
+import { RowNotFoundError } from './errors';
+import type { CreatePayload, UpdatePayload } from './payloads';
+
+export type DocumentFields = Omit<
+  CreatePayload<'document'>,
+  'name' | 'mime' | 'sizeBytes' | 'fileRef' | 'sha256'
+> & { name?: string };
+
+type NewItem = Omit<Change, 'changedAt'> &
+  Pick<OutboxItem, 'label'> &
+  Partial<Pick<OutboxItem, 'baseVersion' | 'baseValues'>>;
+
+interface WriterOptions {
+  store: Store;
+  ids: IdAdapter;
+  user: Pick<CurrentUser, 'id' | 'email'>;
+  /** Called for each queued item or file, possibly inside a transaction. */
+  onWrite(): void;
+}
+
+function getLabel(row: Fields): string {
+  return String(
+    row.title ?? row.name ?? row.subjectName ?? row.email ?? row.invitedEmail ?? row.body ?? '',
+  );
+}
+
+function getProjectId(row: EntityRows[EntityName]): string {
+  return 'projectId' in row ? row.projectId : row.id;
+}
+
+/** Every local change: each method writes rows and their outbox item in one transaction. */
+export class Writer {
+  private readonly store: Store;
+
+  constructor(private readonly options: WriterOptions) {
+    this.store = options.store;
+  }
+
+  /** Makes several writes atomic. `operation` must be synchronous. */
+  transaction<Result>(operation: () => Result): Result {
+    return this.store.transaction(operation);
+  }
+
+  createProject(payload: CreatePayload<'project'>): string {
+    const { ids, user } = this.options;
+    const projectId = ids.createUuid();
+    this.transaction(() => {
+      this.store.db.insert(projectStates).values({ projectId, role: 'manager' }).run();
+      this.store.markChanged('projectStates');
+      const item = this.enqueueCreate('project', projectId, projectId, payload);
+      // Stands in for the membership that the server creates, until that one is pulled.
+      const id = ids.createUuid();
+      const timestamps = { createdAt: item.changedAt, updatedAt: item.changedAt };
+      const fields = {
+        id,
+        projectId,
+        userId: user.id,
+        email: user.email,
+        role: 'manager',
+        state: 'active',
+        ...timestamps,
+      };
+      addPatch(this.store, item, { entity: 'membership', entityId: id, op: 'create', fields });
+    });
+    return projectId;
+  }
+
+  create<Entity extends Exclude<EntityName, 'project'>>(
+    entity: Entity,
+    projectId: string,
+    payload: CreatePayload<Entity>,
+    id = this.options.ids.createUuid(),
+  ): string {
+    this.transaction(() => {
+      this.requireRow('project', projectId);
+      const fields = entity === 'fieldReport' ? this.completeReport(payload) : payload;
+      this.enqueueCreate(entity, projectId, id, fields);
+    });
+    return id;
+  }
+
+  /**
+   * Queues the fields of `changes` that differ from `original`, the row as the user saw it when
+   * they began to edit. It defaults to the current row.
+   */
+  update<Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+    changes: UpdatePayload<Entity>,
+    original?: EntityRows[Entity],
+  ): void {
+    this.transaction(() => {
+      const row = original ?? this.requireRow(entity, id);
+      const payload = getChangedFields(row, normalizeJson(changes) as Fields);
+      const fieldNames = Object.keys(payload);
+      if (fieldNames.length === 0) return;
+      this.enqueue({
+        projectId: getProjectId(row),
+        entity,
+        entityId: id,
+        op: 'update',
+        payload,
+        label: getLabel({ ...row, ...payload }),
+        baseVersion: row.version,
+        baseValues: pickFields(row, fieldNames),
+      });
+    });
+  }
+
+  remove(entity: Exclude<EntityName, 'fieldReport'>, id: string): void {
+    this.transaction(() => {
+      const row = findRow(this.store.db, entity, id);
+      if (!row) return;
+      this.enqueue({
+        projectId: getProjectId(row),
+        entity,
+        entityId: id,
+        op: 'delete',
+        payload: {},
+        label: getLabel(row),
+      });
+    });
+  }
+
+  /** Creates a document and queues its file. Returns the document's id. */
+  createDocument(projectId: string, file: StoredFile, fields: DocumentFields): string {
+    const { fileId, path, name, mime, sizeBytes, sha256 } = file;
+    return this.transaction(() => {
+      const payload = {
+        ...fields,
+        name: fields.name ?? name,
+        mime,
+        sizeBytes,
+        sha256,
+        fileRef: fileId,
+      };
+      const documentId = this.create('document', projectId, payload);
+      this.store.db.insert(localFiles).values({ fileId, projectId, path, sizeBytes }).run();
+      this.store.markChanged('localFiles');
+      this.queueUpload(projectId, file, 'document');
+      return documentId;
+    });
+  }
+
+  queueUpload(projectId: string, file: StoredFile, purpose: FilePurpose): void {
+    this.store.db
+      .insert(uploads)
+      .values({
+        ...file,
+        name: normalizeText(file.name),
+        projectId,
+        purpose,
+        createdAt: new Date().toISOString(),
+        requiresWifi: requiresWifi(file.sizeBytes),
+      })
+      .run();
+    this.store.markChanged('uploads');
+    this.options.onWrite();
+  }
+
+  private requireRow<Entity extends EntityName>(entity: Entity, id: string): EntityRows[Entity] {
+    const row = findRow(this.store.db, entity, id);
+    if (!row) throw new RowNotFoundError(entity, id);
+    return row;
+  }
+
+  /** A report is saved even if its task or feature was deleted while the form was open. */
+  private completeReport(report: Fields): Fields {
+    const { db } = this.store;
+    const task = report.taskId ? findRow(db, 'task', String(report.taskId)) : undefined;
+    const featureId = task?.featureId ?? report.featureId;
+    const feature = featureId ? findRow(db, 'feature', String(featureId)) : undefined;
+    return {
+      ...report,
+      featureId,
+      capturedAt: report.capturedAt ?? new Date().toISOString(),
+      subjectName: task?.title ?? report.subjectName ?? feature?.name,
+    };
+  }
+
+  private enqueueCreate(entity: EntityName, projectId: string, entityId: string, fields: Fields) {
+    const payload = normalizeJson(fields) as Fields;
+    return this.enqueue({
+      projectId,
+      entity,
+      entityId,
+      op: 'create',
+      payload,
+      label: getLabel(payload),
+    });
+  }
+
+  private enqueue(newItem: NewItem) {
+    const { ids, user, onWrite } = this.options;
+    const item = { ...newItem, id: ids.createUuid(), changedAt: new Date().toISOString() };
+    this.store.db.insert(outboxItems).values(item).run();
+    this.store.markChanged('outboxItems');
+    computePatches(this.store.db, item, user.id).forEach((patch) =>
+      addPatch(this.store, item, patch),
+    );
+    onWrite();
+    return item;
+  }
+}
