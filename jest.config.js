@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'kdbush',
   'flatbush',
   'flatqueue',
+  'pngjs',
   'three',
 ];
 
