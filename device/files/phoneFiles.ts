@@ -11,6 +11,10 @@ export function getStoredFile(path: string): File {
   return new File(Paths.document, path);
 }
 
+function hasFreeSpace(sizeBytes: number): boolean {
+  return Paths.availableDiskSpace >= sizeBytes + RESERVED_BYTES;
+}
+
 /** Native error messages are localized, so a full disk is recognized by the free space. */
 export async function detectDiskFull(
   path: string,
@@ -20,8 +24,7 @@ export async function detectDiskFull(
   try {
     await write();
   } catch (cause) {
-    const isDiskFull = Paths.availableDiskSpace < sizeBytes + RESERVED_BYTES;
-    throw isDiskFull ? new DiskFullError(path, { cause }) : cause;
+    throw hasFreeSpace(sizeBytes) ? cause : new DiskFullError(path, { cause });
   }
 }
 
@@ -70,10 +73,11 @@ export const phoneFiles: FilesAdapter = {
   importFile: async (sourceUri, path) => moveFile(new File(sourceUri), path),
   writeText: (path, text) => replaceFile(path, text.length, (file) => file.write(text)),
   writeBytes: (path, bytes) => replaceFile(path, bytes.length, (file) => file.write(bytes)),
-  appendBytes: (path, bytes) =>
-    detectDiskFull(path, bytes.length, () =>
-      prepareDestination(path).write(bytes, { append: true }),
-    ),
+  async appendBytes(path, bytes) {
+    // On iOS, appending to a full disk raises a native exception that ends the app.
+    if (!hasFreeSpace(bytes.length)) throw new DiskFullError(path);
+    await prepareDestination(path).write(bytes, { append: true });
+  },
   readText: (path) => getStoredFile(path).text(),
   readBytes: (path, range) =>
     range ? readRange(getStoredFile(path), range) : getStoredFile(path).bytes(),

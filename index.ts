@@ -1,0 +1,4 @@
+import { createPhoneDevice } from '@/device/phoneDevice';
+import { registerApp } from '@/registerApp';
+
+registerApp(createPhoneDevice());
