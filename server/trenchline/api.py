@@ -9,10 +9,14 @@ from pydantic.alias_generators import to_camel
 
 from trenchline import health
 from trenchline.error_handlers import register_error_handlers
+from trenchline.projects.router import router as projects_router
 from trenchline.schemas import ErrorResponse
+from trenchline.sync.router import router as sync_router
 
 ROUTERS = [
     health.router,
+    projects_router,
+    sync_router,
 ]
 
 

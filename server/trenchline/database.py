@@ -3,8 +3,9 @@ from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
+from typing import Any
 
-from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import JSON, DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from trenchline.settings import DatabaseSettings
@@ -26,6 +27,8 @@ class Base(DeclarativeBase):
     type_annotation_map = {  # noqa: RUF012
         str: Text,
         float: Double,
+        # json rather than jsonb: a pull embeds the stored text without converting it.
+        dict[str, Any]: JSON,
         datetime: DateTime(timezone=True),
         StrEnum: Enum(StrEnum, values_callable=lambda members: [item.value for item in members]),
     }

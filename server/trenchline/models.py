@@ -1,8 +1,17 @@
 """Imports every module that declares a table, so that `metadata` is complete."""
 
+import trenchline.documents.models
+import trenchline.exports.models
+import trenchline.features.models
+import trenchline.history.models
 import trenchline.memberships.models
+import trenchline.outbox.models
 import trenchline.projects.models
-import trenchline.users.models  # noqa: F401
+import trenchline.reports.models
+import trenchline.scans.models
+import trenchline.sync.models
+import trenchline.users.models
+import trenchline.work.models
 from trenchline.database import Base
 
 metadata = Base.metadata

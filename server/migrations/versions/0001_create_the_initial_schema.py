@@ -9,6 +9,14 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "applied_items",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("row", sa.JSON(), nullable=True),
+        sa.PrimaryKeyConstraint("project_id", "id", "user_id", name=op.f("pk_applied_items")),
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -37,6 +45,7 @@ def upgrade() -> None:
         ),
         sa.Column("evidence_interval_m", sa.Double(), nullable=False),
         sa.Column("cursor", sa.BigInteger(), nullable=False),
+        sa.Column("history_cursor", sa.BigInteger(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -53,6 +62,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
     )
     op.create_table(
+        "tombstones",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum(
+                "project",
+                "membership",
+                "feature",
+                "unit",
+                "workPackage",
+                "task",
+                "fieldReport",
+                "comment",
+                "document",
+                "scan",
+                "measurement",
+                "export",
+                name="entity",
+            ),
+            nullable=False,
+        ),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("project_id", "id", "entity", name=op.f("pk_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_tombstones_project_id_change_sequence"),
+        "tombstones",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -64,6 +105,93 @@ def upgrade() -> None:
         sa.CheckConstraint("email = btrim(email)", name=op.f("ck_users_email_trimmed")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "features",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("area", "route", "object", name="featurekind"), nullable=False),
+        sa.Column("object_type", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("geometry", sa.JSON(), nullable=False),
+        sa.Column("length_m", sa.Double(), nullable=True),
+        sa.Column("area_m2", sa.Double(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("planned", "in_progress", "built", "documented", name="featurestatus"),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("source_attributes", sa.JSON(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "char_length(name) BETWEEN 1 AND 200", name=op.f("ck_features_name_length")
+        ),
+        sa.CheckConstraint(
+            "length_m >= 0 AND area_m2 >= 0", name=op.f("ck_features_measures_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_features_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_features")),
+    )
+    op.create_index(
+        op.f("ix_features_import_id"),
+        "features",
+        ["import_id"],
+        unique=False,
+        postgresql_where=sa.text("import_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_features_project_id_change_sequence"),
+        "features",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "history_entries",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum(
+                "project",
+                "membership",
+                "feature",
+                "unit",
+                "workPackage",
+                "task",
+                "fieldReport",
+                "comment",
+                "document",
+                "scan",
+                "measurement",
+                "export",
+                name="entity",
+            ),
+            nullable=False,
+        ),
+        sa.Column("entity_id", sa.Uuid(), nullable=False),
+        sa.Column("op", sa.Enum("create", "update", "delete", name="operation"), nullable=False),
+        sa.Column("changes", sa.JSON(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_report_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_history_entries_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", "change_sequence", name=op.f("pk_history_entries")),
     )
     op.create_table(
         "memberships",
@@ -119,4 +247,597 @@ def upgrade() -> None:
         "project_users",
         ["project_id", "change_sequence"],
         unique=False,
+    )
+    op.create_table(
+        "work_packages",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("planned_length_m", sa.Double(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "char_length(name) BETWEEN 1 AND 200", name=op.f("ck_work_packages_name_length")
+        ),
+        sa.CheckConstraint(
+            "planned_length_m >= 0", name=op.f("ck_work_packages_planned_length_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_work_packages_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_packages")),
+    )
+    op.create_index(
+        op.f("ix_work_packages_project_id_change_sequence"),
+        "work_packages",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "tasks",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("work_package_id", sa.Uuid(), nullable=False),
+        sa.Column("feature_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "in_progress", "blocked", "done", name="taskstatus"),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Integer(), nullable=False),
+        sa.Column("weight", sa.Integer(), nullable=False),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'done' OR progress = 100", name=op.f("ck_tasks_done_is_complete")
+        ),
+        sa.CheckConstraint(
+            "char_length(title) BETWEEN 1 AND 200", name=op.f("ck_tasks_title_length")
+        ),
+        sa.CheckConstraint("progress BETWEEN 0 AND 100", name=op.f("ck_tasks_progress_range")),
+        sa.CheckConstraint("weight BETWEEN 1 AND 10", name=op.f("ck_tasks_weight_range")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["users.id"],
+            name=op.f("fk_tasks_assignee_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["feature_id"],
+            ["features.id"],
+            name=op.f("fk_tasks_feature_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["work_package_id"],
+            ["work_packages.id"],
+            name=op.f("fk_tasks_work_package_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_feature_id"),
+        "tasks",
+        ["feature_id"],
+        unique=False,
+        postgresql_where=sa.text("feature_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_import_id"),
+        "tasks",
+        ["import_id"],
+        unique=False,
+        postgresql_where=sa.text("import_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_project_id_change_sequence"),
+        "tasks",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tasks_work_package_id"), "tasks", ["work_package_id"], unique=False)
+    op.create_table(
+        "units",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("feature_id", sa.Uuid(), nullable=False),
+        sa.Column("floor", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("planned", "cable_laid", "outlet_installed", "measured", name="unitstatus"),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "char_length(name) BETWEEN 1 AND 200", name=op.f("ck_units_name_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["feature_id"],
+            ["features.id"],
+            name=op.f("fk_units_feature_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_units_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_units")),
+    )
+    op.create_index(op.f("ix_units_feature_id"), "units", ["feature_id"], unique=False)
+    op.create_index(
+        op.f("ix_units_project_id_change_sequence"),
+        "units",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "comments",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "char_length(body) BETWEEN 1 AND 2000", name=op.f("ck_comments_body_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_comments_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["tasks.id"],
+            name=op.f("fk_comments_task_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_project_id_change_sequence"),
+        "comments",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_comments_task_id"), "comments", ["task_id"], unique=False)
+    op.create_table(
+        "field_reports",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("feature_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_name", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "in_progress",
+                "blocked",
+                "done",
+                "planned",
+                "built",
+                "documented",
+                name="reportstatus",
+            ),
+            nullable=True,
+        ),
+        sa.Column("progress", sa.Integer(), nullable=True),
+        sa.Column("built_length_m", sa.Double(), nullable=True),
+        sa.Column("depth_m", sa.Double(), nullable=True),
+        sa.Column(
+            "laying_method",
+            sa.Enum(
+                "open_trench",
+                "micro_trench",
+                "ploughing",
+                "directional_drilling",
+                "moling",
+                "existing_duct",
+                "aerial",
+                name="layingmethod",
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "surface",
+            sa.Enum("asphalt", "paving", "concrete", "gravel", "unpaved", name="surface"),
+            nullable=True,
+        ),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_count", sa.Integer(), nullable=False),
+        sa.Column("corrects_report_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "review_state",
+            sa.Enum("pending", "approved", "returned", name="reviewstate"),
+            nullable=False,
+        ),
+        sa.Column("review_note", sa.Text(), nullable=True),
+        sa.Column("reviewed_by", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "abs(lat) <= 90 AND abs(lon) <= 180", name=op.f("ck_field_reports_position_range")
+        ),
+        sa.CheckConstraint(
+            "built_length_m >= 0", name=op.f("ck_field_reports_built_length_not_negative")
+        ),
+        sa.CheckConstraint(
+            "progress BETWEEN 0 AND 100", name=op.f("ck_field_reports_progress_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["corrects_report_id"],
+            ["field_reports.id"],
+            name=op.f("fk_field_reports_corrects_report_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["feature_id"],
+            ["features.id"],
+            name=op.f("fk_field_reports_feature_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_field_reports_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["tasks.id"],
+            name=op.f("fk_field_reports_task_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_field_reports")),
+    )
+    op.create_index(
+        op.f("ix_field_reports_corrects_report_id"),
+        "field_reports",
+        ["corrects_report_id"],
+        unique=False,
+        postgresql_where=sa.text("corrects_report_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_field_reports_feature_id"),
+        "field_reports",
+        ["feature_id"],
+        unique=False,
+        postgresql_where=sa.text("feature_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_field_reports_project_id_change_sequence"),
+        "field_reports",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_field_reports_task_id"),
+        "field_reports",
+        ["task_id"],
+        unique=False,
+        postgresql_where=sa.text("task_id IS NOT NULL"),
+    )
+    op.create_table(
+        "documents",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "folder",
+            sa.Enum("plans", "photos", "minutes", "reports", "scans", name="folder"),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("file_ref", sa.Uuid(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.Column("tags", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("feature_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("field_report_id", sa.Uuid(), nullable=True),
+        sa.Column("scan_id", sa.Uuid(), nullable=True),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("is_uploaded", sa.Boolean(), nullable=False),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "abs(lat) <= 90 AND abs(lon) <= 180", name=op.f("ck_documents_position_range")
+        ),
+        sa.CheckConstraint("size_bytes >= 0", name=op.f("ck_documents_size_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["feature_id"],
+            ["features.id"],
+            name=op.f("fk_documents_feature_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["field_report_id"],
+            ["field_reports.id"],
+            name=op.f("fk_documents_field_report_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_documents_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["tasks.id"],
+            name=op.f("fk_documents_task_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        op.f("ix_documents_feature_id"),
+        "documents",
+        ["feature_id"],
+        unique=False,
+        postgresql_where=sa.text("feature_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_documents_field_report_id"),
+        "documents",
+        ["field_report_id"],
+        unique=False,
+        postgresql_where=sa.text("field_report_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_documents_file_ref"), "documents", ["file_ref"], unique=False)
+    op.create_index(
+        op.f("ix_documents_project_id_change_sequence"),
+        "documents",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_scan_id"),
+        "documents",
+        ["scan_id"],
+        unique=False,
+        postgresql_where=sa.text("scan_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_documents_task_id"),
+        "documents",
+        ["task_id"],
+        unique=False,
+        postgresql_where=sa.text("task_id IS NOT NULL"),
+    )
+    op.create_table(
+        "exports",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("zip", "geojson", "geopackage", "shapefile", name="exportkind"),
+            nullable=False,
+        ),
+        sa.Column("crs", sa.Text(), nullable=True),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.Column("period_end", sa.Date(), nullable=True),
+        sa.Column("language", sa.Enum("en", "de", name="language"), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "running", "done", "failed", name="exportstate"),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Integer(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("file_ref", sa.Uuid(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("period_end >= period_start", name=op.f("ck_exports_period_order")),
+        sa.CheckConstraint("progress BETWEEN 0 AND 100", name=op.f("ck_exports_progress_range")),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_exports_document_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_exports_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(
+        op.f("ix_exports_document_id"),
+        "exports",
+        ["document_id"],
+        unique=False,
+        postgresql_where=sa.text("document_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_exports_project_id_change_sequence"),
+        "exports",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "scans",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("feature_id", sa.Uuid(), nullable=True),
+        sa.Column("task_id", sa.Uuid(), nullable=True),
+        sa.Column("format", sa.Enum("usdz", "glb", "photoset", name="scanformat"), nullable=False),
+        sa.Column("point_count", sa.Integer(), nullable=True),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("length_m", sa.Double(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "abs(lat) <= 90 AND abs(lon) <= 180", name=op.f("ck_scans_position_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_scans_document_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["feature_id"],
+            ["features.id"],
+            name=op.f("fk_scans_feature_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_scans_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["tasks.id"],
+            name=op.f("fk_scans_task_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scans")),
+    )
+    op.create_index(op.f("ix_scans_document_id"), "scans", ["document_id"], unique=False)
+    op.create_index(
+        op.f("ix_scans_feature_id"),
+        "scans",
+        ["feature_id"],
+        unique=False,
+        postgresql_where=sa.text("feature_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_scans_project_id_change_sequence"),
+        "scans",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_scans_task_id"),
+        "scans",
+        ["task_id"],
+        unique=False,
+        postgresql_where=sa.text("task_id IS NOT NULL"),
+    )
+    op.create_table(
+        "measurements",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("scan_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("distance", "depth", name="measurementkind"), nullable=False),
+        sa.Column("start", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("end", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("value_m", sa.Double(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("value_m >= 0", name=op.f("ck_measurements_value_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_measurements_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["scan_id"],
+            ["scans.id"],
+            name=op.f("fk_measurements_scan_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_measurements")),
+    )
+    op.create_index(
+        op.f("ix_measurements_project_id_change_sequence"),
+        "measurements",
+        ["project_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_measurements_scan_id"), "measurements", ["scan_id"], unique=False)
+    # documents and scans reference each other, so this key is added after both tables.
+    op.create_foreign_key(
+        op.f("fk_documents_scan_id"),
+        "documents",
+        "scans",
+        ["scan_id"],
+        ["id"],
+        initially="DEFERRED",
+        deferrable=True,
     )

@@ -42,3 +42,5 @@ class Project(VersionedRow):
     evidence_interval_m: Mapped[float]
     # The highest change_sequence assigned in this project.
     cursor: Mapped[int] = mapped_column(BigInteger)
+    # The highest sequence of the project's history entries.
+    history_cursor: Mapped[int] = mapped_column(BigInteger, default=0)

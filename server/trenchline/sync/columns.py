@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trenchline.database import Base
@@ -31,3 +31,12 @@ class ProjectRow(VersionedRow):
 
 def create_cursor_index() -> Index:
     return Index(None, "project_id", "change_sequence")
+
+
+def create_partial_index(column_name: str) -> Index:
+    return Index(None, column_name, postgresql_where=text(f"{column_name} IS NOT NULL"))
+
+
+def create_foreign_key(target_column: str, *, use_alter: bool = False) -> ForeignKey:
+    """The key is checked at commit, so a transaction may write its tables in any order."""
+    return ForeignKey(target_column, deferrable=True, initially="DEFERRED", use_alter=use_alter)

@@ -1,0 +1,15 @@
+import gzip
+
+from fastapi import Request, Response
+
+COMPRESSION_LEVEL = 4
+MIN_COMPRESSED_BYTES = 1024
+
+
+def create_json_response(request: Request, body: bytes) -> Response:
+    """Compress in the handler's thread; GZipMiddleware would also recompress file downloads."""
+    headers = {"Vary": "Accept-Encoding", "Cache-Control": "no-store"}
+    if len(body) >= MIN_COMPRESSED_BYTES and "gzip" in request.headers.get("accept-encoding", ""):
+        body = gzip.compress(body, COMPRESSION_LEVEL)
+        headers["Content-Encoding"] = "gzip"
+    return Response(body, media_type="application/json", headers=headers)

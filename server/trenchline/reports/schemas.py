@@ -1,0 +1,57 @@
+from uuid import UUID
+
+from pydantic import MISSING, Field
+
+from trenchline.reports.models import LayingMethod, ReportStatus, ReviewState, Surface
+from trenchline.schemas import Latitude, Longitude, LongText, Metres, Percentage, Text, Timestamp
+from trenchline.sync.base_schemas import CreatePayload, ProjectRowSchema, UpdatePayload
+
+
+class FieldReportRow(ProjectRowSchema):
+    created_by: UUID = Field(alias="authorId")
+    task_id: UUID | None
+    feature_id: UUID | None
+    subject_name: str
+    note: str
+    status: ReportStatus | None
+    progress: int | None
+    built_length_m: float | None
+    depth_m: float | None
+    laying_method: LayingMethod | None
+    surface: Surface | None
+    lat: float | None
+    lon: float | None
+    accuracy_m: float | None
+    captured_at: Timestamp
+    photo_count: int
+    corrects_report_id: UUID | None
+    review_state: ReviewState
+    review_note: str | None
+    reviewed_by: UUID | None
+    reviewed_at: Timestamp | None
+
+
+class FieldReportCreate(CreatePayload):
+    task_id: UUID | None = None
+    feature_id: UUID | None = None
+    subject_name: Text = Field(default="", max_length=200)
+    note: LongText = ""
+    status: ReportStatus | None = None
+    progress: Percentage | None = None
+    built_length_m: Metres | None = None
+    depth_m: Metres | None = None
+    laying_method: LayingMethod | None = None
+    surface: Surface | None = None
+    lat: Latitude | None = None
+    lon: Longitude | None = None
+    accuracy_m: Metres | None = None
+    captured_at: Timestamp | None = None
+    photo_count: int = Field(default=0, ge=0, le=10_000)
+    corrects_report_id: UUID | None = None
+
+
+class FieldReportUpdate(UpdatePayload):
+    """A manager's review. The other fields of a report never change."""
+
+    review_state: ReviewState | MISSING = MISSING
+    review_note: LongText | None | MISSING = MISSING

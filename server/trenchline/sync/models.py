@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from sqlalchemy import BigInteger
+from sqlalchemy.orm import Mapped, mapped_column
+
+from trenchline.database import Base
+from trenchline.sync.columns import create_cursor_index
+from trenchline.sync.entities import Entity
+
+
+class Tombstone(Base):
+    """Marks a deleted row. A project's own tombstone outlives it, so there is no foreign key."""
+
+    __tablename__ = "tombstones"
+    __table_args__ = (create_cursor_index(),)
+
+    project_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    entity: Mapped[Entity] = mapped_column(primary_key=True)
+    change_sequence: Mapped[int] = mapped_column(BigInteger)
