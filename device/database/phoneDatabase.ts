@@ -1,6 +1,12 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
-import { openDatabaseAsync, type SQLiteBindParams, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteBindParams,
+  type SQLiteDatabase,
+  type SQLiteExecuteSyncResult,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { DatabaseAdapter } from './types';
 
@@ -14,14 +20,13 @@ const CONNECTION_PRAGMAS =
  * finalizes the native statement after each execution.
  */
 function createFinalizingClient(client: SQLiteDatabase): SQLiteDatabase {
-  function executeStatement(
+  function executeOnce(
     source: string,
-    method: 'executeSync' | 'executeForRawResultSync',
-    parameters: SQLiteBindParams,
+    execute: (statement: SQLiteStatement) => SQLiteExecuteSyncResult<unknown>,
   ) {
     const statement = client.prepareSync(source);
     try {
-      const result = statement[method]<object>(parameters);
+      const result = execute(statement);
       const rows = result.getAllSync();
       const { changes, lastInsertRowId } = result;
       return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] };
@@ -32,9 +37,9 @@ function createFinalizingClient(client: SQLiteDatabase): SQLiteDatabase {
 
   const prepareSync = (source: string) => ({
     executeSync: (parameters: SQLiteBindParams) =>
-      executeStatement(source, 'executeSync', parameters),
+      executeOnce(source, (statement) => statement.executeSync(parameters)),
     executeForRawResultSync: (parameters: SQLiteBindParams) =>
-      executeStatement(source, 'executeForRawResultSync', parameters),
+      executeOnce(source, (statement) => statement.executeForRawResultSync(parameters)),
   });
   return { prepareSync } as unknown as SQLiteDatabase;
 }

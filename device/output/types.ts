@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { StyleProp, View, ViewStyle } from 'react-native';
+import type { HostInstance, StyleProp, ViewStyle } from 'react-native';
 
 export interface SharingAdapter {
   /** Opens the share sheet for the stored file at `path`, offered under `name`. */
@@ -13,7 +13,7 @@ export interface PrinterAdapter {
 
 export interface ViewCaptureAdapter {
   /** Resolves to a PNG data URI. `view` must be mounted with `collapsable={false}`. */
-  captureView(view: View): Promise<string>;
+  captureView(view: HostInstance): Promise<string>;
 }
 
 export interface PdfViewProps {
