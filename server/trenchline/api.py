@@ -7,14 +7,23 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
-from trenchline import health
+from trenchline import client_config, health
+from trenchline.accounts.router import router as accounts_router
 from trenchline.error_handlers import register_error_handlers
+from trenchline.files.router import router as files_router
+from trenchline.live.router import router as live_router
+from trenchline.memberships.router import router as members_router
 from trenchline.projects.router import router as projects_router
 from trenchline.schemas import ErrorResponse
 from trenchline.sync.router import router as sync_router
 
 ROUTERS = [
     health.router,
+    client_config.router,
+    accounts_router,
+    members_router,
+    files_router,
+    live_router,
     projects_router,
     sync_router,
 ]

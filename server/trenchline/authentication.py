@@ -21,12 +21,15 @@ ACCESS_AUDIENCE = "access"
 class AccessClaims:
     user_id: UUID
     expires_at: datetime
+    session_id: UUID | None
 
 
-def create_access_token(user_id: UUID) -> str:
+def create_access_token(user_id: UUID, session_id: UUID | None = None) -> str:
     settings = get_settings()
     expires_at = get_current_time() + timedelta(seconds=settings.access_token_lifetime_seconds)
     claims = {"sub": str(user_id), "aud": ACCESS_AUDIENCE, "exp": expires_at}
+    if session_id is not None:
+        claims["sid"] = str(session_id)
     return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
 
 
@@ -41,17 +44,28 @@ def verify_access_token(token: str) -> AccessClaims:
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("The access token is invalid or expired.") from error
-    return AccessClaims(UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC))
+    return AccessClaims(
+        user_id=UUID(claims["sub"]),
+        expires_at=datetime.fromtimestamp(claims["exp"], UTC),
+        session_id=UUID(claims["sid"]) if "sid" in claims else None,
+    )
 
 
-async def get_current_user_id(
+async def get_current_claims(
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
-) -> UUID:
+) -> AccessClaims:
     if credentials is None:
         raise UnauthenticatedError("The Authorization header has no bearer token.")
-    return verify_access_token(credentials.credentials).user_id
+    return verify_access_token(credentials.credentials)
+
+
+CurrentClaims = Annotated[AccessClaims, Depends(get_current_claims)]
+
+
+async def get_current_user_id(claims: CurrentClaims) -> UUID:
+    return claims.user_id
 
 
 CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]

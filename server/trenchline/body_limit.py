@@ -2,24 +2,26 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from trenchline.errors import PayloadTooLargeError
+from trenchline.files.file_types import MAX_FILE_BYTES, MEBIBYTE
 
-MAX_BODY_BYTES = 16 * 1024 * 1024
+MAX_BODY_BYTES = 16 * MEBIBYTE
+# One chunk may carry a whole file, plus its multipart framing. It is spooled to disk.
+MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + MEBIBYTE
 
 
 class BodyLimitMiddleware:
-    """Rejects a request body over MAX_BODY_BYTES before it is buffered.
-
-    PUT is exempt: its only route streams upload chunks and applies the file limits itself.
-    """
+    """Rejects a request body over its limit before it is buffered."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http" or scope["method"] == "PUT":
+        if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
 
+        is_upload = scope["method"] == "PUT" and scope["path"].startswith("/files/")
+        max_bytes = MAX_UPLOAD_BODY_BYTES if is_upload else MAX_BODY_BYTES
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
@@ -27,8 +29,8 @@ class BodyLimitMiddleware:
             nonlocal received_bytes
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            if max(declared_bytes, received_bytes) > MAX_BODY_BYTES:
-                raise PayloadTooLargeError(f"body: exceeds the limit of {MAX_BODY_BYTES} bytes")
+            if max(declared_bytes, received_bytes) > max_bytes:
+                raise PayloadTooLargeError(f"body: exceeds the limit of {max_bytes} bytes")
             return message
 
         await self.app(scope, receive_within_limit, send)

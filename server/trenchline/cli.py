@@ -1,5 +1,6 @@
 import click
 
+from trenchline.accounts.commands import create_manager
 from trenchline.api import render_openapi
 
 
@@ -12,3 +13,6 @@ def cli() -> None:
 def print_openapi() -> None:
     """Print the OpenAPI document."""
     click.echo(render_openapi(), nl=False)
+
+
+cli.add_command(create_manager)

@@ -1,9 +1,12 @@
 """Imports every module that declares a table, so that `metadata` is complete."""
 
+import trenchline.accounts.models
 import trenchline.documents.models
 import trenchline.exports.models
 import trenchline.features.models
+import trenchline.files.models
 import trenchline.history.models
+import trenchline.mail.models
 import trenchline.memberships.models
 import trenchline.outbox.models
 import trenchline.projects.models

@@ -1,14 +1,24 @@
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery
+from celery.schedules import crontab
 
 from trenchline.settings import get_settings
 
 TASK_MODULES: list[str] = [
     "trenchline.models",
+    "trenchline.accounts.tasks",
+    "trenchline.files.tasks",
+    "trenchline.mail.tasks",
 ]
 
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+SCHEDULES: dict[str, timedelta | crontab] = {
+    "mail.send_pending_mail": timedelta(seconds=15),
+    "files.requeue_thumbnails": timedelta(minutes=1),
+    "files.remove_unneeded_files": crontab(minute="20"),
+    "accounts.delete_expired_rows": crontab(minute="40"),
+}
 
 BROKER_TIMEOUT_SECONDS = 1
 
@@ -22,7 +32,10 @@ def get_celery_configuration() -> dict[str, Any]:
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
         },
         "broker_connection_max_retries": None,
-        "beat_schedule": BEAT_SCHEDULE,
+        "beat_schedule": {
+            task_name: {"task": task_name, "schedule": schedule}
+            for task_name, schedule in SCHEDULES.items()
+        },
         "task_ignore_result": True,
         "task_acks_late": True,
         "task_reject_on_worker_lost": True,

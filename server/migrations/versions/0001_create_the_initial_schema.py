@@ -62,6 +62,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
     )
     op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
         "tombstones",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -98,6 +105,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("en", "de", name="language"), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("can_create_projects", sa.Boolean(), nullable=False),
         sa.Column("first_signed_in_at", sa.DateTime(timezone=True), nullable=True),
@@ -106,6 +114,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("password_reset_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
         "features",
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -156,6 +175,38 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose", sa.Enum("document", "import", "export", name="filepurpose"), nullable=False
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.Column("received_bytes", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "thumbnail_state",
+            sa.Enum("none", "pending", "ready", name="thumbnailstate"),
+            nullable=False,
+        ),
+        sa.Column("thumbnail_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("was_linked", sa.Boolean(), nullable=False),
+        sa.Column("orphaned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "received_bytes BETWEEN 0 AND size_bytes", name=op.f("ck_files_received_bytes_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_files_project_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(op.f("ix_files_project_id"), "files", ["project_id"], unique=False)
+    op.create_index(op.f("ix_files_thumbnail_state"), "files", ["thumbnail_state"], unique=False)
+    op.create_table(
         "history_entries",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
@@ -193,6 +244,15 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("project_id", "change_sequence", name=op.f("pk_history_entries")),
     )
+    op.create_table(
+        "magic_links",
+        sa.Column("code_sha256", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_magic_links_user_id")),
+        sa.PrimaryKeyConstraint("code_sha256", name=op.f("pk_magic_links")),
+    )
+    op.create_index(op.f("ix_magic_links_user_id"), "magic_links", ["user_id"], unique=False)
     op.create_table(
         "memberships",
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -280,6 +340,27 @@ def upgrade() -> None:
         "work_packages",
         ["project_id", "change_sequence"],
         unique=False,
+    )
+    op.create_table(
+        "pending_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("en", "de", name="language"), nullable=True),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("inviter_name", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_pending_mails_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_mails")),
+    )
+    op.create_index(
+        op.f("ix_pending_mails_next_attempt_at"), "pending_mails", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "tasks",

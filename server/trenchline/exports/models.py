@@ -11,6 +11,7 @@ from trenchline.sync.columns import (
     create_foreign_key,
     create_partial_index,
 )
+from trenchline.users.models import Language
 
 
 class ExportKind(StrEnum):
@@ -25,11 +26,6 @@ class ExportState(StrEnum):
     RUNNING = "running"
     DONE = "done"
     FAILED = "failed"
-
-
-class Language(StrEnum):
-    EN = "en"
-    DE = "de"
 
 
 class Export(ProjectRow):

@@ -1,9 +1,10 @@
 from datetime import date
 from uuid import UUID
 
-from trenchline.exports.models import ExportKind, ExportState, Language
+from trenchline.exports.models import ExportKind, ExportState
 from trenchline.schemas import Name
 from trenchline.sync.base_schemas import CreatePayload, ProjectRowSchema
+from trenchline.users.models import Language
 
 
 class ExportRow(ProjectRowSchema):
@@ -28,6 +29,6 @@ class ExportCreate(CreatePayload):
     crs: Name | None = None
     period_start: date | None = None
     period_end: date | None = None
-    language: Language = Language.EN
+    language: Language = Language.ENGLISH
     time_zone: Name = "UTC"
     pdf_file_id: UUID | None = None

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint
@@ -8,6 +9,11 @@ from trenchline.clock import get_current_time
 from trenchline.database import Base
 
 
+class Language(StrEnum):
+    ENGLISH = "en"
+    GERMAN = "de"
+
+
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (CheckConstraint("email = btrim(email)", name="email_trimmed"),)
@@ -15,6 +21,7 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
+    language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
     password_hash: Mapped[str | None]
     can_create_projects: Mapped[bool] = mapped_column(default=False)
     first_signed_in_at: Mapped[datetime | None]
