@@ -8,6 +8,8 @@ const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
   timeInterval: 1000,
   distanceInterval: 0,
+  // A failed watch is retried, and the dialog would return with every attempt.
+  mayShowUserSettingsDialog: false,
 };
 
 export const phoneLocation: LocationAdapter = {
