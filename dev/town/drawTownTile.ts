@@ -7,6 +7,7 @@ import {
 import { interpolatePoint, type PlanarPoint } from '@/domain/geometry/planar';
 import { getSegments } from '@/domain/geometry/positions';
 import type { Position } from '@/domain/geometry/types';
+import type { TileAddress } from '@/domain/map/tiles';
 
 import { town } from './town';
 
@@ -62,12 +63,6 @@ const PALETTES = {
 };
 
 export type TownStyle = keyof typeof PALETTES;
-
-export interface TileAddress {
-  z: number;
-  x: number;
-  y: number;
-}
 
 interface Painter {
   context: TileContext;

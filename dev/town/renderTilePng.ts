@@ -1,8 +1,9 @@
 import { createCanvas } from '@napi-rs/canvas';
 
 import { TILE_SIZE } from '@/domain/geometry/mercator';
+import type { TileAddress } from '@/domain/map/tiles';
 
-import { drawTownTile, type TileAddress, type TownStyle } from './drawTownTile';
+import { drawTownTile, type TownStyle } from './drawTownTile';
 
 export const TOWN_ATTRIBUTION = 'Lindenau demo map';
 export const TOWN_MAX_ZOOM = 18;

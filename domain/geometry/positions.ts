@@ -48,3 +48,8 @@ export function removeRepeatedPositions(positions: Position[]): Position[] {
     return !previous || !isSamePosition(previous, position);
   });
 }
+
+export function getMidpoint(start: Position, end: Position): Position {
+  const longitude = (start[0] + unwrapLongitude(end[0], start[0])) / 2;
+  return [wrapLongitude(longitude), (start[1] + end[1]) / 2];
+}

@@ -23,9 +23,10 @@ function findNearestOnLine(position: Position, line: Position[]) {
 export function locateOnLine(
   position: Position,
   line: Position[],
-): { chainageM: number; offsetM: number } {
+): { segmentIndex: number; chainageM: number; offsetM: number } {
   const { segmentIndex, nearestPosition } = findNearestOnLine(position, line);
   return {
+    segmentIndex,
     chainageM: getLengthM([...line.slice(0, segmentIndex + 1), nearestPosition]),
     offsetM: getDistanceM(position, nearestPosition),
   };

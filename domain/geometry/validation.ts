@@ -13,7 +13,7 @@ export const MIN_ROUTE_VERTEX_COUNT = 2;
 export const MIN_AREA_VERTEX_COUNT = 3;
 const MIN_AREA_M2 = 0.01;
 
-const positionSchema = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]);
+export const positionSchema = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]);
 const positionsSchema = z.array(positionSchema);
 
 /** Checks shape and coordinate ranges; `findGeometryProblem` adds the topological rules. */

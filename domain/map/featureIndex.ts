@@ -1,0 +1,144 @@
+import Flatbush from 'flatbush';
+
+import { getPositionBounds } from '../geometry/bounds';
+import { getWorldSize, projectToWorld } from '../geometry/mercator';
+import type { PlanarPoint } from '../geometry/planar';
+import { getOutline, unwrapLongitude } from '../geometry/positions';
+import type { Bounds, Geometry, Position } from '../geometry/types';
+
+/** The fields of a feature that the map draws. */
+export interface MapFeature {
+  id: string;
+  name: string;
+  kind: 'area' | 'route' | 'object';
+  objectType: string | null;
+  status: 'planned' | 'in_progress' | 'built' | 'documented';
+  geometry: Geometry;
+  lengthM: number | null;
+}
+
+/** In world coordinates, see `projectToWorld`. */
+export interface Box {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+export interface IndexedFeature extends Box {
+  feature: MapFeature;
+  outline: Position[];
+  /** `outline` in world coordinates. */
+  path: PlanarPoint[];
+  isRemoved: boolean;
+}
+
+/** Up to this many changed features are searched linearly instead of rebuilding the tree. */
+const MAX_UNPACKED_COUNT = 200;
+
+function intersectsBox(first: Box, second: Box): boolean {
+  return (
+    first.minX <= second.maxX &&
+    first.maxX >= second.minX &&
+    first.minY <= second.maxY &&
+    first.maxY >= second.minY
+  );
+}
+
+/** A spatial index that takes single changes cheaply: a static R-tree plus a short list of additions. */
+export class FeatureIndex {
+  private readonly entriesById = new Map<string, IndexedFeature>();
+  private packedEntries: IndexedFeature[] = [];
+  private unpackedEntries: IndexedFeature[] = [];
+  private tree: Flatbush | null = null;
+  /** Longitudes are unwrapped around this one, so a project on the antimeridian is contiguous. */
+  private referenceLongitude: number | null = null;
+
+  get featureCount(): number {
+    return this.entriesById.size;
+  }
+
+  projectPosition([longitude, latitude]: Position): PlanarPoint {
+    return projectToWorld([unwrapLongitude(longitude, this.referenceLongitude ?? 0), latitude]);
+  }
+
+  /** Adds `feature`, or replaces the one with its id. */
+  setFeature(feature: MapFeature): void {
+    this.removeFeature(feature.id);
+    const outline = getOutline(feature.geometry);
+    this.referenceLongitude ??= outline[0]![0];
+    const entry: IndexedFeature = {
+      feature,
+      outline,
+      path: outline.map((position) => this.projectPosition(position)),
+      isRemoved: false,
+      minX: Infinity,
+      minY: Infinity,
+      maxX: -Infinity,
+      maxY: -Infinity,
+    };
+    for (const point of entry.path) {
+      entry.minX = Math.min(entry.minX, point[0]);
+      entry.minY = Math.min(entry.minY, point[1]);
+      entry.maxX = Math.max(entry.maxX, point[0]);
+      entry.maxY = Math.max(entry.maxY, point[1]);
+    }
+    this.entriesById.set(feature.id, entry);
+    this.unpackedEntries.push(entry);
+  }
+
+  removeFeature(id: string): void {
+    const entry = this.entriesById.get(id);
+    if (entry) {
+      entry.isRemoved = true;
+      this.entriesById.delete(id);
+    }
+  }
+
+  /** Call after a batch of changes. Searches are correct without it, but linear. */
+  packIfNeeded(): void {
+    if (this.unpackedEntries.length <= MAX_UNPACKED_COUNT || this.featureCount === 0) {
+      return;
+    }
+    this.packedEntries = [...this.entriesById.values()];
+    this.unpackedEntries = [];
+    const tree = new Flatbush(this.packedEntries.length);
+    this.packedEntries.forEach((entry) => tree.add(entry.minX, entry.minY, entry.maxX, entry.maxY));
+    tree.finish();
+    this.tree = tree;
+  }
+
+  /** The features whose boxes come within `halfWidth` by `halfHeight` screen points of `center`. */
+  searchAround(
+    center: Position,
+    zoom: number,
+    halfWidth: number,
+    halfHeight = halfWidth,
+  ): IndexedFeature[] {
+    const [x, y] = this.projectPosition(center);
+    const worldSize = getWorldSize(zoom);
+    const box = {
+      minX: x - halfWidth / worldSize,
+      minY: y - halfHeight / worldSize,
+      maxX: x + halfWidth / worldSize,
+      maxY: y + halfHeight / worldSize,
+    };
+    const packedIndexes = this.tree?.search(box.minX, box.minY, box.maxX, box.maxY) ?? [];
+    return packedIndexes
+      .map((packedIndex) => this.packedEntries[packedIndex]!)
+      .concat(this.unpackedEntries.filter((entry) => intersectsBox(entry, box)))
+      .filter((entry) => !entry.isRemoved);
+  }
+
+  /** Returns null for an empty index. */
+  getBounds(): Bounds | null {
+    return getPositionBounds([...this.entriesById.values()].flatMap((entry) => entry.outline));
+  }
+}
+
+export function createFeatureIndex(features: MapFeature[]): FeatureIndex {
+  const index = new FeatureIndex();
+  features.forEach((feature) => index.setFeature(feature));
+  index.packIfNeeded();
+  return index;
+}
