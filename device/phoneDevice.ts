@@ -8,6 +8,7 @@ import { phoneDatabase } from './database/phoneDatabase';
 import { phoneFiles } from './files/phoneFiles';
 import { phoneImageResizer } from './images/phoneImageResizer';
 import { phoneLocation } from './location/phoneLocation';
+import { createPhoneMap } from './map/phoneMap';
 import { createPhoneNetwork } from './network/phoneNetwork';
 import { phonePdf, phonePrinter, phoneSharing, phoneViewCapture } from './output/phoneOutput';
 import { phoneDocumentPicker, phonePhotoLibrary } from './pickers/phoneFilePickers';
@@ -46,6 +47,7 @@ export function createPhoneDevice(): Device {
     photoLibrary: phonePhotoLibrary,
     documentPicker: phoneDocumentPicker,
     location: phoneLocation,
+    map: createPhoneMap(phoneFiles),
     systemSettings: phoneSystemSettings,
     haptics: phoneHaptics,
     keepAwake: phoneKeepAwake,

@@ -6,6 +6,7 @@ import type { DatabaseAdapter } from './database/types';
 import type { FilesAdapter } from './files/types';
 import type { ImageResizerAdapter } from './images/types';
 import type { LocationAdapter } from './location/types';
+import type { MapAdapter } from './map/types';
 import type { NetworkAdapter } from './network/types';
 import type {
   PdfAdapter,
@@ -56,6 +57,7 @@ export interface Device extends HeadlessDevice {
   photoLibrary: PhotoLibraryAdapter;
   documentPicker: DocumentPickerAdapter;
   location: LocationAdapter;
+  map: MapAdapter;
   systemSettings: SystemSettingsAdapter;
   haptics: HapticsAdapter;
   keepAwake: KeepAwakeAdapter;

@@ -20,6 +20,7 @@ import {
 import { BrowserSafeAreaProvider } from './browserSafeArea';
 import { browserLocation, browserNetwork } from './browserSensors';
 import { createFetchTransfer } from './fetchTransfer';
+import { createBrowserMap } from './map/browserMap';
 import { previewStore, updatePreviewSettings } from './previewStore';
 
 function createLocalStore(prefix: string): KeyValueStore {
@@ -75,6 +76,7 @@ export async function createBrowserDevice(): Promise<Device> {
     photoLibrary: browserPhotoLibrary,
     documentPicker: browserDocumentPicker,
     location: browserLocation,
+    map: createBrowserMap(files),
     systemSettings: {
       open: async () =>
         updatePreviewSettings({ cameraPermission: 'granted', locationPermission: 'granted' }),

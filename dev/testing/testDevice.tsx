@@ -14,6 +14,7 @@ import {
   type HeadlessControls,
   type HeadlessDeviceOptions,
 } from './headlessDevice';
+import { TestMapView } from './TestMapView';
 
 export interface TestControls extends HeadlessControls {
   /** Requesting an `undetermined` permission grants it. */
@@ -94,6 +95,7 @@ export function createTestDevice(options?: HeadlessDeviceOptions): TestDevice {
         return () => void fixListeners.delete(onFix);
       },
     },
+    map: { View: TestMapView },
     systemSettings: { open: jest.fn(async () => {}) },
     haptics: { notifySelection: jest.fn(), notifySuccess: jest.fn(), notifyError: jest.fn() },
     keepAwake: { activate: jest.fn(() => () => {}) },

@@ -1,3 +1,1 @@
-export { common } from './common';
-export { errors } from './errors';
-export { validation } from './validation';
+export { map } from './map';
