@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
-import { createInstance, type TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 import path from 'node:path';
 
 import { signInToApi } from '@/dev/demo/accounts';
 import { getDemoAccount } from '@/dev/demo/loadDemo';
 import { ROOT_DIRECTORY } from '@/dev/runner/settings';
-import { de } from '@/i18n/de';
-import { en } from '@/i18n/en';
+import { i18n, resolveLanguage } from '@/i18n';
 
 import { getEnvironment } from './environment';
 import { test as base } from './fixtures';
@@ -24,14 +23,7 @@ interface ScreenshotFixtures {
 
 export const test = base.extend<ScreenshotFixtures>({
   async t({ locale }, provide) {
-    const resources = { en: { translation: en }, de: { translation: de } };
-    await provide(
-      await createInstance().init({
-        lng: locale,
-        resources,
-        interpolation: { escapeValue: false },
-      }),
-    );
+    await provide(i18n.getFixedT(resolveLanguage(locale)));
   },
 
   async demoProject({}, provide) {
