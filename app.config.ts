@@ -89,6 +89,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    './modules/depth-capture/app.plugin.js',
     ['./plugins/withGoogleMapsKeyCheck', { hasApiKey: Boolean(googleMapsApiKey) }],
     // Sentry's plugin uploads source maps, and fails a release build that has no token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),

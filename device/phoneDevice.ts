@@ -5,7 +5,9 @@ import { phoneCamera } from './camera/phoneCamera';
 import { readPhoneConfig } from './config/phoneConfig';
 import { startCrashReporter } from './crashReporter/phoneCrashReporter';
 import { phoneDatabase } from './database/phoneDatabase';
+import { phoneDepthCapture } from './depthCapture/phoneDepthCapture';
 import { phoneFiles } from './files/phoneFiles';
+import { phoneGl } from './gl/phoneGl';
 import { phoneImageResizer } from './images/phoneImageResizer';
 import { phoneLocation } from './location/phoneLocation';
 import { createPhoneMap } from './map/phoneMap';
@@ -44,6 +46,8 @@ export function createPhoneDevice(): Device {
     crashReporter,
     safeArea: { Provider: SafeAreaProvider },
     camera: phoneCamera,
+    depthCapture: phoneDepthCapture,
+    gl: phoneGl,
     photoLibrary: phonePhotoLibrary,
     documentPicker: phoneDocumentPicker,
     location: phoneLocation,

@@ -3,7 +3,9 @@ import type { CameraAdapter } from './camera/types';
 import type { DeviceConfig } from './config/types';
 import type { CrashReporterAdapter } from './crashReporter/types';
 import type { DatabaseAdapter } from './database/types';
+import type { DepthCaptureAdapter } from './depthCapture/types';
 import type { FilesAdapter } from './files/types';
+import type { GlAdapter } from './gl/types';
 import type { ImageResizerAdapter } from './images/types';
 import type { LocationAdapter } from './location/types';
 import type { MapAdapter } from './map/types';
@@ -54,6 +56,8 @@ export interface HeadlessDevice {
 export interface Device extends HeadlessDevice {
   safeArea: SafeAreaAdapter;
   camera: CameraAdapter;
+  depthCapture: DepthCaptureAdapter;
+  gl: GlAdapter;
   photoLibrary: PhotoLibraryAdapter;
   documentPicker: DocumentPickerAdapter;
   location: LocationAdapter;

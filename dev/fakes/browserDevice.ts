@@ -8,6 +8,7 @@ import { apiUrl } from './addresses';
 import { browserCamera } from './browserCamera';
 import { browserDatabase } from './browserDatabase';
 import { createBrowserFiles } from './browserFiles';
+import { browserGl } from './browserGl';
 import { browserImageResizer } from './browserImages';
 import { browserViewCapture, createBrowserPrinter, createBrowserSharing } from './browserOutput';
 import { BrowserPdfView } from './BrowserPdfView';
@@ -19,6 +20,7 @@ import {
 } from './browserPickers';
 import { BrowserSafeAreaProvider } from './browserSafeArea';
 import { browserLocation, browserNetwork } from './browserSensors';
+import { browserDepthCapture } from './depth/browserDepthCapture';
 import { createFetchTransfer } from './fetchTransfer';
 import { createBrowserMap } from './map/browserMap';
 import { previewStore, updatePreviewSettings } from './previewStore';
@@ -73,6 +75,8 @@ export async function createBrowserDevice(): Promise<Device> {
     crashReporter: { captureError: console.error },
     safeArea: { Provider: BrowserSafeAreaProvider },
     camera: browserCamera,
+    depthCapture: browserDepthCapture,
+    gl: browserGl,
     photoLibrary: browserPhotoLibrary,
     documentPicker: browserDocumentPicker,
     location: browserLocation,

@@ -8,6 +8,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   cameraPermission: 'granted',
   locationPermission: 'granted',
   hasDepthSensor: true,
+  depthFault: 'none',
   isDiskFull: false,
   position: { lat: TOWN_CENTER[1], lon: TOWN_CENTER[0] },
   accuracyM: 4,

@@ -104,6 +104,17 @@ export function PreviewShell({ appUrl }: { appUrl: string }) {
           label="Depth sensor"
           options={{ Supported: true, Unsupported: false }}
         />
+        <SettingSwitch
+          name="depthFault"
+          label="Depth fault"
+          options={{
+            None: 'none',
+            Lost: 'trackingLost',
+            Jump: 'poseJump',
+            Start: 'startFailure',
+            Install: 'installRequired',
+          }}
+        />
         <SettingSwitch name="isDiskFull" label="Storage" options={{ Free: false, Full: true }} />
         <Switch label="Phone size" options={PHONE_SIZES} value={size} onChange={setSize} />
       </aside>

@@ -9,6 +9,7 @@ export interface PreviewSettings {
   cameraPermission: PermissionState;
   locationPermission: PermissionState;
   hasDepthSensor: boolean;
+  depthFault: 'none' | 'trackingLost' | 'poseJump' | 'startFailure' | 'installRequired';
   isDiskFull: boolean;
   position: { lat: number; lon: number };
   /** Null simulates a receiver that has no fix. */

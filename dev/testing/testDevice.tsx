@@ -14,6 +14,7 @@ import {
   type HeadlessControls,
   type HeadlessDeviceOptions,
 } from './headlessDevice';
+import { createTestDepthCapture } from './testDepthCapture';
 import { TestMapView } from './TestMapView';
 
 export interface TestControls extends HeadlessControls {
@@ -86,6 +87,8 @@ export function createTestDevice(options?: HeadlessDeviceOptions): TestDevice {
     ...headlessDevice,
     safeArea: { Provider: TestSafeAreaProvider },
     camera: { ...createPermissionAdapter('camera'), View: createCameraView(takePhoto) },
+    depthCapture: createTestDepthCapture(),
+    gl: { View: () => <View testID="gl-view" /> },
     photoLibrary: { pickPhotos: jest.fn(async () => []) },
     documentPicker: { pickFiles: jest.fn(async () => []) },
     location: {

@@ -1,1 +1,3 @@
+export { links } from './links';
 export { map } from './map';
+export { model } from './model';
