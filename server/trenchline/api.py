@@ -13,6 +13,7 @@ from trenchline.error_handlers import register_error_handlers
 from trenchline.files.router import router as files_router
 from trenchline.live.router import router as live_router
 from trenchline.memberships.router import router as members_router
+from trenchline.outbox.router import router as outbox_router
 from trenchline.projects.router import router as projects_router
 from trenchline.schemas import ErrorResponse
 from trenchline.sync.router import router as sync_router
@@ -25,6 +26,7 @@ ROUTERS = [
     files_router,
     live_router,
     projects_router,
+    outbox_router,
     sync_router,
 ]
 

@@ -1,11 +1,28 @@
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import JSON, DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    DateTime,
+    Double,
+    Engine,
+    Enum,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    create_engine,
+    literal,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from trenchline.settings import DatabaseSettings
@@ -66,3 +83,8 @@ def run_after_commit(session: Session, key: object, callback: Callable[[], None]
     A later callback with an equal `key` replaces the earlier one.
     """
     session.info.setdefault("commit_callbacks", {})[key] = callback
+
+
+def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, with one array parameter however many ids there are."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -62,7 +62,19 @@ class ValidationFailedError(ApiError):
     @classmethod
     def from_details(cls, details: Sequence[Mapping[str, Any]]) -> "ValidationFailedError":
         """Build the message from Pydantic's error details, one `path: reason` per field."""
-        return cls("; ".join(map(_describe_detail, details[:MAX_REPORTED_FIELD_COUNT])))
+        # An optional field of an update is a union with MISSING, which always adds a detail.
+        relevant = [detail for detail in details if detail["type"] != "missing_sentinel_error"]
+        return cls("; ".join(map(_describe_detail, relevant[:MAX_REPORTED_FIELD_COUNT])))
+
+
+class ReferenceNotFoundError(ApiError):
+    """An id of another project gets the same error as an unknown one."""
+
+    status_code = 422
+    code = "reference_not_found"
+
+    def __init__(self, field_name: str, row_id: UUID) -> None:
+        super().__init__(f"payload.{field_name}: the project has no row {row_id}")
 
 
 class ServiceUnavailableError(ApiError):
@@ -71,5 +83,5 @@ class ServiceUnavailableError(ApiError):
 
 
 def _describe_detail(detail: Mapping[str, Any]) -> str:
-    location = ".".join(str(part) for part in detail["loc"])
+    location = ".".join(str(part) for part in detail["loc"]) or "body"
     return f"{location[:MAX_LOCATION_LENGTH]}: {detail['msg']}"

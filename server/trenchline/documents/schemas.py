@@ -65,5 +65,5 @@ class DocumentUpdate(UpdatePayload):
     folder: Folder | MISSING = MISSING
     name: DocumentName | MISSING = MISSING
     tags: Tags | MISSING = MISSING
-    feature_id: UUID | None | MISSING = MISSING
-    task_id: UUID | None | MISSING = MISSING
+    feature_id: UUID | MISSING | None = MISSING
+    task_id: UUID | MISSING | None = MISSING

@@ -73,11 +73,11 @@ class FeatureCreate(CreatePayload):
 class FeatureUpdate(UpdatePayload):
     """The server recomputes `lengthM` and `areaM2` from `geometry`."""
 
-    object_type: Name | None | MISSING = MISSING
+    object_type: Name | MISSING | None = MISSING
     name: Name | MISSING = MISSING
     geometry: Geometry | MISSING = MISSING
-    length_m: Metres | None | MISSING = MISSING
-    area_m2: Metres | None | MISSING = MISSING
+    length_m: Metres | MISSING | None = MISSING
+    area_m2: Metres | MISSING | None = MISSING
     status: FeatureStatus | MISSING = MISSING
 
 

@@ -7,15 +7,19 @@ from trenchline.errors import MembershipRequiredError
 from trenchline.memberships.models import Membership, MembershipState
 
 
-def require_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership:
-    """Return the active membership. An unknown or deleted project gives the same error."""
-    membership = session.scalar(
+def find_active_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership | None:
+    return session.scalar(
         select(Membership).where(
             Membership.project_id == project_id,
             Membership.user_id == user_id,
             Membership.state == MembershipState.ACTIVE,
         )
     )
+
+
+def require_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership:
+    """Return the active membership. An unknown or deleted project gives the same error."""
+    membership = find_active_membership(session, project_id, user_id)
     if membership is None:
         raise MembershipRequiredError(project_id)
     return membership

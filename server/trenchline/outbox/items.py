@@ -1,9 +1,9 @@
 """One schema per entity and operation, so that generated clients get typed payloads."""
 
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 from typing_extensions import TypeAliasType
 
 from trenchline.documents.schemas import DocumentCreate, DocumentUpdate
@@ -52,6 +52,12 @@ class DeleteItem(BaseItem):
 class ProjectCreateItem(CreateItem):
     entity: Literal[Entity.PROJECT]
     payload: ProjectCreate
+
+    @model_validator(mode="after")
+    def require_equal_ids(self) -> Self:
+        if self.entity_id != self.project_id:
+            raise ValueError("entityId must equal projectId")
+        return self
 
 
 class ProjectUpdateItem(UpdateItem):

@@ -27,7 +27,7 @@ class OutboxResult(Schema):
 
     id: UUID | None = Field(description="Null if the item has no valid id.")
     status: int
-    row: EntityRow | None | MISSING = MISSING
+    row: EntityRow | MISSING | None = MISSING
     code: str | MISSING = MISSING
     message: str | MISSING = MISSING
     current: EntityRow | MISSING = MISSING

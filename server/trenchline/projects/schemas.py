@@ -42,6 +42,6 @@ class ProjectUpdate(UpdatePayload):
     sector: Sector | MISSING = MISSING
     description: LongText | MISSING = MISSING
     start_date: date | MISSING = MISSING
-    end_date: date | None | MISSING = MISSING
+    end_date: date | MISSING | None = MISSING
     status: ProjectStatus | MISSING = MISSING
     evidence_interval_m: EvidenceInterval | MISSING = MISSING

@@ -54,4 +54,4 @@ class FieldReportUpdate(UpdatePayload):
     """A manager's review. The other fields of a report never change."""
 
     review_state: ReviewState | MISSING = MISSING
-    review_note: LongText | None | MISSING = MISSING
+    review_note: LongText | MISSING | None = MISSING

@@ -37,8 +37,8 @@ class ScanCreate(CreatePayload):
 
 
 class ScanUpdate(UpdatePayload):
-    feature_id: UUID | None | MISSING = MISSING
-    task_id: UUID | None | MISSING = MISSING
+    feature_id: UUID | MISSING | None = MISSING
+    task_id: UUID | MISSING | None = MISSING
 
 
 class MeasurementRow(ProjectRowSchema):

@@ -5,6 +5,9 @@ from pydantic import ConfigDict
 
 from trenchline.schemas import Schema, Timestamp
 
+# Values by column name.
+Values = dict[str, Any]
+
 
 class RowSchema(Schema):
     """A row as devices receive it. Each field is named after its column."""
@@ -22,7 +25,7 @@ class ProjectRowSchema(RowSchema):
 
 
 class Payload(Schema):
-    def get_values(self) -> dict[str, Any]:
+    def get_values(self) -> Values:
         """Return the values by column name, without the fields that are MISSING."""
         return self.model_dump(by_alias=False)
 

@@ -10,7 +10,9 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, Session
 
+from trenchline.database import run_after_commit
 from trenchline.errors import MembershipRequiredError
+from trenchline.live.publisher import publish_project_change
 from trenchline.projects.models import Project
 
 
@@ -20,12 +22,19 @@ class SequencedRow(Protocol):
 
 def lock_project(session: Session, project_id: UUID) -> Project:
     """Lock the project until the transaction ends. Lock several projects in id order."""
+    project = lock_project_if_exists(session, project_id)
+    if project is None:
+        raise MembershipRequiredError(project_id)
+    return project
+
+
+def lock_project_if_exists(session: Session, project_id: UUID) -> Project | None:
     session.flush()
     project = session.get(
         Project, project_id, with_for_update={"key_share": True}, populate_existing=True
     )
-    if project is None:
-        raise MembershipRequiredError(project_id)
+    if project is not None:
+        _publish_after_commit(session, project)
     return project
 
 
@@ -39,3 +48,13 @@ def advance_cursor(project: Project, row_count: int = 1) -> range:
 def record_change(project: Project, row: SequencedRow) -> None:
     """Include `row` in the next pull, leaving its version unchanged."""
     row.change_sequence = advance_cursor(project).start
+
+
+def _publish_after_commit(session: Session, project: Project) -> None:
+    initial_cursor = project.cursor
+
+    def publish_if_changed() -> None:
+        if project.cursor != initial_cursor:
+            publish_project_change(project.id)
+
+    run_after_commit(session, (project.id, initial_cursor), publish_if_changed)

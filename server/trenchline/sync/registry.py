@@ -1,6 +1,7 @@
 """Maps each entity to its table and the schema in which devices receive it."""
 
 from dataclasses import dataclass
+from typing import Any
 
 from trenchline.documents.models import Document
 from trenchline.documents.schemas import DocumentRow
@@ -47,6 +48,6 @@ ENTITY_TYPES = {
 ENTITY_BY_MODEL = {entity_type.model: entity for entity, entity_type in ENTITY_TYPES.items()}
 
 
-def serialize_row(row: VersionedRow) -> RowSchema:
+def serialize_row(row: VersionedRow) -> dict[str, Any]:
     schema = ENTITY_TYPES[ENTITY_BY_MODEL[type(row)]].schema
-    return schema.model_validate(row, by_alias=False)
+    return schema.model_validate(row, by_alias=False, by_name=True).model_dump(mode="json")

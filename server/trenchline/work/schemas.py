@@ -26,7 +26,7 @@ class WorkPackageCreate(CreatePayload):
 class WorkPackageUpdate(UpdatePayload):
     name: Name | MISSING = MISSING
     order: SortOrder | MISSING = MISSING
-    planned_length_m: Metres | None | MISSING = MISSING
+    planned_length_m: Metres | MISSING | None = MISSING
 
 
 class TaskRow(ProjectRowSchema):
@@ -57,11 +57,11 @@ class TaskCreate(CreatePayload):
 
 class TaskUpdate(UpdatePayload):
     work_package_id: UUID | MISSING = MISSING
-    feature_id: UUID | None | MISSING = MISSING
+    feature_id: UUID | MISSING | None = MISSING
     title: Name | MISSING = MISSING
     description: LongText | MISSING = MISSING
-    assignee_id: UUID | None | MISSING = MISSING
-    due_date: date | None | MISSING = MISSING
+    assignee_id: UUID | MISSING | None = MISSING
+    due_date: date | MISSING | None = MISSING
     status: TaskStatus | MISSING = MISSING
     progress: Percentage | MISSING = MISSING
     weight: Weight | MISSING = MISSING

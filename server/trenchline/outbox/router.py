@@ -1,0 +1,36 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Body, Request, Response
+from pydantic import SkipValidation
+from pydantic_core import to_json
+
+from trenchline.authentication import CurrentUserId
+from trenchline.compression import create_json_response
+from trenchline.outbox.items import OutboxItem
+from trenchline.outbox.schemas import (
+    ConflictResponse,
+    OutboxBatch,
+    OutboxBatchResponse,
+    OutboxResponse,
+)
+from trenchline.outbox.service import apply_items
+
+router = APIRouter(tags=["outbox"])
+
+
+@router.post("/outbox", response_model=OutboxResponse, responses={409: {"model": ConflictResponse}})
+def apply_outbox_item(
+    user_id: CurrentUserId, item: Annotated[SkipValidation[OutboxItem], Body()]
+) -> Response:
+    [result] = apply_items(user_id, [item])
+    return Response(to_json(result.body), result.status, media_type="application/json")
+
+
+@router.post("/outbox/batch", response_model=OutboxBatchResponse)
+def apply_outbox_batch(request: Request, user_id: CurrentUserId, batch: OutboxBatch) -> Response:
+    """Applies the items in order. A rejected item changes nothing and does not stop the others."""
+    results = [
+        {"id": result.id, "status": result.status, **result.body}
+        for result in apply_items(user_id, batch.items)
+    ]
+    return create_json_response(request, to_json({"results": results}))
