@@ -6,13 +6,12 @@ from sqlalchemy import update
 
 from trenchline.clock import get_current_time
 from trenchline.database import open_transaction
-from trenchline.errors import MembershipRequiredError
 from trenchline.files import storage
 from trenchline.files.documents import update_documents
 from trenchline.files.images import THUMBNAIL_QUALITY, render_thumbnail
 from trenchline.files.models import File, ThumbnailState
 from trenchline.jobs import enqueue_after_commit
-from trenchline.sync.changes import lock_project
+from trenchline.sync.changes import lock_project_if_exists
 
 logger = logging.getLogger(__name__)
 
@@ -36,14 +35,11 @@ def generate_thumbnail(file_id: UUID) -> None:
 
     is_written = _write_thumbnail(file_id)
 
-    try:
-        with open_transaction() as session:
-            project = lock_project(session, project_id)
+    with open_transaction() as session:
+        if project := lock_project_if_exists(session, project_id):
             file = session.get_one(File, file_id, with_for_update=True)
             file.thumbnail_state = ThumbnailState.READY if is_written else ThumbnailState.NONE
             update_documents(session, project, file)
-    except MembershipRequiredError:
-        logger.info("Project %s was deleted while thumbnail %s was rendered", project_id, file_id)
 
 
 def requeue_pending_thumbnails() -> None:
