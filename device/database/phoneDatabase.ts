@@ -8,11 +8,27 @@ import {
   type SQLiteStatement,
 } from 'expo-sqlite';
 
+import { DiskFullError } from '../files/errors';
 import type { DatabaseAdapter } from './types';
 
 // With synchronous = NORMAL, a commit in WAL mode can be lost when the battery dies.
 const CONNECTION_PRAGMAS =
   'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;';
+
+const SQLITE_FULL_MESSAGE = 'database or disk is full';
+
+type Execute = (statement: SQLiteStatement) => SQLiteExecuteSyncResult<unknown>;
+
+function executeAndFinalize(statement: SQLiteStatement, execute: Execute) {
+  try {
+    const result = execute(statement);
+    const rows = result.getAllSync();
+    const { changes, lastInsertRowId } = result;
+    return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] };
+  } finally {
+    statement.finalizeSync();
+  }
+}
 
 /**
  * Drizzle's driver never finalizes the statements it prepares, and expo-sqlite keeps each one
@@ -20,18 +36,14 @@ const CONNECTION_PRAGMAS =
  * finalizes the native statement after each execution.
  */
 function createFinalizingClient(client: SQLiteDatabase): SQLiteDatabase {
-  function executeOnce(
-    source: string,
-    execute: (statement: SQLiteStatement) => SQLiteExecuteSyncResult<unknown>,
-  ) {
-    const statement = client.prepareSync(source);
+  function executeOnce(source: string, execute: Execute) {
+    // On a full disk SQLite rolls back by itself; a failing second rollback would hide the cause.
+    if (source === 'rollback' && !client.isInTransactionSync()) return {};
     try {
-      const result = execute(statement);
-      const rows = result.getAllSync();
-      const { changes, lastInsertRowId } = result;
-      return { changes, lastInsertRowId, getAllSync: () => rows, getFirstSync: () => rows[0] };
-    } finally {
-      statement.finalizeSync();
+      return executeAndFinalize(client.prepareSync(source), execute);
+    } catch (cause) {
+      const isDiskFull = String(cause).includes(SQLITE_FULL_MESSAGE);
+      throw isDiskFull ? new DiskFullError(client.databasePath, { cause }) : cause;
     }
   }
 

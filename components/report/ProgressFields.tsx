@@ -1,0 +1,115 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChipGroup, NumberField } from '@/components/ui';
+import { listReportStatuses, type ReportStatus, type ReportSubject } from '@/domain/report';
+import { useFormatter } from '@/hooks/useFormatter';
+import { parseDecimal } from '@/i18n/decimal';
+
+import { ProgressSteps } from './ProgressSteps';
+import type { ReportForm } from './useReportForm';
+
+interface FieldsProps {
+  form: ReportForm;
+  subject: ReportSubject;
+}
+
+function readNumber(text: string): number | null {
+  const result = parseDecimal(text);
+  return result.kind === 'number' ? result.value : null;
+}
+
+function BuiltLengthField({ form, subject }: FieldsProps) {
+  const { t } = useTranslation();
+  const { formatLength } = useFormatter();
+  const builtLengthM = readNumber(useWatch({ control: form.control, name: 'builtLengthM' }));
+  const { lastBuiltLengthM } = subject;
+
+  function getHint(): string {
+    if (lastBuiltLengthM === null) {
+      return t('report.routeLength', { length: formatLength(subject.feature?.lengthM ?? 0) });
+    }
+    if (builtLengthM === null) {
+      return t('report.lastLength', { length: formatLength(lastBuiltLengthM) });
+    }
+    const changeM = builtLengthM - lastBuiltLengthM;
+    const sign = changeM < 0 ? '−' : '+';
+    return t('report.lengthChange', { change: sign + formatLength(Math.abs(changeM)) });
+  }
+
+  return (
+    <NumberField
+      control={form.control}
+      name="builtLengthM"
+      label={t('report.builtLength')}
+      unit="m"
+      hint={getHint()}
+      className="flex-1"
+    />
+  );
+}
+
+/** Status, progress and built length, as far as they apply to the subject. */
+export function ProgressFields({ form, subject, canManage }: FieldsProps & { canManage: boolean }) {
+  const { t } = useTranslation();
+  const { control, setValue, formState } = form;
+  const [status, progress] = useWatch({ control, name: ['status', 'progress'] });
+  const statuses = listReportStatuses(subject, canManage);
+  const isTask = subject.taskId !== null;
+  const isRoute = subject.feature?.kind === 'route';
+
+  function setProgress(text: string): void {
+    setValue('progress', text, { shouldValidate: formState.isSubmitted });
+  }
+
+  function changeStatus(newStatus: ReportStatus): void {
+    setValue('status', newStatus);
+    if (newStatus === 'done') setProgress('100');
+    else if (status === 'done') setProgress(String(subject.progress));
+  }
+
+  /** An open task with progress has started, and a task below 100 is no longer done. */
+  function changeProgress(text: string): void {
+    setProgress(text);
+    const value = readNumber(text);
+    if (value === null) return;
+    if ((status === 'open' && value > 0) || (status === 'done' && value < 100)) {
+      setValue('status', 'in_progress');
+    }
+  }
+
+  if (statuses.length === 0) return null;
+  return (
+    <View className="gap-3">
+      <ChipGroup
+        label={t('report.status')}
+        options={statuses.map((value) => ({ value, label: t(`common.status.${value}`) }))}
+        value={status}
+        onChange={changeStatus}
+      />
+      {(isTask || isRoute) && (
+        <View className="flex-row gap-2.5">
+          {isTask && (
+            <NumberField
+              integer
+              control={control}
+              name="progress"
+              label={t('report.progress')}
+              unit="%"
+              onChangeText={changeProgress}
+              className="flex-1"
+            />
+          )}
+          {isRoute && <BuiltLengthField form={form} subject={subject} />}
+        </View>
+      )}
+      {isTask && (
+        <ProgressSteps
+          value={readNumber(progress)}
+          onChange={(step) => changeProgress(String(step))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,134 @@
+import { and, eq, isNull, like, ne, or, sql, type SQL } from 'drizzle-orm';
+
+import { getDistanceToGeometryM } from '@/domain/geometry/proximity';
+import type { Geometry, Position } from '@/domain/geometry/types';
+import type { ReportSubject, ReportTarget } from '@/domain/report';
+
+import { findRow } from '../rows';
+import { features, keyValues, tasks } from '../schema';
+import type { Database, Task } from '../types';
+import { getLatestBuiltLength } from './progress';
+
+export interface TaskChoice extends Pick<Task, 'id' | 'title' | 'status'> {
+  featureName: string | null;
+  distanceM: number | null;
+}
+
+interface TaskChoiceFilter {
+  userId: string;
+  /** True for the tasks of `userId`, false for all others. */
+  isAssigned: boolean;
+  origin: Position | null;
+  /** Without a search, done tasks are left out. */
+  search: string;
+  limit: number;
+}
+
+/** Null if the task or feature is gone. A correction can be filed even then. */
+export function findReportSubject(
+  db: Database,
+  projectId: string,
+  target: ReportTarget,
+): ReportSubject | null {
+  function findInProject<Entity extends 'fieldReport' | 'task' | 'feature'>(
+    entity: Entity,
+    id: string | null | undefined,
+  ) {
+    const row = id ? findRow(db, entity, id) : undefined;
+    return row?.projectId === projectId ? row : undefined;
+  }
+
+  const correctedReport = findInProject('fieldReport', target.correctsReportId);
+  const { taskId, featureId } = correctedReport ?? target;
+  const task = findInProject('task', taskId);
+  const feature = findInProject('feature', task ? task.featureId : featureId);
+  const name = task?.title ?? feature?.name ?? correctedReport?.subjectName;
+  if (name === undefined) return null;
+
+  return {
+    taskId: task?.id ?? null,
+    name,
+    status: (task ?? feature)?.status ?? null,
+    progress: task?.progress ?? null,
+    feature: feature
+      ? { id: feature.id, name: feature.name, kind: feature.kind, lengthM: feature.lengthM }
+      : null,
+    lastBuiltLengthM: getLatestBuiltLength(db, projectId, {
+      taskId: task?.id,
+      featureId: feature?.id,
+    }),
+    correctedReport: correctedReport ?? null,
+  };
+}
+
+export function findFeatureGeometry(db: Database, featureId: string): Geometry | null {
+  return (findRow(db, 'feature', featureId)?.geometry as Geometry | undefined) ?? null;
+}
+
+/** SQLite's LIKE folds only ASCII, so each letter becomes a GLOB class of both its cases. */
+function createGlobPattern(search: string): string {
+  const classes = Array.from(search, (character) =>
+    character === '^' || character === ']'
+      ? character
+      : `[${character.toLowerCase()}${character.toUpperCase()}]`,
+  );
+  return `*${classes.join('')}*`;
+}
+
+/** Squared distance to the feature's bounding box, in degrees of latitude. */
+function getBoxDistance([lon, lat]: Position): SQL {
+  const longitudeScale = Math.cos((lat * Math.PI) / 180);
+  const east = sql`(max(${features.minLon} - ${lon}, ${lon} - ${features.maxLon}, 0) * ${longitudeScale})`;
+  const north = sql`max(${features.minLat} - ${lat}, ${lat} - ${features.maxLat}, 0)`;
+  return sql`${east} * ${east} + ${north} * ${north}`;
+}
+
+/** Nearest first, or by due date without an `origin`. Tasks without a feature come last. */
+export function listTaskChoices(
+  db: Database,
+  projectId: string,
+  { userId, isAssigned, origin, search, limit }: TaskChoiceFilter,
+): TaskChoice[] {
+  const pattern = createGlobPattern(search);
+  const rows = db
+    .select({
+      id: tasks.id,
+      title: tasks.title,
+      status: tasks.status,
+      featureId: features.id,
+      featureName: features.name,
+    })
+    .from(tasks)
+    .leftJoin(features, eq(features.id, tasks.featureId))
+    .where(
+      and(
+        eq(tasks.projectId, projectId),
+        isAssigned
+          ? eq(tasks.assigneeId, userId)
+          : or(isNull(tasks.assigneeId), ne(tasks.assigneeId, userId)),
+        search
+          ? sql`(${tasks.title} glob ${pattern} or ${features.name} glob ${pattern})`
+          : ne(tasks.status, 'done'),
+      ),
+    )
+    .orderBy(sql`${origin ? getBoxDistance(origin) : tasks.dueDate} nulls last`, tasks.title)
+    .limit(limit)
+    .all();
+
+  // The box distance selects the candidates; only those get the exact distance to their geometry.
+  return rows
+    .map(({ featureId, ...task }) => {
+      const geometry = origin && featureId ? findFeatureGeometry(db, featureId) : null;
+      return { ...task, distanceM: origin && geometry && getDistanceToGeometryM(origin, geometry) };
+    })
+    .sort((a, b) => (a.distanceM ?? Number.MAX_VALUE) - (b.distanceM ?? Number.MAX_VALUE));
+}
+
+export function listDraftValues<Value>(db: Database, keyPrefix: string): Value[] {
+  return db
+    .select({ value: keyValues.value })
+    .from(keyValues)
+    .where(like(keyValues.key, `${keyPrefix}%`))
+    .all()
+    .map((row) => row.value as Value);
+}

@@ -1,0 +1,21 @@
+export const camera = {
+  takePhoto: 'Take photo',
+  torchOn: 'Turn the light on',
+  torchOff: 'Turn the light off',
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  limitReached: 'You have reached the limit of {{count}} photos.',
+  notSaved: 'This photo was not saved',
+  allow: 'Allow camera',
+  deniedTitle: 'The camera is turned off',
+  deniedMessage: 'Allow Trenchline to use the camera to take photos on site.',
+  failedTitle: 'The camera did not start',
+  failedMessage: 'Close other apps that use the camera and try again.',
+  gps: {
+    on: 'GPS',
+    good: 'GPS ±{{accuracy}}',
+    weak: 'Weak GPS ±{{accuracy}}',
+    searching: 'Looking for GPS',
+    off: 'No position',
+  },
+} as const;
