@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { countCodePoints, normalizeText } from '@/domain/text';
+
 import { i18n, resolveLanguage } from '.';
 import { parseDecimal } from './decimal';
 import { getFormatter } from './format';
@@ -55,6 +57,26 @@ export function createDecimalSchema<Output extends number | null>(
       return z.NEVER;
     })
     .pipe(valueSchema);
+}
+
+/** Normalizes text as it is stored and measures its length as the server does. */
+export function createTextSchema({
+  minLength = 0,
+  maxLength,
+}: {
+  minLength?: number;
+  maxLength: number;
+}) {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .superRefine((text, context) => {
+      const length = countCodePoints(text);
+      if (length < minLength)
+        context.addIssue({ code: 'too_small', origin: 'string', minimum: minLength, input: text });
+      if (length > maxLength)
+        context.addIssue({ code: 'too_big', origin: 'string', maximum: maxLength, input: text });
+    });
 }
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());

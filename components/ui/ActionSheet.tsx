@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
@@ -27,12 +28,15 @@ interface ActionSheetProps {
   /** `false` entries are skipped, so an action can be conditional. */
   actions: readonly (SheetAction | false)[];
   onClose(): void;
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** Closes itself, then runs the chosen action. */
-export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, onClose, children, ...sheetProps }: ActionSheetProps) {
   return (
     <Sheet onClose={onClose} {...sheetProps}>
+      {children}
       <View>
         {actions
           .filter((action) => action !== false)

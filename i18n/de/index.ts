@@ -1,5 +1,14 @@
+export { auth } from './auth';
 export { camera } from './camera';
+export { common } from './common';
+export { errors } from './errors';
 export { links } from './links';
 export { map } from './map';
+export { members } from './members';
 export { model } from './model';
+export { navigation } from './navigation';
+export { projects } from './projects';
 export { report } from './report';
+export { settings } from './settings';
+export { sync } from './sync';
+export { validation } from './validation';

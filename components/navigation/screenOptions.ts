@@ -1,0 +1,6 @@
+import { colors } from '@/constants/theme';
+
+export const STACK_SCREEN_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.page },
+};

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useProjectSyncPill } from '@/components/navigation/ProjectSyncBadge';
+import {
+  Card,
+  FigureRow,
+  IconButton,
+  Pill,
+  ProgressBar,
+  Skeleton,
+  SkeletonGroup,
+  StatusPill,
+  Text,
+} from '@/components/ui';
+import type { ProjectSummary } from '@/db/queries/projects';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { ProjectCover } from './ProjectCover';
+
+interface ProjectCardProps {
+  project: ProjectSummary;
+  onOpenMenu(): void;
+}
+
+export function ProjectCard({ project, onOpenMenu }: ProjectCardProps) {
+  const { t } = useTranslation();
+  const { formatCompactLength, formatNumber, formatPercent, formatShortDate } = useFormatter();
+  const syncPill = useProjectSyncPill(project.id);
+  const period = project.endDate
+    ? t('projects.until', { date: formatShortDate(project.endDate) })
+    : t('projects.from', { date: formatShortDate(project.startDate) });
+
+  return (
+    <View className="pb-3.5">
+      <Card onPress={() => router.navigate(`/projects/${project.id}/map`)}>
+        <ProjectCover projectId={project.id} sector={project.sector} />
+        <View className="gap-3 px-4 pb-4 pt-3">
+          <View>
+            <Text variant="title" numberOfLines={2}>
+              {project.name}
+            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="callout" color="muted">
+                {`${t(`common.sector.${project.sector}`)} · ${period}`}
+              </Text>
+              <Pill {...syncPill} />
+            </View>
+          </View>
+          <FigureRow
+            figures={[
+              { label: t('projects.progress'), value: formatPercent(project.progress) },
+              { label: t('projects.built'), value: formatCompactLength(project.builtLengthM) },
+              {
+                label: t('projects.overdue'),
+                value: formatNumber(project.overdueCount),
+                color: project.overdueCount > 0 ? 'danger' : 'ink',
+              },
+            ]}
+          />
+          <ProgressBar label={t('projects.progress')} percent={project.progress} />
+        </View>
+        <View className="absolute left-3 top-3 rounded-full border border-card">
+          <StatusPill status={project.status} />
+        </View>
+      </Card>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('navigation.menu.title')}
+        onPress={onOpenMenu}
+        className="absolute right-2.5 top-2.5"
+      />
+    </View>
+  );
+}
+
+export function ProjectListSkeleton() {
+  return (
+    <SkeletonGroup>
+      {[0, 1].map((index) => (
+        <Card key={index} className="mb-3.5 gap-3 p-4">
+          <Skeleton className="h-28" />
+          <Skeleton className="h-6 w-3/5" />
+          <Skeleton className="h-4 w-2/5" />
+          <Skeleton className="h-12" />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}

@@ -1,0 +1,42 @@
+export const auth = {
+  signIn: 'Sign in',
+  tagline: 'Your projects, routes and reports, with or without a signal.',
+  email: 'Email',
+  emailPlaceholder: 'name@company.com',
+  password: 'Password',
+  requestLink: 'Email me a sign-in link',
+  linkHint: 'Invited, or forgot your password? The link signs you in without one.',
+  offline: 'No signal. You need a connection to sign in.',
+  expired: 'Please sign in again. Your unsent work is still on this phone.',
+  linkSent: {
+    title: 'Check your email',
+    message:
+      'If {{email}} has an account, a sign-in link is on its way. Open it on this phone. It works once.',
+    resend: 'Send it again',
+    resent: 'Link sent again',
+  },
+  backToSignIn: 'Back to sign-in',
+  link: {
+    verifying: 'Signing you in…',
+    expiredTitle: 'This link has expired',
+    expiredMessage: 'A sign-in link works once, and only for a short time.',
+    requestNew: 'Request a new link',
+    failedTitle: 'We could not sign you in',
+    signedInTitle: 'You are already signed in',
+    signedInMessage:
+      'This phone is signed in as {{email}}. If the link is for someone else, your unsent work stays here until you sign in again.',
+    useLink: 'Sign in with this link',
+    staySignedIn: 'Stay signed in',
+    signedIn: 'You are signed in',
+    setPassword: 'Set a new password',
+  },
+  welcome: {
+    title: 'Welcome',
+    message: 'Tell your team who you are, and choose a password for next time.',
+    skip: 'Do this later',
+  },
+  name: 'Your name',
+  nameHint: 'Shown on your reports and comments.',
+  newPassword: 'New password',
+  passwordHint: 'At least {{count}} characters.',
+} as const;

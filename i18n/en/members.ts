@@ -1,0 +1,53 @@
+export const members = {
+  title: 'Members',
+  invite: 'Invite',
+  inviteTitle: 'Invite a member',
+  inviteHint: 'They get an email with a sign-in link.',
+  sendInvitation: 'Send invitation',
+  invited: 'Invitation on its way',
+  invitedOffline: 'The invitation is sent when you are online',
+  role: 'Role',
+  you: '{{name}} (you)',
+  section: {
+    manager: 'Managers',
+    field: 'Field workers',
+    viewer: 'Viewers',
+    invited: 'Invited',
+  },
+  roleDescription: {
+    manager: 'Plans, assigns and reviews work, and manages members.',
+    field: 'Reports progress and takes photos and scans.',
+    viewer: 'Reads everything and can comment.',
+  },
+  aloneHint: 'Invite your crew and your client to work on this project with you.',
+  notSent: 'Not sent yet',
+  resend: 'Resend',
+  resendTo: 'Resend invitation to {{email}}',
+  resent: 'Invitation sent again',
+  saveRole: 'Change role',
+  roleChanged: 'Role changed. It applies at their next sync.',
+  ownRole: {
+    title: 'Give up managing this project?',
+    message: 'Only another manager can make you a manager again.',
+  },
+  removal: {
+    action: 'Remove from project',
+    title: 'Remove {{name}}?',
+    lastSynced: 'Last synced {{time}}.',
+    neverSynced: 'They have never synced this project.',
+    unknownSync: 'Their last sync could not be checked.',
+    consequence:
+      'The project is wiped from their phone, including work they have not sent yet. Reports already sent stay.',
+    removed: 'Member removed',
+  },
+  leave: {
+    action: 'Leave project',
+    title: 'Leave this project?',
+    message: 'The project is wiped from this phone, including work you have not sent yet.',
+  },
+  withdrawal: {
+    action: 'Withdraw invitation',
+    title: 'Withdraw the invitation to {{name}}?',
+    withdrawn: 'Invitation withdrawn',
+  },
+} as const;
