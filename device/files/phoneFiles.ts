@@ -40,11 +40,11 @@ function moveFile(source: File, path: string): Promise<void> {
   );
 }
 
-/** Calls `use` with a path in the cache directory, and deletes what it leaves there. */
-export async function withTemporaryFile<T>(use: (file: File) => Promise<T>): Promise<T> {
+/** Calls `operation` with a path in the cache directory, and deletes what it leaves there. */
+export async function withTemporaryFile<T>(operation: (file: File) => Promise<T>): Promise<T> {
   const name = randomUUID();
   try {
-    return await use(new File(Paths.cache, name));
+    return await operation(new File(Paths.cache, name));
   } finally {
     // move() changes the URI of a File, so the leftover is looked up by name.
     const leftover = new File(Paths.cache, name);
