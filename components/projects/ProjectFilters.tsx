@@ -60,7 +60,7 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
       <View>
         <Text variant="callout" color="muted" numberOfLines={1}>
           {t(`projects.greeting.${getDayPeriod(new Date().getHours())}`, {
-            name: displayName.split(' ')[0],
+            name: displayName.split(' ')[0] ?? '',
           })}
         </Text>
         <Text role="heading" variant="display">

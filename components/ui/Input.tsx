@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -16,7 +16,7 @@ export interface InputProps extends TextInputProps {
   trailing?: ReactNode;
   /** The minimum height of a multiline input. */
   minHeight?: number;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 /** The box of a text field, without a visible label. */

@@ -10,6 +10,7 @@ export * from './DateField';
 export * from './EmptyState';
 export * from './Field';
 export * from './FigureRow';
+export * from './FormSheet';
 export * from './Icon';
 export * from './IconButton';
 export * from './Input';

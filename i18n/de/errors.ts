@@ -38,7 +38,8 @@ export const errors: Translation<typeof english> = {
   file_conflict: 'Der Server hat bereits eine andere Fassung dieser Datei.',
   file_not_found: 'Diese Datei gibt es nicht mehr.',
   file_not_uploaded: 'Diese Datei ist vom Telefon des Absenders noch nicht angekommen.',
-  disk_full: 'Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
+  disk_full:
+    'Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut. Bereits Gespeichertes bleibt erhalten.',
   unsupported_photo:
     'Dieses Foto kann Trenchline nicht verwenden. Wählen Sie eine JPEG-, PNG-, HEIC-, WebP- oder TIFF-Datei.',
   photo_too_large: 'Dieses Foto ist größer als 200 MB.',

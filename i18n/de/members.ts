@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export const members: Translation<typeof english> = {
   title: 'Mitglieder',
-  invite: 'Einladen',
   inviteTitle: 'Mitglied einladen',
   inviteHint: 'Die Person erhält eine E-Mail mit einem Anmeldelink.',
   sendInvitation: 'Einladung senden',

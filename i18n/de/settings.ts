@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const settings: Translation<typeof english> = {
   title: 'Sync & Einstellungen',
   account: 'Konto',
+  changeName: 'Namen ändern',
   nameSaved: 'Name gespeichert',
   password: {
     change: 'Passwort ändern',

@@ -29,9 +29,9 @@ export const sync: Translation<typeof english> = {
     emptyMessage: 'Auf diesem Telefon wartet nichts.',
   },
   operation: {
-    create: '{{entity}}, {{label}}',
-    update: '{{entity}} geändert, {{label}}',
-    delete: '{{entity}} gelöscht, {{label}}',
+    create: '{{entity}}',
+    update: '{{entity}} geändert',
+    delete: '{{entity}} gelöscht',
   },
   entity: {
     project: 'Projekt',
@@ -78,6 +78,8 @@ export const sync: Translation<typeof english> = {
     title: 'Von jemand anderem gelöscht',
     message:
       '„{{label}}“ wurde gelöscht, bevor Ihre Änderung ankam. Ihre Eingabe bleibt unter Sync & Einstellungen, bis Sie sie verwerfen.',
+    parentMessage:
+      'Der zugehörige Eintrag wurde inzwischen gelöscht. Ihre Eingabe bleibt unter Sync & Einstellungen, bis Sie sie verwerfen.',
     copyHint: 'Halten Sie den Text gedrückt, um ihn zu kopieren.',
     keep: 'Text behalten',
   },

@@ -34,7 +34,8 @@ export const errors = {
   file_conflict: 'The server already has a different version of this file.',
   file_not_found: 'This file no longer exists.',
   file_not_uploaded: 'This file has not arrived from the sender’s phone yet.',
-  disk_full: 'This phone’s storage is full. Free some space and try again.',
+  disk_full:
+    'Your phone’s storage is full. Free up some space and try again. Nothing you already saved is lost.',
   unsupported_photo:
     'This is not a photo that Trenchline can use. Choose a JPEG, PNG, HEIC, WebP or TIFF file.',
   photo_too_large: 'This photo is larger than 200 MB.',

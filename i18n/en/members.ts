@@ -1,6 +1,5 @@
 export const members = {
   title: 'Members',
-  invite: 'Invite',
   inviteTitle: 'Invite a member',
   inviteHint: 'They get an email with a sign-in link.',
   sendInvitation: 'Send invitation',

@@ -1,6 +1,7 @@
 export const settings = {
   title: 'Sync & settings',
   account: 'Account',
+  changeName: 'Change name',
   nameSaved: 'Name saved',
   password: {
     change: 'Change password',

@@ -26,9 +26,9 @@ export const sync = {
     emptyMessage: 'Nothing is waiting on this phone.',
   },
   operation: {
-    create: '{{entity}}, {{label}}',
-    update: '{{entity}} changed, {{label}}',
-    delete: '{{entity}} deleted, {{label}}',
+    create: '{{entity}}',
+    update: '{{entity}} changed',
+    delete: '{{entity}} deleted',
   },
   entity: {
     project: 'Project',
@@ -75,6 +75,8 @@ export const sync = {
     title: 'Deleted by someone else',
     message:
       '“{{label}}” was deleted before your change arrived. What you entered stays in Sync & settings until you discard it.',
+    parentMessage:
+      'What this belongs to was deleted before it arrived. What you entered stays in Sync & settings until you discard it.',
     copyHint: 'Press and hold the text to copy it.',
     keep: 'Keep my text',
   },

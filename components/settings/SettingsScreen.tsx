@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SyncSection } from '@/components/sync/SyncSection';
+import {
+  confirmAction,
+  ListRow,
+  ListSection,
+  Screen,
+  ScreenScroll,
+  showErrorToast,
+  StackHeader,
+  Text,
+} from '@/components/ui';
+import { useManualSync } from '@/hooks/useManualSync';
+import { useProjectSummaries } from '@/hooks/useProjects';
+import { useDevice, useServices } from '@/hooks/useServices';
+import { usePendingItems } from '@/hooks/useSync';
+
+import { AccountSection } from './AccountSection';
+import { StorageSection } from './StorageSection';
+
+function OfflineMapsSection() {
+  const { t } = useTranslation();
+  const { data: projects = [] } = useProjectSummaries();
+  if (projects.length === 0) return null;
+  return (
+    <ListSection title={t('settings.offlineMaps')}>
+      {projects.map(({ id, name }) => (
+        <ListRow
+          key={id}
+          icon="map-outline"
+          tone="success"
+          title={name}
+          onPress={() => router.push(`/projects/${id}/offline-maps`)}
+        />
+      ))}
+    </ListSection>
+  );
+}
+
+function SignOutSection() {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const { data: items = [] } = usePendingItems();
+
+  async function requestSignOut() {
+    const options =
+      items.length > 0
+        ? {
+            title: t('settings.signOut.unsentTitle', { count: items.length }),
+            message: t('settings.signOut.unsentMessage'),
+            confirmLabel: t('settings.signOut.anyway'),
+          }
+        : {
+            title: t('settings.signOut.title'),
+            message: t('settings.signOut.message'),
+            confirmLabel: t('settings.signOut.action'),
+          };
+    if (await confirmAction({ ...options, destructive: true })) {
+      await auth.signOut().catch(showErrorToast);
+    }
+  }
+
+  return (
+    <ListSection>
+      <ListRow
+        destructive
+        icon="log-out-outline"
+        title={t('settings.signOut.action')}
+        onPress={requestSignOut}
+      />
+    </ListSection>
+  );
+}
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const { config } = useDevice();
+  const refreshProps = useManualSync();
+  return (
+    <Screen>
+      <StackHeader title={t('settings.title')} />
+      <ScreenScroll {...refreshProps}>
+        <SyncSection />
+        <AccountSection />
+        <OfflineMapsSection />
+        <StorageSection />
+        <SignOutSection />
+        <Text variant="caption" color="muted" className="text-center">
+          {t('settings.version', { version: config.appVersion })}
+        </Text>
+      </ScreenScroll>
+    </Screen>
+  );
+}
