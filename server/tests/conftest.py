@@ -15,7 +15,7 @@ from redis import Redis
 from tests.databases import create_temporary_database
 from trenchline.database import get_engine
 
-pytest_plugins = ["tests.device_fixtures"]
+pytest_plugins = ["tests.mail.mailbox", "tests.device_fixtures"]
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 

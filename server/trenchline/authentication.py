@@ -24,20 +24,24 @@ class AccessClaims:
     session_id: UUID | None
 
 
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
 def create_access_token(user_id: UUID, session_id: UUID | None = None) -> str:
     settings = get_settings()
     expires_at = get_current_time() + timedelta(seconds=settings.access_token_lifetime_seconds)
     claims = {"sub": str(user_id), "aud": ACCESS_AUDIENCE, "exp": expires_at}
     if session_id is not None:
         claims["sid"] = str(session_id)
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), ALGORITHM)
 
 
 def verify_access_token(token: str) -> AccessClaims:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            get_signing_key(),
             algorithms=[ALGORITHM],
             audience=ACCESS_AUDIENCE,
             options={"require": ["sub", "exp"]},

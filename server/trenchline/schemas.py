@@ -3,6 +3,7 @@
 from datetime import UTC, datetime
 from typing import Annotated
 
+import email_validator
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -18,6 +19,10 @@ from pydantic.alias_generators import to_camel
 
 MIN_YEAR = 1900
 MAX_YEAR = 2999
+
+# Intranet and staging mail servers deliver to these domains.
+email_validator.SPECIAL_USE_DOMAIN_NAMES.remove("local")
+email_validator.SPECIAL_USE_DOMAIN_NAMES.remove("test")
 
 
 class Schema(BaseModel):

@@ -11,10 +11,9 @@ from sqlalchemy.orm import Session
 from trenchline.accounts.errors import SessionExpiredError
 from trenchline.accounts.models import AuthSession
 from trenchline.accounts.schemas import Account, SessionResponse
-from trenchline.authentication import ALGORITHM, create_access_token
+from trenchline.authentication import ALGORITHM, create_access_token, get_signing_key
 from trenchline.clock import get_current_time
 from trenchline.memberships.users import activate_memberships
-from trenchline.settings import get_settings
 from trenchline.users.models import User
 
 REFRESH_AUDIENCE = "refresh"
@@ -88,14 +87,14 @@ def _encode_refresh_token(auth_session: AuthSession) -> str:
         "sid": str(auth_session.id),
         "generation": auth_session.generation,
     }
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), ALGORITHM)
 
 
 def _decode_refresh_token(refresh_token: str) -> RefreshClaims | None:
     try:
         claims = jwt.decode(
             refresh_token,
-            get_settings().secret_key.get_secret_value(),
+            get_signing_key(),
             algorithms=[ALGORITHM],
             audience=REFRESH_AUDIENCE,
         )
