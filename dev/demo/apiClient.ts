@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosError, type AxiosInstance } from 'axios';
 import { createHash, randomUUID } from 'node:crypto';
 
 import type { EntityName } from '@/domain/entities';
@@ -39,8 +39,9 @@ export function createAccountClient(apiUrl: string, accessToken: string): AxiosI
     baseURL: apiUrl,
     headers: { Authorization: `Bearer ${accessToken}` },
   });
-  http.interceptors.response.use(undefined, ({ config, response, message }) => {
-    throw new Error(`${config.method} ${config.url}: ${message} ${JSON.stringify(response?.data)}`);
+  http.interceptors.response.use(undefined, (error: AxiosError) => {
+    const responseBody = JSON.stringify(error.response?.data);
+    throw new Error(`Request to ${error.config?.url} failed: ${error.message} ${responseBody}`);
   });
   return http;
 }
@@ -127,8 +128,8 @@ export async function createDocument(
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   const metadata = { name, mime, sizeBytes: bytes.length, sha256 };
   await account.http.post('/files', { id: fileRef, projectId, ...metadata });
-  await account.http.putForm(`/files/${fileRef}?offset=0`, {
-    chunk: new Blob([Buffer.from(bytes)]),
-  });
+  const form = new FormData();
+  form.append('chunk', new Blob([Buffer.from(bytes)]));
+  await account.http.put(`/files/${fileRef}?offset=0`, form);
   return createRow(account, projectId, 'document', { ...metadata, fileRef, ...payload });
 }
