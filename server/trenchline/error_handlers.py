@@ -43,6 +43,8 @@ def convert_exception(exception: BaseException) -> ApiError:
         case HTTPException(__cause__=RecursionError()):
             limit = sys.getrecursionlimit()
             return ValidationFailedError(f"body: JSON nesting exceeds the limit of {limit} levels")
+        case HTTPException(__cause__=ValueError()):
+            return ValidationFailedError("body: must be UTF-8 JSON with numbers of a valid size")
         case HTTPException():
             return _create_status_error(
                 HTTPStatus(exception.status_code), exception.detail, dict(exception.headers or {})

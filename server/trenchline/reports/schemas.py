@@ -1,10 +1,13 @@
+from typing import Self
 from uuid import UUID
 
-from pydantic import MISSING, Field
+from pydantic import MISSING, Field, model_validator
 
+from trenchline.features.models import FeatureStatus
 from trenchline.reports.models import LayingMethod, ReportStatus, ReviewState, Surface
 from trenchline.schemas import Latitude, Longitude, LongText, Metres, Percentage, Text, Timestamp
 from trenchline.sync.base_schemas import CreatePayload, ProjectRowSchema, UpdatePayload
+from trenchline.work.models import TaskStatus
 
 
 class FieldReportRow(ProjectRowSchema):
@@ -48,6 +51,15 @@ class FieldReportCreate(CreatePayload):
     captured_at: Timestamp | None = None
     photo_count: int = Field(default=0, ge=0, le=10_000)
     corrects_report_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def validate_status(self) -> Self:
+        if self.status is None or not (self.task_id or self.feature_id):
+            return self
+        allowed_statuses = list(TaskStatus if self.task_id else FeatureStatus)
+        if self.status not in allowed_statuses:
+            raise ValueError(f"status must be one of {', '.join(allowed_statuses)}")
+        return self
 
 
 class FieldReportUpdate(UpdatePayload):

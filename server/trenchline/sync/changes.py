@@ -8,7 +8,7 @@ takes a number of its own, so a page can end inside a large transaction.
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped, Session
+from sqlalchemy.orm import Session
 
 from trenchline.database import run_after_commit
 from trenchline.errors import MembershipRequiredError
@@ -17,7 +17,7 @@ from trenchline.projects.models import Project
 
 
 class SequencedRow(Protocol):
-    change_sequence: Mapped[int]
+    change_sequence: int
 
 
 def lock_project(session: Session, project_id: UUID) -> Project:

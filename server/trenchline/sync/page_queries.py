@@ -68,7 +68,7 @@ def build_rows_query(sources: list[RowSource]) -> Select[Any]:
     return select(*(_select_json_array(source).scalar_subquery() for source in sources))
 
 
-def _select_sequences(source: RowSource) -> Select[Any]:
+def _select_sequences(source: RowSource) -> Select[int, int]:
     json_bytes: ColumnElement[int] = literal_column("0")
     for column in source.table.c:
         if isinstance(column.type, JSON):
