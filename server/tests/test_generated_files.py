@@ -1,7 +1,7 @@
 from alembic import command
 from alembic.config import Config
 
-from tests.conftest import SERVER_DIRECTORY
+from tests.environment import SERVER_DIRECTORY
 from trenchline.api import render_openapi
 
 

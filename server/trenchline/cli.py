@@ -2,6 +2,7 @@ import click
 
 from trenchline.accounts.commands import create_manager
 from trenchline.api import render_openapi
+from trenchline.sync.commands import resync_devices
 
 
 @click.group()
@@ -16,3 +17,4 @@ def print_openapi() -> None:
 
 
 cli.add_command(create_manager)
+cli.add_command(resync_devices)
