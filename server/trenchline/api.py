@@ -11,6 +11,7 @@ from trenchline import client_config, health
 from trenchline.accounts.router import router as accounts_router
 from trenchline.error_handlers import register_error_handlers
 from trenchline.files.router import router as files_router
+from trenchline.imports.router import router as imports_router
 from trenchline.live.router import router as live_router
 from trenchline.memberships.router import router as members_router
 from trenchline.outbox.router import router as outbox_router
@@ -28,6 +29,7 @@ ROUTERS = [
     projects_router,
     outbox_router,
     sync_router,
+    imports_router,
 ]
 
 

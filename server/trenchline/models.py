@@ -6,6 +6,7 @@ import trenchline.exports.models
 import trenchline.features.models
 import trenchline.files.models
 import trenchline.history.models
+import trenchline.imports.models
 import trenchline.mail.models
 import trenchline.memberships.models
 import trenchline.outbox.models

@@ -9,7 +9,9 @@ from trenchline.settings import get_settings
 TASK_MODULES: list[str] = [
     "trenchline.models",
     "trenchline.accounts.tasks",
+    "trenchline.exports.tasks",
     "trenchline.files.tasks",
+    "trenchline.imports.tasks",
     "trenchline.mail.tasks",
 ]
 
@@ -17,6 +19,9 @@ SCHEDULES: dict[str, timedelta | crontab] = {
     "mail.send_pending_mail": timedelta(seconds=15),
     "files.requeue_thumbnails": timedelta(minutes=1),
     "files.remove_unneeded_files": crontab(minute="20"),
+    "imports.requeue_running_imports": timedelta(seconds=30),
+    "imports.remove_expired_imports": crontab(minute="30"),
+    "exports.requeue_unfinished_exports": timedelta(seconds=30),
     "accounts.delete_expired_rows": crontab(minute="40"),
 }
 

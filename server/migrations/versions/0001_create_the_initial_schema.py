@@ -245,6 +245,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "change_sequence", name=op.f("pk_history_entries")),
     )
     op.create_table(
+        "imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("crs", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "running", "needs_crs", "ready", "applied", "failed", "undone", name="importstate"
+            ),
+            nullable=False,
+        ),
+        sa.Column("step", sa.Enum("analyse", "apply", "undo", name="importstep"), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress", sa.Integer(), nullable=False),
+        sa.Column("error", sa.JSON(), nullable=True),
+        sa.Column("analysis", sa.JSON(), nullable=False),
+        sa.Column("options", sa.JSON(), nullable=True),
+        sa.Column("apply_result", sa.JSON(), nullable=True),
+        sa.Column("undo_result", sa.JSON(), nullable=True),
+        sa.Column("created_work_package_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_imports_project_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
+    )
+    op.create_index(op.f("ix_imports_project_id"), "imports", ["project_id"], unique=False)
+    op.create_index(
+        op.f("ix_imports_state"),
+        "imports",
+        ["state"],
+        unique=False,
+        postgresql_where=sa.text("state = 'running'"),
+    )
+    op.create_table(
         "magic_links",
         sa.Column("code_sha256", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -340,6 +382,37 @@ def upgrade() -> None:
         "work_packages",
         ["project_id", "change_sequence"],
         unique=False,
+    )
+    op.create_table(
+        "import_parts",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("layer_id", sa.Integer(), nullable=False),
+        sa.Column("layer_name", sa.Text(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("part_number", sa.Integer(), nullable=False),
+        sa.Column("attributes", sa.JSON(), nullable=False),
+        sa.Column("skip_reason", sa.Text(), nullable=True),
+        sa.Column("kind", sa.Enum("area", "route", "object", name="featurekind"), nullable=True),
+        sa.Column("geometry", sa.JSON(), nullable=True),
+        sa.Column("length_m", sa.Double(), nullable=True),
+        sa.Column("area_m2", sa.Double(), nullable=True),
+        sa.Column("feature_id", sa.Uuid(), nullable=True),
+        sa.Column("changes", sa.JSON(none_as_null=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["imports.id"],
+            name=op.f("fk_import_parts_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "position", name=op.f("pk_import_parts")),
+    )
+    op.create_index(
+        op.f("ix_import_parts_feature_id"),
+        "import_parts",
+        ["feature_id"],
+        unique=False,
+        postgresql_where=sa.text("feature_id IS NOT NULL"),
     )
     op.create_table(
         "pending_mails",
@@ -766,6 +839,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("progress", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("error_code", sa.Text(), nullable=True),
         sa.Column("file_ref", sa.Uuid(), nullable=True),
         sa.Column("file_name", sa.Text(), nullable=True),

@@ -46,6 +46,7 @@ class Export(ProjectRow):
     pdf_file_id: Mapped[UUID | None]
     state: Mapped[ExportState]
     progress: Mapped[int]
+    attempt_count: Mapped[int] = mapped_column(default=0)
     error_code: Mapped[str | None]
     file_ref: Mapped[UUID | None]
     file_name: Mapped[str | None]

@@ -1,13 +1,29 @@
 from functools import cache
+from typing import NamedTuple
+from uuid import UUID
 from zoneinfo import available_timezones
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from trenchline.errors import ValidationFailedError
 from trenchline.exports.models import Export, ExportState
 from trenchline.files.references import reject_file_of_other_project
+from trenchline.gis.crs import get_crs_code, require_crs
+from trenchline.jobs import enqueue_after_commit
+from trenchline.projects.models import Project
 from trenchline.sync.base_schemas import Values
 from trenchline.sync.change_set import ChangeSet
+from trenchline.sync.changes import lock_project_if_exists
+
+RUN_TASK_NAME = "exports.run_export"
 
 get_time_zone_names = cache(available_timezones)
+
+
+class LockedExport(NamedTuple):
+    project: Project
+    export: Export
 
 
 def create_export(changes: ChangeSet, values: Values) -> Export:
@@ -18,4 +34,17 @@ def create_export(changes: ChangeSet, values: Values) -> Export:
         raise ValidationFailedError("payload.timeZone: must be an IANA time zone name")
     if pdf_file_id := values["pdf_file_id"]:
         reject_file_of_other_project(changes.session, changes.project.id, pdf_file_id, "pdfFileId")
-    return changes.create(Export, values | {"state": ExportState.QUEUED, "progress": 0})
+    if values["crs"]:
+        values = values | {"crs": get_crs_code(require_crs(values["crs"]))}
+    initial_values = {"state": ExportState.QUEUED, "progress": 0, "attempt_count": 0}
+    export = changes.create(Export, values | initial_values)
+    enqueue_after_commit(changes.session, RUN_TASK_NAME, export.id)
+    return export
+
+
+def lock_export(session: Session, export_id: UUID) -> LockedExport | None:
+    """Lock the export's project. Return None if the export or the project has been deleted."""
+    project_id = session.scalar(select(Export.project_id).where(Export.id == export_id))
+    project = lock_project_if_exists(session, project_id) if project_id else None
+    export = session.get(Export, export_id)
+    return LockedExport(project, export) if project and export else None

@@ -1,0 +1,1 @@
+"""One reader per file format. `dispatch.read_source` picks the reader."""
