@@ -29,6 +29,10 @@ function createFormatter(language: Language) {
   const { tag, dateLocale, dayPattern, weekdayPattern } = LOCALES[language];
   const t = i18n.getFixedT(language);
   const numberFormats = new Map<number, Intl.NumberFormat>();
+  const centimeterFormat = new Intl.NumberFormat(tag, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
 
   function formatNumber(value: number, maximumFractionDigits = 0): string {
     const numberFormat =
@@ -109,6 +113,11 @@ function createFormatter(language: Language) {
     /** Always in metres: 186.4 m, 1,240 m. */
     formatLength(lengthM: number, maximumFractionDigits = Math.abs(lengthM) < 1000 ? 1 : 0) {
       return formatQuantity(lengthM, 'm', maximumFractionDigits);
+    },
+
+    /** 0.60 m: always to the centimetre. */
+    formatMeasurement(lengthM: number): string {
+      return `${centimeterFormat.format(lengthM)}${NO_BREAK_SPACE}m`;
     },
 
     /** 210 m, 2.4 km */

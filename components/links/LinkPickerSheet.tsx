@@ -75,7 +75,7 @@ function LinkPicker({ projectId, value, onChange, onClose, only }: LinkPickerPro
     <View className="shrink gap-2" style={{ height: height * SHEET_HEIGHT_RATIO }}>
       <SearchField label={t('links.search')} value={searchText} onChangeText={setSearchText} />
       {!only && (
-        <ChipGroup
+        <ChipGroup<LinkTarget>
           label={t('links.label')}
           options={TARGETS.map((value) => ({ value, label: t(`links.target.${value}`) }))}
           value={target}

@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: IconName;
   /** Shows only the icon; `label` remains the accessible name. */
   iconOnly?: boolean;
+  /** On a dark background the selected chip is blue instead of dark. */
+  onDark?: boolean;
   /** `radio` for one choice of several, `checkbox` for a toggle. */
   role?: 'button' | 'radio' | 'checkbox';
 }
@@ -25,10 +27,12 @@ export function Chip({
   count,
   icon,
   iconOnly = false,
+  onDark = false,
   role = 'button',
 }: ChipProps) {
   const { haptics } = useDevice();
   const color = selected ? 'white' : 'ink';
+  const selectedClassName = onDark ? 'border-primary bg-primary' : 'border-ink bg-ink';
   const text = count === undefined ? label : `${label} ${count}`;
   return (
     <Pressable
@@ -42,7 +46,7 @@ export function Chip({
       className="min-h-11 justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${selected ? 'border-ink bg-ink' : 'border-border bg-card'}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${selected ? selectedClassName : 'border-border bg-card'}`}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
         {!iconOnly && (

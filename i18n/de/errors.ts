@@ -43,4 +43,5 @@ export const errors: Translation<typeof english> = {
   unsupported_photo:
     'Dieses Foto kann Trenchline nicht verwenden. Wählen Sie eine JPEG-, PNG-, HEIC-, WebP- oder TIFF-Datei.',
   photo_too_large: 'Dieses Foto ist größer als 200 MB.',
+  series_too_large: 'Diese Serie hat 2 GB erreicht. Speichern Sie sie und beginnen Sie eine neue.',
 };

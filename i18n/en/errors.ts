@@ -39,4 +39,5 @@ export const errors = {
   unsupported_photo:
     'This is not a photo that Trenchline can use. Choose a JPEG, PNG, HEIC, WebP or TIFF file.',
   photo_too_large: 'This photo is larger than 200 MB.',
+  series_too_large: 'This series has reached 2 GB. Save it and start another.',
 } as const;

@@ -9,6 +9,7 @@ export { model } from './model';
 export { navigation } from './navigation';
 export { projects } from './projects';
 export { report } from './report';
+export { scan } from './scan';
 export { settings } from './settings';
 export { sync } from './sync';
 export { validation } from './validation';

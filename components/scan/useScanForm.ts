@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import type { Link } from '@/db/queries/links';
+import { useZodForm } from '@/hooks/useZodForm';
+
+export const MAX_SCAN_NAME_LENGTH = 160;
+
+const scanFormSchema = z.object({
+  name: z.string().trim().min(1).max(MAX_SCAN_NAME_LENGTH),
+  link: z.object({ featureId: z.string().nullable(), taskId: z.string().nullable() }),
+});
+
+export interface ScanFormValues {
+  name: string;
+  link: Link;
+}
+
+export function useScanForm({ name, link }: ScanFormValues) {
+  return useZodForm(scanFormSchema, { name, link });
+}
+
+export type ScanForm = ReturnType<typeof useScanForm>;
