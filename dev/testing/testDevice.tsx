@@ -21,6 +21,7 @@ export interface TestControls extends HeadlessControls {
   /** Requesting an `undetermined` permission grants it. */
   permissions: Record<'camera' | 'location', PermissionState>;
   emitFix(fix: LocationFix): void;
+  isWatchingPosition(): boolean;
 }
 
 export type TestDevice = Device & { controls: TestControls };
@@ -111,6 +112,7 @@ export function createTestDevice(options?: HeadlessDeviceOptions): TestDevice {
       ...headlessDevice.controls,
       permissions,
       emitFix: (fix) => fixListeners.forEach((listener) => listener(fix)),
+      isWatchingPosition: () => fixListeners.size > 0,
     },
   };
 }
