@@ -1,6 +1,7 @@
 import { and, eq, notExists, type SQL } from 'drizzle-orm';
 
 import type { EntityName, Fields, Operation } from '@/domain/entities';
+import { omitFields } from '@/domain/merge';
 
 import { ENTITY_TABLE_NAMES } from './entityTables';
 import { deleteEntityRows, findRow, isInList, upsertEntityRows } from './rows';
@@ -92,18 +93,31 @@ export function removeItemPatches(store: Store, itemIds: string[]): void {
   removePatches(store, isInList(rowPatches.itemId, itemIds));
 }
 
-/** Removes the patch on the item's own row. Its effects on other rows stay until they are pulled. */
-export function removeOwnPatch(store: Store, item: RowKey & { id: string }): void {
-  removePatches(store, and(eq(rowPatches.itemId, item.id), eq(rowPatches.entityId, item.entityId)));
+/** Removes `names` from what an item's patch sets on the item's own row. */
+export function omitPatchFields(store: Store, item: RowKey & { id: string }, names: string[]): void {
+  const condition = and(eq(rowPatches.itemId, item.id), eq(rowPatches.entityId, item.entityId));
+  const patch = store.db.select().from(rowPatches).where(condition).get();
+  if (!patch) return;
+  store.db.update(rowPatches).set({ fields: omitFields(patch.fields, names) }).where(condition).run();
+  rebuildRow(store, item);
 }
 
-/** Call after a completed pull, which includes the effects of every acknowledged item. */
-export function removeAcknowledgedPatches(store: Store, projectId: string): void {
-  const item = store.db
-    .select({ id: outboxItems.id })
-    .from(outboxItems)
-    .where(eq(outboxItems.id, rowPatches.itemId));
-  removePatches(store, and(eq(rowPatches.projectId, projectId), notExists(item)));
+function isAcknowledged(db: Database): SQL {
+  return notExists(db.select({ id: outboxItems.id }).from(outboxItems).where(eq(outboxItems.id, rowPatches.itemId)));
+}
+
+export function hasAcknowledgedPatches(db: Database, projectId: string): boolean {
+  const condition = and(eq(rowPatches.projectId, projectId), isAcknowledged(db));
+  return db.select({ itemId: rowPatches.itemId }).from(rowPatches).where(condition).limit(1).get() !== undefined;
+}
+
+/**
+ * Removes the patches whose items have left the outbox. Call it for a row that the server has just
+ * returned, and for a project after a completed pull: both include those items' effects.
+ */
+export function removeAcknowledgedPatches(store: Store, scope: { entityId: string } | { projectId: string }): void {
+  const isInScope = 'entityId' in scope ? eq(rowPatches.entityId, scope.entityId) : eq(rowPatches.projectId, scope.projectId);
+  removePatches(store, and(isInScope, isAcknowledged(store.db)));
 }
 
 /** Records the server's state of a patched row; `row` is null if the server deleted it. */

@@ -37,7 +37,6 @@ export function findConflictingFields(base: Fields, mine: Fields, theirs: Fields
   const names = Object.keys(mine).filter(
     (name) => !isEqualJson(theirs[name], base[name]) && !isEqualJson(theirs[name], mine[name]),
   );
-  return names.includes('geometry')
-    ? names
-    : names.filter((name) => !GEOMETRY_MEASURES.includes(name));
+  const measures = names.includes('geometry') ? GEOMETRY_MEASURES.filter((name) => name in mine) : [];
+  return [...names.filter((name) => !GEOMETRY_MEASURES.includes(name)), ...measures];
 }

@@ -1,4 +1,6 @@
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+/** The server strips these as whitespace, and `String.trim` does not. */
+const SEPARATOR_CONTROLS = /[\x1C-\x1F\x85]/g;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** Removes NUL and replaces lone surrogates, neither of which PostgreSQL can store. */
@@ -10,7 +12,7 @@ export function sanitizeText(text: string): string {
 
 /** The form in which text is stored: sanitized and trimmed. */
 export function normalizeText(text: string): string {
-  return sanitizeText(text).trim();
+  return sanitizeText(text).replace(SEPARATOR_CONTROLS, ' ').trim();
 }
 
 /** Length as the server measures it. `String.length` counts an emoji twice. */

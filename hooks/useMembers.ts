@@ -1,8 +1,11 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listMembers, listUsers } from '@/db/queries/members';
+import * as api from '@/services/api/generated';
 
 import { useLocalQuery } from './useLocalQuery';
+import { useServices } from './useServices';
 import { useCurrentUser } from './useSession';
 
 export function useMembers(projectId: string) {
@@ -25,4 +28,24 @@ export function useUserNames(): ReadonlyMap<string, string> {
     () => new Map([...(users ?? []), currentUser].map((user) => [user.id, user.displayName])),
     [users, currentUser],
   );
+}
+
+/** When each member last synced, by membership id. Needs the network. */
+export function useMemberSyncTimes(projectId: string) {
+  const { client } = useServices().api;
+  return useQuery({
+    queryKey: ['memberSyncTimes', projectId],
+    queryFn: async () => {
+      const { data } = await api.listMembers({ client, path: { projectId } });
+      return new Map(data.map((member) => [member.id, member.lastSyncedAt]));
+    },
+    meta: { tables: ['memberships'] },
+  });
+}
+
+export function useResendInvitation(projectId: string) {
+  const { client } = useServices().api;
+  return useMutation({
+    mutationFn: (membershipId: string) => api.resendInvitation({ client, path: { projectId, membershipId } }),
+  });
 }

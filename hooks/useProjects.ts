@@ -7,7 +7,7 @@ import { useLocalQuery } from './useLocalQuery';
 export function useProject(projectId: string) {
   return useLocalQuery({
     queryKey: ['project', projectId],
-    tables: ['projects', 'projectStates'],
+    tables: ['projects'],
     queryFn: (db) => findProject(db, projectId),
   });
 }
@@ -16,7 +16,7 @@ export function useProjectSummaries() {
   const today = getLocalDate();
   return useLocalQuery({
     queryKey: ['projectSummaries', today],
-    tables: ['projects', 'projectStates', 'tasks', 'fieldReports', 'features'],
+    tables: ['projects', 'tasks', 'fieldReports', 'features'],
     queryFn: (db) => listProjectSummaries(db, today),
     keepPrevious: true,
   });

@@ -1,7 +1,7 @@
 import { openStore } from '@/db/openStore';
 import type { HeadlessDevice } from '@/device/types';
 
-import { networkTransport, type Transport } from './api/http';
+import { networkTransport, type Transport } from './api/client';
 import { AuthService } from './auth/authService';
 import { createUserServices, type UserServices } from './createUserServices';
 import { createNetworkState } from './networkState';
@@ -14,16 +14,16 @@ export function createServices(device: HeadlessDevice, transport: Transport = ne
   // Databases stay open after sign-out, because requests and screens may still be finishing.
   const servicesByUserId = new Map<string, UserServices>();
 
-  const auth = new AuthService({
+  const auth: AuthService = new AuthService({
     device,
     transport,
-    async openUserServices(user) {
+    async openUserServices(user, authorize) {
       queryClient.clear();
       let userServices = servicesByUserId.get(user.id);
       if (!userServices) {
         const store = await openStore(device.database, user.id);
         store.subscribe((tables) => void invalidateTables(queryClient, tables));
-        userServices = createUserServices({ device, store, user });
+        userServices = createUserServices({ device, transport, network, store, user, authorize, refreshUser: () => auth.refreshUser() });
         servicesByUserId.set(user.id, userServices);
       }
       return userServices;
@@ -31,7 +31,16 @@ export function createServices(device: HeadlessDevice, transport: Transport = ne
   });
   void auth.restoreSession();
 
-  return { auth, queryClient, network };
+  device.backgroundTask.defineTask(async () => {
+    await auth.restoreSession();
+    await auth.state.getState().userServices?.sync.syncWithFiles();
+  });
+  // The keychain may have been locked when the system launched the app in the background.
+  device.appState.subscribe((isActive) => {
+    if (isActive) void auth.restoreSession();
+  });
+
+  return { auth, api: { client: auth.client }, queryClient, network };
 }
 
 export type Services = ReturnType<typeof createServices>;

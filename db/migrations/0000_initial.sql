@@ -303,6 +303,7 @@ CREATE TABLE `outboxItems` (
 	`lastError` text,
 	`baseVersion` integer,
 	`baseValues` text DEFAULT '{}' NOT NULL,
+	`conflictFields` text DEFAULT '[]' NOT NULL,
 	`payload` text NOT NULL
 );
 --> statement-breakpoint
@@ -319,7 +320,8 @@ CREATE TABLE `projectStates` (
 	`role` text NOT NULL,
 	`cursor` integer DEFAULT 0 NOT NULL,
 	`historyCursor` integer DEFAULT 0 NOT NULL,
-	`serverCursor` integer,
+	`serverCursor` integer DEFAULT 0 NOT NULL,
+	`historySyncedCursor` integer DEFAULT 0 NOT NULL,
 	`lastSyncedAt` text,
 	`keepsPlansOffline` integer DEFAULT false NOT NULL
 );

@@ -8,8 +8,10 @@ export const projectStates = sqliteTable('projectStates', {
   role: text().$type<Role>().notNull(),
   cursor: integer().notNull().default(0),
   historyCursor: integer().notNull().default(0),
-  /** Latest cursor that the server reported; null until the server has listed the project. */
-  serverCursor: integer(),
+  /** Latest cursor that the server reported. */
+  serverCursor: integer().notNull().default(0),
+  /** The `cursor` up to which the history is complete. */
+  historySyncedCursor: integer().notNull().default(0),
   /** Null until the first pull has completed. */
   lastSyncedAt: text(),
   keepsPlansOffline: integer({ mode: 'boolean' }).notNull().default(false),
@@ -36,6 +38,8 @@ export const outboxItems = sqliteTable(
     baseVersion: integer(),
     /** Values that the payload's fields had before an update. */
     baseValues: text({ mode: 'json' }).$type<Fields>().notNull().default({}),
+    /** Fields of an update that are withheld from requests until the user resolves them. */
+    conflictFields: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
     payload: text({ mode: 'json' }).$type<Fields>().notNull(),
   },
   (table) => [
@@ -113,7 +117,7 @@ export const uploads = sqliteTable(
     sha256: text().notNull(),
     createdAt: text().notNull(),
     state: text().$type<'pending' | 'failed'>().notNull().default('pending'),
-    /** The server's offset after the last response. */
+    /** The highest offset that the server has reported. */
     sentBytes: integer().notNull().default(0),
     /** Consecutive failures without progress. */
     attempts: integer().notNull().default(0),

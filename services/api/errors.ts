@@ -1,11 +1,22 @@
-/** Codes that the app assigns to failures without an error response from the server. */
+/** The codes that the data layer assigns or acts on. */
 export const ErrorCode = {
   /** No connection, or a response from something else, such as a captive portal. */
   unreachable: 'unreachable',
   timeout: 'timeout',
+  /** The connection broke during a file transfer. */
+  connectionLost: 'connection_lost',
   serverError: 'server_error',
   signedOut: 'signed_out',
   payloadTooLarge: 'payload_too_large',
+  unexpected: 'unexpected',
+  cancelled: 'cancelled',
+  /** The local file is gone or its content has changed. */
+  fileDamaged: 'file_damaged',
+  checksumMismatch: 'checksum_mismatch',
+  entityDeleted: 'entity_deleted',
+  fileNotFound: 'file_not_found',
+  membershipRequired: 'membership_required',
+  sessionExpired: 'session_expired',
 } as const;
 
 export class ApiError extends Error {

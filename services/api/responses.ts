@@ -6,7 +6,8 @@ const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
-function parseJson(text: string): unknown {
+/** Returns undefined if `text` is not JSON. */
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

@@ -1,13 +1,15 @@
-import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
 import type { HeadlessDevice } from '@/device/types';
 import { normalizeText } from '@/domain/text';
 
-import { createHttp, type Authorize, type Transport } from '../api/http';
+import { createApiClient, type Authorize, type Transport } from '../api/client';
+import * as api from '../api/generated';
+import type { Client } from '../api/generated/client';
+import { zAccount, zSessionResponse } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
 import type { UserServices } from '../createUserServices';
-import { sessionSchema, userSchema, type CurrentUser, type Session } from './session';
+import type { CurrentUser, Session } from './session';
 import { TokenManager } from './tokens';
 
 export interface AuthState {
@@ -25,6 +27,10 @@ interface AuthOptions {
   openUserServices(user: CurrentUser, authorize: Authorize): Promise<UserServices>;
 }
 
+async function readSession(response: Promise<{ data: unknown }>): Promise<Session> {
+  return validateResponse(zSessionResponse, (await response).data);
+}
+
 export class AuthService {
   readonly state = createStore<AuthState>(() => ({
     status: 'loading',
@@ -33,8 +39,8 @@ export class AuthService {
     userServices: null,
   }));
   /** Sends requests as whoever is signed in. */
-  readonly http: AxiosInstance;
-  private readonly anonymousHttp: AxiosInstance;
+  readonly client: Client;
+  private readonly anonymousClient: Client;
   private readonly tokens: TokenManager;
   private restoration: Promise<void> | null = null;
 
@@ -42,12 +48,12 @@ export class AuthService {
     const { device, transport } = options;
     this.tokens = new TokenManager({
       secureStore: device.secureStore,
-      requestRefresh: (refreshToken) => this.requestSession('/auth/refresh', { refreshToken }),
+      requestRefresh: (refreshToken) => readSession(api.refreshSession({ client: this.anonymousClient, body: { refreshToken } })),
       onRefresh: ({ user }) => this.state.setState({ user }),
       onExpire: () => this.endSession({ hasExpired: true }),
     });
-    this.anonymousHttp = createHttp(device.config.apiUrl, transport);
-    this.http = createHttp(device.config.apiUrl, transport, (send) =>
+    this.anonymousClient = createApiClient(device.config.apiUrl, transport);
+    this.client = createApiClient(device.config.apiUrl, transport, (send) =>
       this.tokens.authorize(this.state.getState().user?.id, send),
     );
   }
@@ -68,17 +74,18 @@ export class AuthService {
   }
 
   async signIn(email: string, password: string): Promise<void> {
-    await this.replaceSession(
-      await this.requestSession('/auth/login', { email: normalizeText(email), password }),
-    );
+    const body = { email: normalizeText(email), password };
+ await this.replaceSession(await readSession(api.login({ client: this.anonymousClient, body })));
   }
 
-  async requestMagicLink(email: string, language: 'en' | 'de'): Promise<void> {
-    await this.anonymousHttp.post('/auth/magic', { email: normalizeText(email), language });
+  async requestMagicLink(email: string, language: api.Language): Promise<void> {
+    const body = { email: normalizeText(email), language };
+await api.requestMagicLink({ client: this.anonymousClient, body });
   }
 
   async signInWithMagicLink(code: string): Promise<void> {
-    await this.replaceSession(await this.requestSession('/auth/magic/verify', { code }));
+    const response = api.verifyMagicLink({ client: this.anonymousClient, body: { code } });
+await this.replaceSession(await readSession(response));
   }
 
   /** Keeps the user's database and outbox for their next sign-in. Works offline. */
@@ -94,32 +101,28 @@ export class AuthService {
     language,
   }: {
     displayName?: string;
-    language?: 'en' | 'de';
+    language?: api.Language;
   }): Promise<void> {
     const body = { displayName: displayName && normalizeText(displayName), language };
-    await this.saveUser((await this.http.patch('/me', body)).data);
+    await this.saveUser(await api.updateMe({ client: this.client, body }));
   }
 
-  async changePassword(body: { currentPassword?: string; newPassword: string }): Promise<void> {
-    await this.saveUser((await this.http.put('/me/password', body)).data);
+  async changePassword(body: api.PasswordChange): Promise<void> {
+    await this.saveUser(await api.changePassword({ client: this.client, body }));
   }
 
   /** Picks up changes made elsewhere, such as the right to create projects. */
   async refreshUser(): Promise<void> {
-    await this.saveUser((await this.http.get('/me')).data);
-  }
-
-  private async requestSession(url: string, body: object): Promise<Session> {
-    return validateResponse(sessionSchema, (await this.anonymousHttp.post(url, body)).data);
+    await this.saveUser(await api.getMe({ client: this.client }));
   }
 
   private revokeSession({ refreshToken }: Session): void {
     // Offline this fails; the token has left the device and expires on the server.
-    this.anonymousHttp.post('/auth/logout', { refreshToken }).catch(() => undefined);
+    api.logout({ client: this.anonymousClient, body: { refreshToken } }).catch(() => undefined);
   }
 
-  private async saveUser(body: unknown): Promise<void> {
-    const user = validateResponse(userSchema, body);
+  private async saveUser(response: { data: unknown }): Promise<void> {
+    const user = validateResponse(zAccount, response.data);
     const session = this.tokens.getSession();
     if (session?.user.id !== user.id) return;
     this.state.setState({ user });
@@ -142,7 +145,7 @@ export class AuthService {
   }
 
   private endSession({ hasExpired }: { hasExpired: boolean }): void {
-    this.state.getState().userServices?.stop();
+    void this.state.getState().userServices?.stop();
     this.state.setState({ status: 'signedOut', user: null, hasExpired, userServices: null });
   }
 }

@@ -3,7 +3,7 @@ import { jwtDecode } from 'jwt-decode';
 import type { KeyValueStore } from '@/device/storage/types';
 
 import { ApiError, ErrorCode, hasErrorCode } from '../api/errors';
-import { sessionSchema, type Session } from './session';
+import type { Session } from './session';
 
 const SESSION_KEY = 'session';
 const EXPIRY_MARGIN_MS = 30_000;
@@ -36,7 +36,7 @@ export class TokenManager {
 
   async loadSession(): Promise<Session | null> {
     const text = await this.options.secureStore.getItem(SESSION_KEY);
-    this.session = text === null ? null : sessionSchema.parse(JSON.parse(text));
+    this.session = text === null ? null : (JSON.parse(text) as Session);
     return this.session;
   }
 
@@ -96,7 +96,7 @@ export class TokenManager {
     try {
       session = await this.options.requestRefresh(refreshToken);
     } catch (error) {
-      if (hasErrorCode(error, 'session_expired') && isCurrent()) {
+      if (hasErrorCode(error, ErrorCode.sessionExpired) && isCurrent()) {
         await this.clearSession();
         this.options.onExpire();
       }

@@ -36,6 +36,19 @@ export class FileStore {
     return `${this.getUserDirectory()}/projects/${projectId}`;
   }
 
+  /** Thumbnails and partial downloads. */
+  getCacheDirectory(projectId: string): string {
+    return `${this.getProjectDirectory(projectId)}/cache`;
+  }
+
+  getUnsentArchivePath(): string {
+    return `${this.getUserDirectory()}/unsent.zip`;
+  }
+
+  removeProjectDirectory(projectId: string): Promise<void> {
+    return this.device.files.remove(this.getProjectDirectory(projectId));
+  }
+
   getFilePath(projectId: string, fileId: string, name: string): string {
     return `${this.getProjectDirectory(projectId)}/files/${fileId}${getSafeExtension(name)}`;
   }

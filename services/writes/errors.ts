@@ -6,3 +6,12 @@ export class RowNotFoundError extends Error {
     super(`${entity} ${id} does not exist on this device`);
   }
 }
+
+export class InvalidPayloadError extends Error {
+  override name = 'InvalidPayloadError';
+  readonly code = 'invalid_payload';
+
+  constructor(entity: string, details: string) {
+    super(`Invalid ${entity} payload: ${details}`);
+  }
+}

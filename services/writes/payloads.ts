@@ -1,21 +1,56 @@
-import type { EntityRows } from '@/db/types';
-import type { EntityName } from '@/domain/entities';
+import { z } from 'zod';
 
-interface RequiredFields {
-  project: 'name' | 'sector' | 'startDate';
-  membership: 'invitedEmail' | 'role';
-  feature: 'kind' | 'name' | 'geometry';
-  unit: 'featureId' | 'name';
-  workPackage: 'name';
-  task: 'workPackageId' | 'title';
-  fieldReport: never;
-  comment: 'taskId' | 'body';
-  document: 'folder' | 'name' | 'mime' | 'sizeBytes' | 'fileRef';
-  scan: 'documentId' | 'format' | 'capturedAt';
-  measurement: 'scanId' | 'kind' | 'start' | 'end' | 'valueM';
-  export: 'kind';
+import type { EntityName, Fields } from '@/domain/entities';
+import { normalizeJson } from '@/domain/text';
+
+import type { OutboxItem } from '../api/generated';
+import * as schemas from '../api/generated/zod.gen';
+import { InvalidPayloadError } from './errors';
+
+const CREATE_SCHEMAS = {
+  project: schemas.zProjectCreate,
+  membership: schemas.zMembershipCreate,
+  feature: schemas.zFeatureCreate,
+  unit: schemas.zUnitCreate,
+  workPackage: schemas.zWorkPackageCreate,
+  task: schemas.zTaskCreate,
+  fieldReport: schemas.zFieldReportCreate,
+  comment: schemas.zCommentCreate,
+  document: schemas.zDocumentCreate,
+  scan: schemas.zScanCreate,
+  measurement: schemas.zMeasurementCreate,
+  export: schemas.zExportCreate,
+} satisfies Record<EntityName, z.ZodObject>;
+
+const UPDATE_SCHEMAS = {
+  project: schemas.zProjectUpdate,
+  membership: schemas.zMembershipUpdate,
+  feature: schemas.zFeatureUpdate,
+  unit: schemas.zUnitUpdate,
+  workPackage: schemas.zWorkPackageUpdate,
+  task: schemas.zTaskUpdate,
+  fieldReport: schemas.zFieldReportUpdate,
+  document: schemas.zDocumentUpdate,
+  scan: schemas.zScanUpdate,
+} satisfies Partial<Record<EntityName, z.ZodObject>>;
+
+type Payloads<Op> = { [Item in Extract<OutboxItem, { op: Op }> as Item['entity']]: Item extends { payload: infer Payload } ? Payload : never };
+
+export type UpdatableEntity = keyof typeof UPDATE_SCHEMAS;
+export type CreatePayload<Entity extends EntityName> = Payloads<'create'>[Entity];
+export type UpdatePayload<Entity extends UpdatableEntity> = Payloads<'update'>[Entity];
+
+/** Applies the server's own schemas before an item is queued, while the user can still fix it. */
+function parsePayload(entity: EntityName, schema: z.ZodType<Fields>, payload: unknown): Fields {
+  const result = schema.safeParse(normalizeJson(payload));
+  if (!result.success) throw new InvalidPayloadError(entity, z.prettifyError(result.error));
+  return result.data;
 }
 
-export type UpdatePayload<Entity extends EntityName> = Partial<EntityRows[Entity]>;
-export type CreatePayload<Entity extends EntityName> = UpdatePayload<Entity> &
-  Pick<EntityRows[Entity], RequiredFields[Entity] & keyof EntityRows[Entity]>;
+export function parseCreatePayload(entity: EntityName, payload: unknown): Fields {
+  return parsePayload(entity, CREATE_SCHEMAS[entity], payload);
+}
+
+export function parseUpdatePayload(entity: UpdatableEntity, payload: unknown): Fields {
+  return parsePayload(entity, UPDATE_SCHEMAS[entity], payload);
+}

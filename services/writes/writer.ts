@@ -1,19 +1,21 @@
+import { eq, inArray, sum } from 'drizzle-orm';
+
 import { computePatches, type Change } from '@/db/effects';
 import { addPatch } from '@/db/patches';
 import { findRow } from '@/db/rows';
-import { localFiles, outboxItems, projectStates, uploads } from '@/db/schema';
+import { documents, localFiles, outboxItems, projectStates, uploads } from '@/db/schema';
 import type { Store } from '@/db/store';
 import type { EntityRows, OutboxItem } from '@/db/types';
 import type { IdAdapter } from '@/device/system/types';
 import type { EntityName, Fields, FilePurpose } from '@/domain/entities';
 import { getChangedFields, pickFields } from '@/domain/merge';
-import { normalizeJson, normalizeText } from '@/domain/text';
+import { normalizeText } from '@/domain/text';
 import { requiresWifi } from '@/domain/transfers';
 
 import type { CurrentUser } from '../auth/session';
 import type { StoredFile } from '../files/fileStore';
 import { RowNotFoundError } from './errors';
-import type { CreatePayload, UpdatePayload } from './payloads';
+import { parseCreatePayload, parseUpdatePayload, type CreatePayload, type UpdatableEntity, type UpdatePayload } from './payloads';
 
 export type DocumentFields = Omit<
   CreatePayload<'document'>,
@@ -33,9 +35,8 @@ interface WriterOptions {
 }
 
 function getLabel(row: Fields): string {
-  return String(
-    row.title ?? row.name ?? row.subjectName ?? row.email ?? row.invitedEmail ?? row.body ?? '',
-  );
+  const names = [row.title, row.name, row.subjectName, row.email, row.invitedEmail, row.body];
+  return String(names.find(Boolean) ?? '');
 }
 
 function getProjectId(row: EntityRows[EntityName]): string {
@@ -97,7 +98,7 @@ export class Writer {
    * Queues the fields of `changes` that differ from `original`, the row as the user saw it when
    * they began to edit. It defaults to the current row.
    */
-  update<Entity extends EntityName>(
+  update<Entity extends UpdatableEntity>(
     entity: Entity,
     id: string,
     changes: UpdatePayload<Entity>,
@@ -105,7 +106,7 @@ export class Writer {
   ): void {
     this.transaction(() => {
       const row = original ?? this.requireRow(entity, id);
-      const payload = getChangedFields(row, normalizeJson(changes) as Fields);
+      const payload = getChangedFields(row, parseUpdatePayload(entity, changes));
       const fieldNames = Object.keys(payload);
       if (fieldNames.length === 0) return;
       this.enqueue({
@@ -121,7 +122,7 @@ export class Writer {
     });
   }
 
-  remove(entity: Exclude<EntityName, 'fieldReport'>, id: string): void {
+  remove(entity: Exclude<EntityName, 'fieldReport' | 'comment'>, id: string): void {
     this.transaction(() => {
       const row = findRow(this.store.db, entity, id);
       if (!row) return;
@@ -152,6 +153,7 @@ export class Writer {
       this.store.db.insert(localFiles).values({ fileId, projectId, path, sizeBytes }).run();
       this.store.markChanged('localFiles');
       this.queueUpload(projectId, file, 'document');
+      if (fields.scanId) this.applyWifiRuleToSeries(fields.scanId);
       return documentId;
     });
   }
@@ -170,6 +172,16 @@ export class Writer {
       .run();
     this.store.markChanged('uploads');
     this.options.onWrite();
+  }
+
+  /** The photos of a series are small, but count as one file for the Wi-Fi rule. */
+  private applyWifiRuleToSeries(scanId: string): void {
+    const { db } = this.store;
+    const isInSeries = eq(documents.scanId, scanId);
+    const series = db.select({ sizeBytes: sum(documents.sizeBytes).mapWith(Number) }).from(documents).where(isInSeries).get();
+    if (!requiresWifi(series?.sizeBytes ?? 0)) return;
+    const fileIds = db.select({ fileId: documents.fileRef }).from(documents).where(isInSeries);
+    db.update(uploads).set({ requiresWifi: true }).where(inArray(uploads.fileId, fileIds)).run();
   }
 
   private requireRow<Entity extends EntityName>(entity: Entity, id: string): EntityRows[Entity] {
@@ -193,7 +205,7 @@ export class Writer {
   }
 
   private enqueueCreate(entity: EntityName, projectId: string, entityId: string, fields: Fields) {
-    const payload = normalizeJson(fields) as Fields;
+    const payload = parseCreatePayload(entity, fields);
     return this.enqueue({
       projectId,
       entity,

@@ -1,13 +1,12 @@
 import {
-  create,
   getAdapter,
   isAxiosError,
   type AxiosAdapter,
-  type AxiosInstance,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
 import { ApiError, ErrorCode } from './errors';
+import { createClient, type Client } from './generated/client';
 import { readResponse } from './responses';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -22,11 +21,18 @@ export interface Transport {
   openSocket(url: string): LiveSocket;
 }
 
-export type LiveSocket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
+/** The part of `WebSocket` that the app uses. */
+export interface LiveSocket {
+  onopen: (() => void) | null;
+  onmessage: ((event: { data: unknown }) => void) | null;
+  onclose: ((event: { code: number }) => void) | null;
+  send(data: string): void;
+  close(): void;
+}
 
 export const networkTransport: Transport = {
   sendRequest: (config) => getAdapter(['xhr', 'http'])(config),
-  openSocket: (url) => new WebSocket(url),
+  openSocket: (url) => new WebSocket(url) as LiveSocket,
 };
 
 async function send(transport: Transport, config: InternalAxiosRequestConfig) {
@@ -44,17 +50,18 @@ async function send(transport: Transport, config: InternalAxiosRequestConfig) {
   }
 }
 
-/** An axios instance whose every failure is an `ApiError`. Without `authorize` it is anonymous. */
-export function createHttp(
+/** A client for the generated calls whose every failure is an `ApiError`. Without `authorize` it is anonymous. */
+export function createApiClient(
   baseURL: string,
   transport: Transport,
   authorize?: Authorize,
-): AxiosInstance {
+): Client {
   const sendAuthorized = (config: InternalAxiosRequestConfig, accessToken: string) => {
     config.headers.setAuthorization(`Bearer ${accessToken}`);
     return send(transport, config);
   };
-  return create({
+  return createClient({
+    throwOnError: true,
     baseURL,
     timeout: REQUEST_TIMEOUT_MS,
     adapter: (config) =>

@@ -1,0 +1,29 @@
+import { and, eq, exists, gt, ne, or } from 'drizzle-orm';
+
+import { LARGE_FILE_BYTES } from '@/domain/transfers';
+
+import { documents, projects, uploads } from './schema';
+import type { Database, Upload } from './types';
+
+export function findUpload(db: Database, fileId: string): Upload | undefined {
+  return db.select().from(uploads).where(eq(uploads.fileId, fileId)).get();
+}
+
+/** Uploads whose rows have reached the server. Small files come first, so no photo waits for a scan. */
+export function listSendableUploads(db: Database, isOnWifi: boolean): Upload[] {
+  const sentProject = db.select({ id: projects.id }).from(projects).where(and(eq(projects.id, uploads.projectId), gt(projects.version, 0)));
+  const sentDocument = db.select({ id: documents.id }).from(documents).where(and(eq(documents.fileRef, uploads.fileId), gt(documents.version, 0)));
+  return db
+    .select()
+    .from(uploads)
+    .where(
+      and(
+        eq(uploads.state, 'pending'),
+        isOnWifi ? undefined : eq(uploads.requiresWifi, false),
+        exists(sentProject),
+        or(ne(uploads.purpose, 'document'), exists(sentDocument)),
+      ),
+    )
+    .orderBy(gt(uploads.sizeBytes, LARGE_FILE_BYTES), uploads.requiresWifi, uploads.sequence)
+    .all();
+}

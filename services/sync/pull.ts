@@ -1,0 +1,95 @@
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { removeAcknowledgedPatches, storePulledRows } from '@/db/patches';
+import { findProjectState, updateProjectState } from '@/db/projectStates';
+import { upsertRows } from '@/db/rows';
+import { historyEntries, projectStates, removalNotices } from '@/db/schema';
+import type { Store } from '@/db/store';
+import type { TableName } from '@/db/types';
+
+import { getHistoryPage, getSyncPage, listProjects, type ProjectListItem } from '../api/generated';
+import { zProjectListItem } from '../api/generated/zod.gen';
+import { validateResponse } from '../api/responses';
+import type { UserContext } from '../context';
+import { storeInSlices } from './slices';
+import { pageSchema, ROWS_PER_SLICE, rowsSchema, storePage } from './storePage';
+
+/** During a long pull, screens re-run their queries at most this often. */
+const REFRESH_INTERVAL_MS = 2_000;
+
+const projectListSchema = z.array(zProjectListItem);
+const historyPageSchema = z.object({ cursor: z.number(), hasMore: z.boolean(), entries: rowsSchema });
+
+function storeListedProject(store: Store, { role, cursor, ...project }: ProjectListItem): void {
+  const projectId = project.id;
+  const state = findProjectState(store.db, projectId);
+  if (!state) {
+    store.db.insert(projectStates).values({ projectId, role }).run();
+    store.db.delete(removalNotices).where(eq(removalNotices.projectId, projectId)).run();
+    storePulledRows(store, 'project', [project]);
+    store.markChanged('projects', 'removalNotices');
+  }
+  if (state && state.role !== role) updateProjectState(store, projectId, { role });
+  if (state?.serverCursor !== cursor) updateProjectState(store, projectId, { serverCursor: cursor });
+  if (state && state.cursor > cursor) {
+    // The server was restored from a backup.
+    updateProjectState(store, projectId, { cursor: 0, historyCursor: 0, historySyncedCursor: 0 });
+  }
+}
+
+/** Stores the user's projects with their roles and cursors, and resolves to their ids. */
+export async function pullProjectList({ client, store }: UserContext): Promise<Set<string>> {
+  const projects = validateResponse(projectListSchema, (await listProjects({ client })).data);
+  store.transaction(() => projects.forEach((project) => storeListedProject(store, project)));
+  return new Set(projects.map((project) => project.id));
+}
+
+/** `betweenPages` lets the caller send new work during a long pull. */
+export async function pullRows(context: UserContext, projectId: string, betweenPages: () => Promise<void>): Promise<void> {
+  const { client, store } = context;
+  const changedTables = new Set<TableName>();
+  let refreshedAt = Date.now();
+  const refreshScreens = () => {
+    store.markChanged(...changedTables);
+    changedTables.clear();
+    refreshedAt = Date.now();
+  };
+
+  try {
+    for (;;) {
+      const state = findProjectState(store.db, projectId);
+      if (!state) return;
+      const { data } = await getSyncPage({ client, path: { projectId }, query: { since: state.cursor } });
+      const page = validateResponse(pageSchema, data);
+      await storePage(context, page, changedTables);
+      store.transaction(() => {
+        updateProjectState(store, projectId, { cursor: page.cursor, serverCursor: page.latestCursor });
+        if (page.hasMore) return;
+        removeAcknowledgedPatches(store, { projectId });
+        updateProjectState(store, projectId, { lastSyncedAt: new Date().toISOString() });
+        refreshScreens();
+      });
+      if (!page.hasMore) return;
+      if (Date.now() - refreshedAt > REFRESH_INTERVAL_MS) refreshScreens();
+      await betweenPages();
+    }
+  } finally {
+    refreshScreens();
+  }
+}
+
+export async function pullHistory(context: UserContext, projectId: string, betweenPages: () => Promise<void>): Promise<void> {
+  const { client, store } = context;
+  for (;;) {
+    const state = findProjectState(store.db, projectId);
+    if (!state || state.historySyncedCursor === state.cursor) return;
+    const { data } = await getHistoryPage({ client, path: { projectId }, query: { since: state.historyCursor } });
+    const { cursor, hasMore, entries } = validateResponse(historyPageSchema, data);
+    await storeInSlices(context, entries, ROWS_PER_SLICE, (rows) => upsertRows(store.db, historyEntries, rows));
+    if (entries.length > 0) store.markChanged('historyEntries');
+    updateProjectState(store, projectId, { historyCursor: cursor, ...(!hasMore && { historySyncedCursor: state.cursor }) });
+    if (!hasMore) return;
+    await betweenPages();
+  }
+}

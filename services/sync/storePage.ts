@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { ENTITY_TABLE_NAMES } from '@/db/entityTables';
+import { storePulledDeletions, storePulledRows } from '@/db/patches';
+import { upsertRows } from '@/db/rows';
+import { users } from '@/db/schema';
+import type { TableName } from '@/db/types';
+import { ENTITY_NAMES, type Fields } from '@/domain/entities';
+
+import type { UserContext } from '../context';
+import { storeInSlices } from './slices';
+
+export const ROWS_PER_SLICE = 200;
+
+/** Checking each field of each row would take several times as long as storing it. */
+export const rowsSchema = z.custom<(Fields & { id: string })[]>(Array.isArray);
+
+export const pageSchema = z.object({
+  cursor: z.number(),
+  latestCursor: z.number(),
+  hasMore: z.boolean(),
+  changes: z.record(z.string(), rowsSchema),
+  removed: z.custom<{ entity: string; id: string }[]>(Array.isArray),
+});
+
+/** Stores a page and adds the tables it changed to `changedTables`. Repeating it is harmless. */
+export async function storePage(context: UserContext, { changes, removed }: z.infer<typeof pageSchema>, changedTables: Set<TableName>): Promise<void> {
+  const { store } = context;
+  await storeInSlices(context, changes.users ?? [], ROWS_PER_SLICE, (rows) => {
+    upsertRows(store.db, users, rows);
+    changedTables.add('users');
+  });
+  for (const entity of ENTITY_NAMES) {
+    await storeInSlices(context, changes[`${entity}s`] ?? [], ROWS_PER_SLICE, (rows) => {
+      storePulledRows(store, entity, rows);
+      changedTables.add(ENTITY_TABLE_NAMES[entity]);
+    });
+    const removedIds = removed.filter((row) => row.entity === entity).map((row) => row.id);
+    await storeInSlices(context, removedIds, ROWS_PER_SLICE, (ids) => {
+      storePulledDeletions(store, entity, ids);
+      changedTables.add(ENTITY_TABLE_NAMES[entity]);
+    });
+  }
+}
