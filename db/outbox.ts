@@ -19,7 +19,13 @@ export interface QueuedItem extends OutboxItem {
 export function* iterateOutbox(db: Database): Generator<QueuedItem> {
   let lastSequence = 0;
   for (;;) {
-    const page = db.select().from(outboxItems).where(gt(outboxItems.sequence, lastSequence)).orderBy(outboxItems.sequence).limit(PAGE_SIZE).all();
+    const page = db
+      .select()
+      .from(outboxItems)
+      .where(gt(outboxItems.sequence, lastSequence))
+      .orderBy(outboxItems.sequence)
+      .limit(PAGE_SIZE)
+      .all();
     if (page.length === 0) return;
     const patchedIds = new Map(page.map((item) => [item.id, [item.entityId]]));
     db.select({ itemId: rowPatches.itemId, entityId: rowPatches.entityId })
@@ -40,7 +46,12 @@ export function findItem(db: Database, id: string): OutboxItem | undefined {
 
 /** The queued updates of one row, oldest first. */
 export function listRowUpdates(db: Database, entityId: string): OutboxItem[] {
-  return db.select().from(outboxItems).where(and(eq(outboxItems.entityId, entityId), eq(outboxItems.op, 'update'))).orderBy(outboxItems.sequence).all();
+  return db
+    .select()
+    .from(outboxItems)
+    .where(and(eq(outboxItems.entityId, entityId), eq(outboxItems.op, 'update')))
+    .orderBy(outboxItems.sequence)
+    .all();
 }
 
 export function updateItem(store: Store, id: string, values: Partial<OutboxItem>): void {

@@ -94,29 +94,51 @@ export function removeItemPatches(store: Store, itemIds: string[]): void {
 }
 
 /** Removes `names` from what an item's patch sets on the item's own row. */
-export function omitPatchFields(store: Store, item: RowKey & { id: string }, names: string[]): void {
+export function omitPatchFields(
+  store: Store,
+  item: RowKey & { id: string },
+  names: string[],
+): void {
   const condition = and(eq(rowPatches.itemId, item.id), eq(rowPatches.entityId, item.entityId));
   const patch = store.db.select().from(rowPatches).where(condition).get();
   if (!patch) return;
-  store.db.update(rowPatches).set({ fields: omitFields(patch.fields, names) }).where(condition).run();
+  store.db
+    .update(rowPatches)
+    .set({ fields: omitFields(patch.fields, names) })
+    .where(condition)
+    .run();
   rebuildRow(store, item);
 }
 
 function isAcknowledged(db: Database): SQL {
-  return notExists(db.select({ id: outboxItems.id }).from(outboxItems).where(eq(outboxItems.id, rowPatches.itemId)));
+  return notExists(
+    db
+      .select({ id: outboxItems.id })
+      .from(outboxItems)
+      .where(eq(outboxItems.id, rowPatches.itemId)),
+  );
 }
 
 export function hasAcknowledgedPatches(db: Database, projectId: string): boolean {
   const condition = and(eq(rowPatches.projectId, projectId), isAcknowledged(db));
-  return db.select({ itemId: rowPatches.itemId }).from(rowPatches).where(condition).limit(1).get() !== undefined;
+  return (
+    db.select({ itemId: rowPatches.itemId }).from(rowPatches).where(condition).limit(1).get() !==
+    undefined
+  );
 }
 
 /**
  * Removes the patches whose items have left the outbox. Call it for a row that the server has just
  * returned, and for a project after a completed pull: both include those items' effects.
  */
-export function removeAcknowledgedPatches(store: Store, scope: { entityId: string } | { projectId: string }): void {
-  const isInScope = 'entityId' in scope ? eq(rowPatches.entityId, scope.entityId) : eq(rowPatches.projectId, scope.projectId);
+export function removeAcknowledgedPatches(
+  store: Store,
+  scope: { entityId: string } | { projectId: string },
+): void {
+  const isInScope =
+    'entityId' in scope
+      ? eq(rowPatches.entityId, scope.entityId)
+      : eq(rowPatches.projectId, scope.projectId);
   removePatches(store, and(isInScope, isAcknowledged(store.db)));
 }
 

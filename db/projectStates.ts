@@ -12,7 +12,11 @@ export function listProjectStates(db: Database): ProjectState[] {
   return db.select().from(projectStates).all();
 }
 
-export function updateProjectState(store: Store, projectId: string, values: Partial<ProjectState>): void {
+export function updateProjectState(
+  store: Store,
+  projectId: string,
+  values: Partial<ProjectState>,
+): void {
   store.db.update(projectStates).set(values).where(eq(projectStates.projectId, projectId)).run();
   store.markChanged('projectStates');
   // Queries on projects include these two fields, and need not re-run whenever a cursor moves.

@@ -11,8 +11,14 @@ export function findUpload(db: Database, fileId: string): Upload | undefined {
 
 /** Uploads whose rows have reached the server. Small files come first, so no photo waits for a scan. */
 export function listSendableUploads(db: Database, isOnWifi: boolean): Upload[] {
-  const sentProject = db.select({ id: projects.id }).from(projects).where(and(eq(projects.id, uploads.projectId), gt(projects.version, 0)));
-  const sentDocument = db.select({ id: documents.id }).from(documents).where(and(eq(documents.fileRef, uploads.fileId), gt(documents.version, 0)));
+  const sentProject = db
+    .select({ id: projects.id })
+    .from(projects)
+    .where(and(eq(projects.id, uploads.projectId), gt(projects.version, 0)));
+  const sentDocument = db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(eq(documents.fileRef, uploads.fileId), gt(documents.version, 0)));
   return db
     .select()
     .from(uploads)

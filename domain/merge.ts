@@ -37,6 +37,8 @@ export function findConflictingFields(base: Fields, mine: Fields, theirs: Fields
   const names = Object.keys(mine).filter(
     (name) => !isEqualJson(theirs[name], base[name]) && !isEqualJson(theirs[name], mine[name]),
   );
-  const measures = names.includes('geometry') ? GEOMETRY_MEASURES.filter((name) => name in mine) : [];
+  const measures = names.includes('geometry')
+    ? GEOMETRY_MEASURES.filter((name) => name in mine)
+    : [];
   return [...names.filter((name) => !GEOMETRY_MEASURES.includes(name)), ...measures];
 }

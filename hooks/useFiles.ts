@@ -16,7 +16,9 @@ import { useDevice, useUserServices } from './useServices';
 export function useUpload(fileId: string | null | undefined) {
   const { uploads } = useUserServices();
   const networkType = useNetworkType();
-  const activeBytes = useStore(uploads.progress, ({ activeFileId, sentBytes }) => (activeFileId === fileId ? sentBytes : null));
+  const activeBytes = useStore(uploads.progress, ({ activeFileId, sentBytes }) =>
+    activeFileId === fileId ? sentBytes : null,
+  );
   const isActive = activeBytes !== null;
   const { data: upload } = useLocalQuery({
     queryKey: ['upload', fileId],
@@ -44,7 +46,9 @@ export function useLocalFile(file: RemoteFile | null | undefined, { autoDownload
     tables: ['localFiles', 'pinnedFiles'],
     queryFn: (db) => ({ path: findLocalPath(db, fileId), isPinned: isFilePinned(db, fileId) }),
   });
-  const mutation = useMutation({ mutationFn: (target: RemoteFile) => downloads.downloadFile(target) });
+  const mutation = useMutation({
+    mutationFn: (target: RemoteFile) => downloads.downloadFile(target),
+  });
   const download = () => {
     if (file) mutation.mutate(file);
   };
@@ -56,7 +60,10 @@ export function useLocalFile(file: RemoteFile | null | undefined, { autoDownload
   }, [shouldDownload, fileId, networkType]);
 
   const path = data?.path ?? null;
-  const hasError = path === null && mutation.variables?.fileRef === fileId && !hasErrorCode(mutation.error, ErrorCode.cancelled);
+  const hasError =
+    path === null &&
+    mutation.variables?.fileRef === fileId &&
+    !hasErrorCode(mutation.error, ErrorCode.cancelled);
   return {
     path,
     uri: path && files.getUri(path),
@@ -80,7 +87,8 @@ export function useThumbnailUri(document: ThumbnailSource | null | undefined): s
     meta: { tables: ['localFiles'] },
     staleTime: Infinity,
     // Keeps the picture while it is looked up again, but not when a list recycles the row.
-    placeholderData: (previous, query) => (query?.queryKey[1] === document?.fileRef ? previous : undefined),
+    placeholderData: (previous, query) =>
+      query?.queryKey[1] === document?.fileRef ? previous : undefined,
   });
   return path ? files.getUri(path) : null;
 }

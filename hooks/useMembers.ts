@@ -36,7 +36,7 @@ export function useMemberSyncTimes(projectId: string) {
   return useQuery({
     queryKey: ['memberSyncTimes', projectId],
     queryFn: async () => {
-      const { data } = await api.listMembers({ client, path: { projectId } });
+      const { data } = await api.listMembers({ client, path: { project_id: projectId } });
       return new Map(data.map((member) => [member.id, member.lastSyncedAt]));
     },
     meta: { tables: ['memberships'] },
@@ -46,6 +46,10 @@ export function useMemberSyncTimes(projectId: string) {
 export function useResendInvitation(projectId: string) {
   const { client } = useServices().api;
   return useMutation({
-    mutationFn: (membershipId: string) => api.resendInvitation({ client, path: { projectId, membershipId } }),
+    mutationFn: (membershipId: string) =>
+      api.resendInvitation({
+        client,
+        path: { project_id: projectId, membership_id: membershipId },
+      }),
   });
 }

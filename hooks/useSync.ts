@@ -31,7 +31,10 @@ function getFirstSyncProgress(state: ProjectState | undefined): number | null {
   return state.cursor / state.serverCursor;
 }
 
-function getProjectSyncState(counts: PendingCounts, { isReachable, isBusy, isBehind }: Record<'isReachable' | 'isBusy' | 'isBehind', boolean>): ProjectSyncState {
+function getProjectSyncState(
+  counts: PendingCounts,
+  { isReachable, isBusy, isBehind }: Record<'isReachable' | 'isBusy' | 'isBehind', boolean>,
+): ProjectSyncState {
   if (counts.conflictCount > 0) return 'conflict';
   if (counts.failedCount > 0) return 'failed';
   if (counts.pendingCount > 0) return isBusy && isReachable ? 'syncing' : 'waiting';
@@ -46,9 +49,13 @@ export function useProjectSyncStatus(projectId: string): ProjectSyncStatus {
   const { data } = useLocalQuery({
     queryKey: ['projectSyncStatus', projectId],
     tables: ['outboxItems', 'uploads', 'projectStates'],
-    queryFn: (db) => ({ counts: countPending(db, projectId), state: findProjectState(db, projectId) }),
+    queryFn: (db) => ({
+      counts: countPending(db, projectId),
+      state: findProjectState(db, projectId),
+    }),
   });
-  if (!data) return { state: 'syncing', pendingCount: 0, lastSyncedAt: null, firstSyncProgress: null };
+  if (!data)
+    return { state: 'syncing', pendingCount: 0, lastSyncedAt: null, firstSyncProgress: null };
   const { counts, state } = data;
   const isBehind = state !== undefined && state.cursor < state.serverCursor;
   return {

@@ -23,7 +23,15 @@ export function createServices(device: HeadlessDevice, transport: Transport = ne
       if (!userServices) {
         const store = await openStore(device.database, user.id);
         store.subscribe((tables) => void invalidateTables(queryClient, tables));
-        userServices = createUserServices({ device, transport, network, store, user, authorize, refreshUser: () => auth.refreshUser() });
+        userServices = createUserServices({
+          device,
+          transport,
+          network,
+          store,
+          user,
+          authorize,
+          refreshUser: () => auth.refreshUser(),
+        });
         servicesByUserId.set(user.id, userServices);
       }
       return userServices;

@@ -26,26 +26,49 @@ export function isFilePinned(db: Database, fileId: string): boolean {
 
 /** Documents to keep offline that the server has and this device has not. */
 export function listMissingPinnedDocuments(db: Database): Document[] {
-  const localFile = db.select({ fileId: localFiles.fileId }).from(localFiles).where(eq(localFiles.fileId, documents.fileRef));
+  const localFile = db
+    .select({ fileId: localFiles.fileId })
+    .from(localFiles)
+    .where(eq(localFiles.fileId, documents.fileRef));
   const pinnedIds = db.select({ fileId: pinnedFiles.fileId }).from(pinnedFiles);
-  const pinnedProjectIds = db.select({ projectId: projectStates.projectId }).from(projectStates).where(eq(projectStates.keepsPlansOffline, true));
-  const isPinnedPlan = and(inArray(documents.projectId, pinnedProjectIds), eq(documents.folder, 'plans'));
+  const pinnedProjectIds = db
+    .select({ projectId: projectStates.projectId })
+    .from(projectStates)
+    .where(eq(projectStates.keepsPlansOffline, true));
+  const isPinnedPlan = and(
+    inArray(documents.projectId, pinnedProjectIds),
+    eq(documents.folder, 'plans'),
+  );
   return db
     .select()
     .from(documents)
-    .where(and(or(inArray(documents.fileRef, pinnedIds), isPinnedPlan), eq(documents.isUploaded, true), notExists(localFile)))
+    .where(
+      and(
+        or(inArray(documents.fileRef, pinnedIds), isPinnedPlan),
+        eq(documents.isUploaded, true),
+        notExists(localFile),
+      ),
+    )
     .orderBy(documents.sizeBytes)
     .all();
 }
 
 /** Removes the records of files that the server has and the user has not pinned; returns their paths. */
 export function deleteCachedFileRows(db: Database): string[] {
-  return db.delete(localFiles).where(eq(retention, 'cache')).returning({ path: localFiles.path }).all().map(({ path }) => path);
+  return db
+    .delete(localFiles)
+    .where(eq(retention, 'cache'))
+    .returning({ path: localFiles.path })
+    .all()
+    .map(({ path }) => path);
 }
 
 export function sumLocalFileBytes(db: Database): Record<'unsent' | 'pinned' | 'cache', number> {
   const totals = { unsent: 0, pinned: 0, cache: 0 };
-  db.select({ retention: retention.as('retention'), bytes: sql<number>`total(${localFiles.sizeBytes})` })
+  db.select({
+    retention: retention.as('retention'),
+    bytes: sql<number>`total(${localFiles.sizeBytes})`,
+  })
     .from(localFiles)
     .groupBy(sql`retention`)
     .all()

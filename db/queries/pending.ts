@@ -49,7 +49,10 @@ export function countPending(db: Database, projectId: string): PendingCounts {
 }
 
 /** All files of the report or scan `key`, those already uploaded included. */
-export function getGroupFileTotals(db: Database, key: string): { fileCount: number; sizeBytes: number } {
+export function getGroupFileTotals(
+  db: Database,
+  key: string,
+): { fileCount: number; sizeBytes: number } {
   const [totals] = db.all<{ fileCount: number; sizeBytes: number }>(sql`
     select count(*) as fileCount, total(sizeBytes) as sizeBytes
     from documents

@@ -33,12 +33,18 @@ export function getUserServices(services: Services): UserServices {
 }
 
 /** Starts the app's services against `server`. Calling it again for a device is an app restart. */
-export async function launchServices(device: HeadlessDevice, server: FakeServer): Promise<Services> {
+export async function launchServices(
+  device: HeadlessDevice,
+  server: FakeServer,
+): Promise<Services> {
   device.transfer = server.createTransferAdapter(device.files);
   const services = createServices(device, server);
   // Garbage collection timers would keep Jest from exiting.
   const { queries, mutations } = services.queryClient.getDefaultOptions();
-  services.queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } });
+  services.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   cleanups.push(() => {
     server.clearFaults();
     return services.auth.state.getState().userServices?.stop();
@@ -48,7 +54,11 @@ export async function launchServices(device: HeadlessDevice, server: FakeServer)
 }
 
 /** Signs `account` in on `device` and completes the first sync. */
-export async function signInServices<Device extends HeadlessDevice>(device: Device, server: FakeServer, account: Account) {
+export async function signInServices<Device extends HeadlessDevice>(
+  device: Device,
+  server: FakeServer,
+  account: Account,
+) {
   const services = await launchServices(device, server);
   await services.auth.signIn(account.email, TEST_PASSWORD);
   const user = getUserServices(services);
@@ -60,13 +70,28 @@ export async function signInServices<Device extends HeadlessDevice>(device: Devi
  * Real SQLite and sync over the in-memory API, with one project. `account` has `role` in it, and
  * `colleague` is another manager, for changes made elsewhere through `server.rows`.
  */
-export async function createSignedInServices<Device extends HeadlessDevice = HeadlessTestDevice>(options: { device?: Device; role?: Role } = {}) {
+export async function createSignedInServices<Device extends HeadlessDevice = HeadlessTestDevice>(
+  options: { device?: Device; role?: Role } = {},
+) {
   const { role = 'manager' } = options;
   const device = options.device ?? (createDisposableDevice() as HeadlessDevice as Device);
   const server = createFakeServer();
-  const colleague = server.auth.addAccount({ email: 'mira@example.com', displayName: 'Mira Sommer' });
-  const account = server.auth.addAccount({ email: 'jana@example.com', displayName: 'Jana Keller', canCreateProjects: role === 'manager' });
+  const colleague = server.auth.addAccount({
+    email: 'mira@example.com',
+    displayName: 'Mira Sommer',
+  });
+  const account = server.auth.addAccount({
+    email: 'jana@example.com',
+    displayName: 'Jana Keller',
+    canCreateProjects: role === 'manager',
+  });
   const projectId = server.rows.createProject(colleague);
   const membershipId = server.rows.addMember(projectId, account, role).id;
-  return { ...(await signInServices(device, server, account)), server, projectId, membershipId, colleague };
+  return {
+    ...(await signInServices(device, server, account)),
+    server,
+    projectId,
+    membershipId,
+    colleague,
+  };
 }

@@ -33,14 +33,18 @@ function sendTransfer<Result>(
       });
       return readResult(response);
     } catch (error) {
-      throw error instanceof TransferError ? new ApiError(FAILURE_CODES[error.reason], error.message) : error;
+      throw error instanceof TransferError
+        ? new ApiError(FAILURE_CODES[error.reason], error.message)
+        : error;
     }
   });
 }
 
 /** Resolves to the JSON body of the response. */
 export function sendChunk(context: UserContext, request: ChunkRequest): Promise<unknown> {
-  return sendTransfer(context, 'uploadChunk', request, ({ status, body }) => readResponse(status, body));
+  return sendTransfer(context, 'uploadChunk', request, ({ status, body }) =>
+    readResponse(status, body),
+  );
 }
 
 /** Appends the requested range to the file at `request.path`. */

@@ -48,7 +48,8 @@ export class AuthService {
     const { device, transport } = options;
     this.tokens = new TokenManager({
       secureStore: device.secureStore,
-      requestRefresh: (refreshToken) => readSession(api.refreshSession({ client: this.anonymousClient, body: { refreshToken } })),
+      requestRefresh: (refreshToken) =>
+        readSession(api.refreshSession({ client: this.anonymousClient, body: { refreshToken } })),
       onRefresh: ({ user }) => this.state.setState({ user }),
       onExpire: () => this.endSession({ hasExpired: true }),
     });
@@ -75,17 +76,17 @@ export class AuthService {
 
   async signIn(email: string, password: string): Promise<void> {
     const body = { email: normalizeText(email), password };
- await this.replaceSession(await readSession(api.login({ client: this.anonymousClient, body })));
+    await this.replaceSession(await readSession(api.login({ client: this.anonymousClient, body })));
   }
 
   async requestMagicLink(email: string, language: api.Language): Promise<void> {
     const body = { email: normalizeText(email), language };
-await api.requestMagicLink({ client: this.anonymousClient, body });
+    await api.requestMagicLink({ client: this.anonymousClient, body });
   }
 
   async signInWithMagicLink(code: string): Promise<void> {
     const response = api.verifyMagicLink({ client: this.anonymousClient, body: { code } });
-await this.replaceSession(await readSession(response));
+    await this.replaceSession(await readSession(response));
   }
 
   /** Keeps the user's database and outbox for their next sign-in. Works offline. */

@@ -34,18 +34,25 @@ export class DownloadService {
   readonly progress = createStore<Record<string, number>>(() => ({}));
   readonly worker: Worker;
   private readonly chunkSize: ChunkSize;
-  private readonly downloads = new Map<string, { result: Promise<string>; controller: AbortController }>();
+  private readonly downloads = new Map<
+    string,
+    { result: Promise<string>; controller: AbortController }
+  >();
   private readonly thumbnails = new Map<string, Promise<string>>();
 
   constructor(private readonly context: UserContext) {
-    this.worker = new Worker(() => this.downloadPinnedFiles(), context.device.crashReporter.captureError);
+    this.worker = new Worker(
+      () => this.downloadPinnedFiles(),
+      context.device.crashReporter.captureError,
+    );
     this.chunkSize = new ChunkSize(context.network);
   }
 
   /** Resolves to the local path. After a failure, the next call resumes from the bytes received. */
   async downloadFile(file: RemoteFile): Promise<string> {
     const { fileRef } = file;
-    const existing = findLocalPath(this.context.store.db, fileRef) ?? this.downloads.get(fileRef)?.result;
+    const existing =
+      findLocalPath(this.context.store.db, fileRef) ?? this.downloads.get(fileRef)?.result;
     if (existing) return existing;
     const controller = new AbortController();
     const result = this.receiveFile(file, controller.signal).finally(() => {
@@ -66,14 +73,20 @@ export class DownloadService {
     const localPath = findLocalPath(this.context.store.db, fileRef);
     if (localPath && document.mime.startsWith('image/')) return localPath;
     if (!document.hasThumbnail) return null;
-    const result = this.thumbnails.get(fileRef) ?? this.receiveThumbnail(document).finally(() => this.thumbnails.delete(fileRef));
+    const result =
+      this.thumbnails.get(fileRef) ??
+      this.receiveThumbnail(document).finally(() => this.thumbnails.delete(fileRef));
     this.thumbnails.set(fileRef, result);
     return result;
   }
 
-  setPinned({ projectId, fileRef: fileId }: Pick<RemoteFile, 'projectId' | 'fileRef'>, isPinned: boolean): void {
+  setPinned(
+    { projectId, fileRef: fileId }: Pick<RemoteFile, 'projectId' | 'fileRef'>,
+    isPinned: boolean,
+  ): void {
     const { store } = this.context;
-    if (isPinned) store.db.insert(pinnedFiles).values({ fileId, projectId }).onConflictDoNothing().run();
+    if (isPinned)
+      store.db.insert(pinnedFiles).values({ fileId, projectId }).onConflictDoNothing().run();
     else store.db.delete(pinnedFiles).where(eq(pinnedFiles.fileId, fileId)).run();
     store.markChanged('pinnedFiles');
     void this.worker.request();
@@ -105,7 +118,10 @@ export class DownloadService {
     await this.receiveMissingBytes(file, partialPath, signal);
     if (file.sha256 && (await device.files.computeSha256(partialPath)) !== file.sha256) {
       await device.files.remove(partialPath);
-      throw new ApiError(ErrorCode.checksumMismatch, `The SHA-256 of file ${fileId} does not match`);
+      throw new ApiError(
+        ErrorCode.checksumMismatch,
+        `The SHA-256 of file ${fileId} does not match`,
+      );
     }
     const path = fileStore.getFilePath(projectId, fileId, file.name);
     await device.files.move(partialPath, path);
@@ -113,12 +129,20 @@ export class DownloadService {
       await fileStore.removeProjectDirectory(projectId);
       throw new ApiError(ErrorCode.membershipRequired, `Project ${projectId} was removed`);
     }
-    store.db.insert(localFiles).values({ fileId, projectId, path, sizeBytes }).onConflictDoNothing().run();
+    store.db
+      .insert(localFiles)
+      .values({ fileId, projectId, path, sizeBytes })
+      .onConflictDoNothing()
+      .run();
     store.markChanged('localFiles');
     return path;
   }
 
-  private async receiveMissingBytes({ fileRef, sizeBytes }: RemoteFile, path: string, signal: AbortSignal): Promise<void> {
+  private async receiveMissingBytes(
+    { fileRef, sizeBytes }: RemoteFile,
+    path: string,
+    signal: AbortSignal,
+  ): Promise<void> {
     for (;;) {
       const offset = (await this.context.device.files.getSize(path)) ?? 0;
       this.progress.setState({ [fileRef]: offset / sizeBytes });
@@ -141,7 +165,11 @@ export class DownloadService {
     const partialPath = `${path}.partial`;
     const range = { offset: 0, length: MAX_THUMBNAIL_BYTES };
     await files.remove(partialPath);
-    await receiveChunk(this.context, { url: `/files/${fileRef}/thumbnail`, path: partialPath, range });
+    await receiveChunk(this.context, {
+      url: `/files/${fileRef}/thumbnail`,
+      path: partialPath,
+      range,
+    });
     await files.move(partialPath, path);
     return path;
   }

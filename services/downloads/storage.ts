@@ -16,7 +16,9 @@ function listCacheDirectories({ store, fileStore }: UserContext): string[] {
 
 export async function getStorageUsage(context: UserContext): Promise<StorageUsage> {
   const { unsent, pinned, cache } = sumLocalFileBytes(context.store.db);
-  const listings = await Promise.all(listCacheDirectories(context).map((path) => context.device.files.listDirectory(path)));
+  const listings = await Promise.all(
+    listCacheDirectories(context).map((path) => context.device.files.listDirectory(path)),
+  );
   const cacheBytes = listings.flat().reduce((total, entry) => total + entry.sizeBytes, cache);
   return { unsentBytes: unsent, pinnedBytes: pinned, cacheBytes };
 }
@@ -24,7 +26,11 @@ export async function getStorageUsage(context: UserContext): Promise<StorageUsag
 /** Removes only what can be downloaded again: never an unsent or a pinned file. */
 export async function clearCache(context: UserContext): Promise<void> {
   const { store, device, fileStore } = context;
-  const paths = [...deleteCachedFileRows(store.db), ...listCacheDirectories(context), fileStore.getUnsentArchivePath()];
+  const paths = [
+    ...deleteCachedFileRows(store.db),
+    ...listCacheDirectories(context),
+    fileStore.getUnsentArchivePath(),
+  ];
   try {
     for (const path of paths) await device.files.remove(path);
   } finally {

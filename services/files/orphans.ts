@@ -5,7 +5,10 @@ import { documents, exportJobs, localFiles, outboxItems, pinnedFiles, uploads } 
 import type { UserContext } from '../context';
 
 /** Removes the files and uploads of documents that were deleted or discarded. */
-export async function removeOrphanedFiles({ store, device }: UserContext, projectId: string): Promise<void> {
+export async function removeOrphanedFiles(
+  { store, device }: UserContext,
+  projectId: string,
+): Promise<void> {
   const { db } = store;
   // Discarding a queued delete restores its documents, which then need their files.
   const queuedDelete = db
@@ -17,10 +20,18 @@ export async function removeOrphanedFiles({ store, device }: UserContext, projec
 
   const isUnreferenced = (fileId: SQLWrapper) =>
     and(
-      notExists(db.select({ id: documents.id }).from(documents).where(eq(documents.fileRef, fileId))),
-      notExists(db.select({ id: exportJobs.id }).from(exportJobs).where(eq(exportJobs.fileRef, fileId))),
+      notExists(
+        db.select({ id: documents.id }).from(documents).where(eq(documents.fileRef, fileId)),
+      ),
+      notExists(
+        db.select({ id: exportJobs.id }).from(exportJobs).where(eq(exportJobs.fileRef, fileId)),
+      ),
     );
-  const orphans = db.select().from(localFiles).where(and(eq(localFiles.projectId, projectId), isUnreferenced(localFiles.fileId))).all();
+  const orphans = db
+    .select()
+    .from(localFiles)
+    .where(and(eq(localFiles.projectId, projectId), isUnreferenced(localFiles.fileId)))
+    .all();
 
   for (const { fileId, path } of orphans) {
     store.transaction(() => {

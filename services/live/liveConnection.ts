@@ -12,7 +12,9 @@ const SILENCE_TIMEOUT_MS = 60_000;
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-const changeMessageSchema = z.object({ type: z.enum(['ready', 'projectChanged', 'projectRemoved']) });
+const changeMessageSchema = z.object({
+  type: z.enum(['ready', 'projectChanged', 'projectRemoved']),
+});
 
 /** Holds a WebSocket while the app is in the foreground. Messages only prompt a pull. */
 export class LiveConnection {
@@ -46,7 +48,9 @@ export class LiveConnection {
 
   private shouldConnect(): boolean {
     const { device, network } = this.context;
-    return !this.worker.isStopped && device.appState.isActive() && network.getState().type !== 'none';
+    return (
+      !this.worker.isStopped && device.appState.isActive() && network.getState().type !== 'none'
+    );
   }
 
   private async connect(): Promise<number | null> {
@@ -56,7 +60,10 @@ export class LiveConnection {
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
     }
-    const delayMs = Math.min(MAX_RECONNECT_DELAY_MS, MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount);
+    const delayMs = Math.min(
+      MAX_RECONNECT_DELAY_MS,
+      MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount,
+    );
     this.failureCount += 1;
     // Jitter keeps the phones from reconnecting all at once after a server restart.
     return delayMs * (0.5 + Math.random() / 2);

@@ -46,6 +46,9 @@ export class Predecessors {
   }
 
   mustPrecede(item: QueuedItem): boolean {
-    return this.prerequisites.isNeededBy(item) || getOrderKeys(item).some((key) => this.orderKeys.has(key));
+    return (
+      this.prerequisites.isNeededBy(item) ||
+      getOrderKeys(item).some((key) => this.orderKeys.has(key))
+    );
   }
 }

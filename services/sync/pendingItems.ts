@@ -58,14 +58,23 @@ interface Group {
   uploads: Upload[];
 }
 
-type Subject = Pick<PendingItem, 'projectId' | 'entity' | 'entityId' | 'op' | 'label' | 'changedAt' | 'payload'>;
+type Subject = Pick<
+  PendingItem,
+  'projectId' | 'entity' | 'entityId' | 'op' | 'label' | 'changedAt' | 'payload'
+>;
 
 /** The state that needs the most attention comes first. */
 const STATE_PRIORITY: PendingState[] = ['conflict', 'failed', 'blocked', 'sending', 'needsWifi'];
 
 function listGroups(db: Database, outbox: OutboxItem[]): Group[] {
   const itemsById = new Map(outbox.map((item) => [item.id, item]));
-  const uploadsById = new Map(db.select().from(uploads).all().map((upload) => [upload.fileId, upload]));
+  const uploadsById = new Map(
+    db
+      .select()
+      .from(uploads)
+      .all()
+      .map((upload) => [upload.fileId, upload]),
+  );
   const groups = new Map<string, Group>();
   for (const { key, itemId, fileId } of listPendingEntries(db)) {
     const group = groups.get(key) ?? { key, items: [], uploads: [] };
@@ -78,7 +87,11 @@ function listGroups(db: Database, outbox: OutboxItem[]): Group[] {
   return [...groups.values()];
 }
 
-function getItemStates(db: Database, outbox: OutboxItem[], activity: Activity): Map<string, PendingState> {
+function getItemStates(
+  db: Database,
+  outbox: OutboxItem[],
+  activity: Activity,
+): Map<string, PendingState> {
   const stuckItems = new Prerequisites();
   const states = new Map<string, PendingState>();
   for (const item of outbox) {
@@ -98,11 +111,32 @@ function getSubject(db: Database, { key, items, uploads: [upload] }: Group): Sub
   if (item && item.entity !== 'scan') return item;
   const base = { entityId: key, op: 'create', payload: {} } as const;
   const report = findRow(db, 'fieldReport', key);
-  if (report) return { ...base, entity: 'fieldReport', projectId: report.projectId, label: report.subjectName, changedAt: report.capturedAt };
+  if (report)
+    return {
+      ...base,
+      entity: 'fieldReport',
+      projectId: report.projectId,
+      label: report.subjectName,
+      changedAt: report.capturedAt,
+    };
   const scan = findRow(db, 'scan', key);
   const document = findRow(db, 'document', scan?.documentId ?? key);
-  if (document) return { ...base, entity: scan ? 'scan' : 'document', projectId: document.projectId, label: document.name, changedAt: document.createdAt };
-  if (upload) return { ...base, entity: 'file', projectId: upload.projectId, label: upload.name, changedAt: upload.createdAt };
+  if (document)
+    return {
+      ...base,
+      entity: scan ? 'scan' : 'document',
+      projectId: document.projectId,
+      label: document.name,
+      changedAt: document.createdAt,
+    };
+  if (upload)
+    return {
+      ...base,
+      entity: 'file',
+      projectId: upload.projectId,
+      label: upload.name,
+      changedAt: upload.createdAt,
+    };
   // A group without uploads has at least one item.
   return items[0] as OutboxItem;
 }
@@ -118,7 +152,11 @@ function getConflict(db: Database, item: OutboxItem): Conflict | null {
     .where(and(eq(historyEntries.entityId, item.entityId), eq(historyEntries.op, 'update')))
     .orderBy(desc(historyEntries.changedAt))
     .all()
-    .find((entry) => item.conflictFields.some((name) => isEqualJson(entry.changes[name]?.to, theirs[name]) && name in entry.changes));
+    .find((entry) =>
+      item.conflictFields.some(
+        (name) => isEqualJson(entry.changes[name]?.to, theirs[name]) && name in entry.changes,
+      ),
+    );
   return {
     fields: item.conflictFields.map((name) => ({ name, mine: mine[name], theirs: theirs[name] })),
     theirUserId: theirEdit?.userId ?? String(theirs.updatedBy),
@@ -129,30 +167,45 @@ function getConflict(db: Database, item: OutboxItem): Conflict | null {
 function getErrorCode({ items, uploads }: Group, state: PendingState): string | null {
   if (state === 'failed' && items[0]?.state === 'conflict') return ErrorCode.entityDeleted;
   const parts = [...items, ...uploads];
-  const part = parts.find((part) => part.state === 'failed') ?? parts.find((part) => part.lastError);
+  const part =
+    parts.find((part) => part.state === 'failed') ?? parts.find((part) => part.lastError);
   return part?.lastError ?? null;
 }
 
 function getFileProgress(db: Database, group: Group) {
-  const total = group.uploads.length > 0 ? getGroupFileTotals(db, group.key) : { fileCount: 0, sizeBytes: 0 };
+  const total =
+    group.uploads.length > 0 ? getGroupFileTotals(db, group.key) : { fileCount: 0, sizeBytes: 0 };
   const queuedBytes = group.uploads.reduce((sum, upload) => sum + upload.sizeBytes, 0);
   const queuedSentBytes = group.uploads.reduce((sum, upload) => sum + upload.sentBytes, 0);
   const fileCount = Math.max(total.fileCount, group.uploads.length);
   const sizeBytes = Math.max(total.sizeBytes, queuedBytes);
-  return { fileCount, uploadedFileCount: fileCount - group.uploads.length, sizeBytes, sentBytes: sizeBytes - queuedBytes + queuedSentBytes };
+  return {
+    fileCount,
+    uploadedFileCount: fileCount - group.uploads.length,
+    sizeBytes,
+    sentBytes: sizeBytes - queuedBytes + queuedSentBytes,
+  };
 }
 
 /** Oldest first. */
 export function listPendingItems(db: Database, activity: Activity): PendingItem[] {
   const outbox = [...iterateOutbox(db)];
   const itemStates = getItemStates(db, outbox, activity);
-  const projectNames = new Map(db.select({ id: projects.id, name: projects.name }).from(projects).all().map(({ id, name }) => [id, name]));
+  const projectNames = new Map(
+    db
+      .select({ id: projects.id, name: projects.name })
+      .from(projects)
+      .all()
+      .map(({ id, name }) => [id, name]),
+  );
 
   const describeGroup = (group: Group): PendingItem => {
     const { projectId, entity, entityId, op, label, changedAt, payload } = getSubject(db, group);
     const states = [
       ...group.items.map((item) => itemStates.get(item.id)),
-      ...group.uploads.map((upload) => getUploadState(upload, activity.networkType, activity.activeFileId)),
+      ...group.uploads.map((upload) =>
+        getUploadState(upload, activity.networkType, activity.activeFileId),
+      ),
     ];
     const state = STATE_PRIORITY.find((candidate) => states.includes(candidate)) ?? 'waiting';
     return {

@@ -19,7 +19,11 @@ import { pageSchema, ROWS_PER_SLICE, rowsSchema, storePage } from './storePage';
 const REFRESH_INTERVAL_MS = 2_000;
 
 const projectListSchema = z.array(zProjectListItem);
-const historyPageSchema = z.object({ cursor: z.number(), hasMore: z.boolean(), entries: rowsSchema });
+const historyPageSchema = z.object({
+  cursor: z.number(),
+  hasMore: z.boolean(),
+  entries: rowsSchema,
+});
 
 function storeListedProject(store: Store, { role, cursor, ...project }: ProjectListItem): void {
   const projectId = project.id;
@@ -31,7 +35,8 @@ function storeListedProject(store: Store, { role, cursor, ...project }: ProjectL
     store.markChanged('projects', 'removalNotices');
   }
   if (state && state.role !== role) updateProjectState(store, projectId, { role });
-  if (state?.serverCursor !== cursor) updateProjectState(store, projectId, { serverCursor: cursor });
+  if (state?.serverCursor !== cursor)
+    updateProjectState(store, projectId, { serverCursor: cursor });
   if (state && state.cursor > cursor) {
     // The server was restored from a backup.
     updateProjectState(store, projectId, { cursor: 0, historyCursor: 0, historySyncedCursor: 0 });
@@ -46,7 +51,11 @@ export async function pullProjectList({ client, store }: UserContext): Promise<S
 }
 
 /** `betweenPages` lets the caller send new work during a long pull. */
-export async function pullRows(context: UserContext, projectId: string, betweenPages: () => Promise<void>): Promise<void> {
+export async function pullRows(
+  context: UserContext,
+  projectId: string,
+  betweenPages: () => Promise<void>,
+): Promise<void> {
   const { client, store } = context;
   const changedTables = new Set<TableName>();
   let refreshedAt = Date.now();
@@ -60,11 +69,18 @@ export async function pullRows(context: UserContext, projectId: string, betweenP
     for (;;) {
       const state = findProjectState(store.db, projectId);
       if (!state) return;
-      const { data } = await getSyncPage({ client, path: { projectId }, query: { since: state.cursor } });
+      const { data } = await getSyncPage({
+        client,
+        path: { projectId },
+        query: { since: state.cursor },
+      });
       const page = validateResponse(pageSchema, data);
       await storePage(context, page, changedTables);
       store.transaction(() => {
-        updateProjectState(store, projectId, { cursor: page.cursor, serverCursor: page.latestCursor });
+        updateProjectState(store, projectId, {
+          cursor: page.cursor,
+          serverCursor: page.latestCursor,
+        });
         if (page.hasMore) return;
         removeAcknowledgedPatches(store, { projectId });
         updateProjectState(store, projectId, { lastSyncedAt: new Date().toISOString() });
@@ -79,16 +95,29 @@ export async function pullRows(context: UserContext, projectId: string, betweenP
   }
 }
 
-export async function pullHistory(context: UserContext, projectId: string, betweenPages: () => Promise<void>): Promise<void> {
+export async function pullHistory(
+  context: UserContext,
+  projectId: string,
+  betweenPages: () => Promise<void>,
+): Promise<void> {
   const { client, store } = context;
   for (;;) {
     const state = findProjectState(store.db, projectId);
     if (!state || state.historySyncedCursor === state.cursor) return;
-    const { data } = await getHistoryPage({ client, path: { projectId }, query: { since: state.historyCursor } });
+    const { data } = await getHistoryPage({
+      client,
+      path: { projectId },
+      query: { since: state.historyCursor },
+    });
     const { cursor, hasMore, entries } = validateResponse(historyPageSchema, data);
-    await storeInSlices(context, entries, ROWS_PER_SLICE, (rows) => upsertRows(store.db, historyEntries, rows));
+    await storeInSlices(context, entries, ROWS_PER_SLICE, (rows) =>
+      upsertRows(store.db, historyEntries, rows),
+    );
     if (entries.length > 0) store.markChanged('historyEntries');
-    updateProjectState(store, projectId, { historyCursor: cursor, ...(!hasMore && { historySyncedCursor: state.cursor }) });
+    updateProjectState(store, projectId, {
+      historyCursor: cursor,
+      ...(!hasMore && { historySyncedCursor: state.cursor }),
+    });
     if (!hasMore) return;
     await betweenPages();
   }

@@ -7,7 +7,7 @@ import type { Database, OutboxItem } from '@/db/types';
 import { findConflictingFields } from '@/domain/merge';
 
 import { ApiError, classifyFailure, ErrorCode } from '../api/errors';
-import { applyOutboxBatch, type OutboxItem as RequestItem } from '../api/generated';
+import { applyOutboxBatch, type OutboxBatch } from '../api/generated';
 import { validateResponse } from '../api/responses';
 import type { UserContext } from '../context';
 import { wipeProject } from './removal';
@@ -28,12 +28,14 @@ const resultSchema = z.object({
 });
 const responseSchema = z.object({ results: z.array(resultSchema) });
 
+type RequestItem = OutboxBatch['items'][number];
 type Result = z.infer<typeof resultSchema>;
 
 /** Uses the newest known version if the edit merges with it, which saves the round trip of a 409. */
 function getBaseVersion(db: Database, item: OutboxItem): number | null {
   const row = findServerRow(db, item)?.row;
-  const canMerge = row && findConflictingFields(item.baseValues, getSentPayload(item), row).length === 0;
+  const canMerge =
+    row && findConflictingFields(item.baseValues, getSentPayload(item), row).length === 0;
   return canMerge ? Math.max(Number(row.version), item.baseVersion ?? 0) : item.baseVersion;
 }
 
@@ -41,7 +43,16 @@ function createRequestItem(db: Database, item: OutboxItem): RequestItem {
   const { id, projectId, entity, entityId, op, changedAt } = item;
   const baseVersion = op === 'update' ? getBaseVersion(db, item) : undefined;
   // The writer validated the payload against the schema of its entity and operation.
-  return { id, projectId, entity, entityId, op, changedAt, baseVersion, payload: getSentPayload(item) } as RequestItem;
+  return {
+    id,
+    projectId,
+    entity,
+    entityId,
+    op,
+    changedAt,
+    baseVersion,
+    payload: getSentPayload(item),
+  } as RequestItem;
 }
 
 function storeResult({ store, device }: UserContext, result: Result): void {
@@ -66,16 +77,25 @@ async function sendBatch(context: UserContext, items: OutboxItem[]): Promise<voi
   }
 
   for (const [index, item] of items.entries()) {
-    const isProjectDeleted = item.entity === 'project' && item.op === 'delete' && results[index]?.status === 200;
+    const isProjectDeleted =
+      item.entity === 'project' && item.op === 'delete' && results[index]?.status === 200;
     if (isProjectDeleted || results[index]?.code === ErrorCode.membershipRequired) {
       await wipeProject(context, item.projectId);
     }
   }
-  await storeInSlices(context, results, RESULTS_PER_SLICE, (slice) => slice.forEach((result) => storeResult(context, result)));
+  await storeInSlices(context, results, RESULTS_PER_SLICE, (slice) =>
+    slice.forEach((result) => storeResult(context, result)),
+  );
 }
 
 function listQueuedFileIds(db: Database): Set<string> {
-  return new Set(db.select({ fileId: uploads.fileId }).from(uploads).all().map(({ fileId }) => fileId));
+  return new Set(
+    db
+      .select({ fileId: uploads.fileId })
+      .from(uploads)
+      .all()
+      .map(({ fileId }) => fileId),
+  );
 }
 
 /**

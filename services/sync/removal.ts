@@ -11,7 +11,11 @@ import type { Database, TableName } from '@/db/types';
 import type { UserContext } from '../context';
 
 function hasQueuedProjectItem(db: Database, projectId: string, op: 'create' | 'delete'): boolean {
-  const condition = and(eq(outboxItems.entityId, projectId), eq(outboxItems.entity, 'project'), eq(outboxItems.op, op));
+  const condition = and(
+    eq(outboxItems.entityId, projectId),
+    eq(outboxItems.entity, 'project'),
+    eq(outboxItems.op, op),
+  );
   return db.select({ id: outboxItems.id }).from(outboxItems).where(condition).get() !== undefined;
 }
 
@@ -20,7 +24,9 @@ export function isProjectUnsent(db: Database, projectId: string): boolean {
 }
 
 function addRemovalNotice(db: Database, projectId: string): void {
-  const project = findRow(db, 'project', projectId) ?? findServerRow(db, { entity: 'project', entityId: projectId })?.row;
+  const project =
+    findRow(db, 'project', projectId) ??
+    findServerRow(db, { entity: 'project', entityId: projectId })?.row;
   if (!project) return;
   const notice = {
     projectId,
@@ -28,7 +34,10 @@ function addRemovalNotice(db: Database, projectId: string): void {
     unsentCount: countPending(db, projectId).pendingCount,
     removedAt: new Date().toISOString(),
   };
-  db.insert(removalNotices).values(notice).onConflictDoUpdate({ target: removalNotices.projectId, set: notice }).run();
+  db.insert(removalNotices)
+    .values(notice)
+    .onConflictDoUpdate({ target: removalNotices.projectId, set: notice })
+    .run();
 }
 
 /** Deletes every row of the project, its outbox items and uploads included. */
@@ -45,7 +54,10 @@ export function deleteProjectRows(store: Store, projectId: string): void {
 }
 
 /** Removes a project from the device, with a notice unless the user deleted it here. */
-export async function wipeProject({ store, fileStore, device }: UserContext, projectId: string): Promise<void> {
+export async function wipeProject(
+  { store, fileStore, device }: UserContext,
+  projectId: string,
+): Promise<void> {
   // Files go first: if the app is killed in between, the remaining rows trigger the wipe again.
   await fileStore.removeProjectDirectory(projectId);
   await device.files.remove(fileStore.getUnsentArchivePath());

@@ -1,4 +1,11 @@
-import { findItem, iterateOutbox, listRowUpdates, omitItemFields, revertItems, updateItem } from '@/db/outbox';
+import {
+  findItem,
+  iterateOutbox,
+  listRowUpdates,
+  omitItemFields,
+  revertItems,
+  updateItem,
+} from '@/db/outbox';
 import { findServerRow } from '@/db/patches';
 import { REFERENCES } from '@/db/references';
 import type { Store } from '@/db/store';
@@ -21,13 +28,20 @@ export function discardItems(store: Store, itemIds: string[]): void {
   const discardedRowIds = new Set<unknown>();
   store.transaction(() => {
     for (const item of [...iterateOutbox(store.db)]) {
-      const brokenReferences = REFERENCES.filter(({ entity, field }) => entity === item.entity && discardedRowIds.has(item.payload[field]));
-      const losesParent = item.op === 'create' && brokenReferences.some(({ onDelete }) => onDelete === 'cascade');
+      const brokenReferences = REFERENCES.filter(
+        ({ entity, field }) => entity === item.entity && discardedRowIds.has(item.payload[field]),
+      );
+      const losesParent =
+        item.op === 'create' && brokenReferences.some(({ onDelete }) => onDelete === 'cascade');
       if (discardedItemIds.has(item.id) || discardedRowIds.has(item.entityId) || losesParent) {
         discardedItemIds.add(item.id);
         if (item.op === 'create') discardedRowIds.add(item.entityId);
       } else if (brokenReferences.length > 0) {
-        unlinkItem(store, item, brokenReferences.map(({ field }) => field));
+        unlinkItem(
+          store,
+          item,
+          brokenReferences.map(({ field }) => field),
+        );
       }
     }
     revertItems(store, [...discardedItemIds]);

@@ -1,4 +1,12 @@
-import { deleteItems, findItem, listRowUpdates, omitItemFields, replaceItemId, revertItems, updateItem } from '@/db/outbox';
+import {
+  deleteItems,
+  findItem,
+  listRowUpdates,
+  omitItemFields,
+  replaceItemId,
+  revertItems,
+  updateItem,
+} from '@/db/outbox';
 import { findServerRow, rebuildRow, removeAcknowledgedPatches, setServerRow } from '@/db/patches';
 import type { Store } from '@/db/store';
 import type { OutboxItem } from '@/db/types';
@@ -23,21 +31,33 @@ function storeReturnedRow(store: Store, item: OutboxItem, row: Fields): void {
 function rebaseLaterUpdates(store: Store, item: OutboxItem, row: Fields): void {
   const payload = getSentPayload(item);
   for (const later of listRowUpdates(store.db, item.entityId)) {
-    const names = Object.keys(later.baseValues).filter((name) => name in payload && isEqualJson(later.baseValues[name], payload[name]));
+    const names = Object.keys(later.baseValues).filter(
+      (name) => name in payload && isEqualJson(later.baseValues[name], payload[name]),
+    );
     if (later.sequence > item.sequence && names.length > 0) {
-      updateItem(store, later.id, { baseValues: { ...later.baseValues, ...pickFields(row, names) } });
+      updateItem(store, later.id, {
+        baseValues: { ...later.baseValues, ...pickFields(row, names) },
+      });
     }
   }
 }
 
 /** Handles a 200. `row` is null after a delete. */
-export function acknowledgeItem(store: Store, item: OutboxItem, row: Fields | null, createUuid: () => string): void {
+export function acknowledgeItem(
+  store: Store,
+  item: OutboxItem,
+  row: Fields | null,
+  createUuid: () => string,
+): void {
   if (row) {
     storeReturnedRow(store, item, row);
     rebaseLaterUpdates(store, item, row);
   } else {
     setServerRow(store.db, item, null);
-    revertItems(store, listRowUpdates(store.db, item.entityId).map(({ id }) => id));
+    revertItems(
+      store,
+      listRowUpdates(store.db, item.entityId).map(({ id }) => id),
+    );
   }
   if (item.conflictFields.length > 0) {
     omitItemFields(store, item, Object.keys(getSentPayload(item)));
@@ -66,6 +86,7 @@ export function recordItemFailure(store: Store, itemId: string, error: ApiError)
   const item = findItem(store.db, itemId);
   const kind = classifyFailure(error);
   if (!item || kind === 'deferred') return;
-  const outcome = kind === 'transient' ? getRetryState(item.attempts, Date.now()) : { state: 'failed' as const };
+  const outcome =
+    kind === 'transient' ? getRetryState(item.attempts, Date.now()) : { state: 'failed' as const };
   updateItem(store, itemId, { ...outcome, lastError: error.code });
 }

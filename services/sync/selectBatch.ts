@@ -33,7 +33,10 @@ export function selectBatch(outbox: Iterable<QueuedItem>, options: BatchOptions)
   for (const item of outbox) {
     if (item.state !== 'pending' || stuckItems.isNeededBy(item)) {
       stuckItems.add(item);
-    } else if (delayedItems.mustPrecede(item) || options.queuedFileIds.has(item.payload.pdfFileId)) {
+    } else if (
+      delayedItems.mustPrecede(item) ||
+      options.queuedFileIds.has(item.payload.pdfFileId)
+    ) {
       delayedItems.add(item);
     } else if (!isRetryDue(item.nextAttemptAt, options.now)) {
       delayedItems.add(item);

@@ -24,7 +24,11 @@ export const pageSchema = z.object({
 });
 
 /** Stores a page and adds the tables it changed to `changedTables`. Repeating it is harmless. */
-export async function storePage(context: UserContext, { changes, removed }: z.infer<typeof pageSchema>, changedTables: Set<TableName>): Promise<void> {
+export async function storePage(
+  context: UserContext,
+  { changes, removed }: z.infer<typeof pageSchema>,
+  changedTables: Set<TableName>,
+): Promise<void> {
   const { store } = context;
   await storeInSlices(context, changes.users ?? [], ROWS_PER_SLICE, (rows) => {
     upsertRows(store.db, users, rows);

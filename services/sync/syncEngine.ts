@@ -105,14 +105,17 @@ export class SyncEngine {
     const { db } = this.context.store;
     const listedIds = await pullProjectList(this.context);
     this.status.setState({ hasLoadedProjects: true, isReachable: true });
-    const states = listProjectStates(db).filter(({ projectId }) => listedIds.has(projectId) || !isProjectUnsent(db, projectId));
+    const states = listProjectStates(db).filter(
+      ({ projectId }) => listedIds.has(projectId) || !isProjectUnsent(db, projectId),
+    );
     for (const state of states) {
       // An unlisted project is pulled too, because only that request's 403 may wipe it.
       const isForced = isFullSync || !listedIds.has(state.projectId);
       await runStep(() => this.pullProject(state, isForced, push));
     }
     this.listeners.onPull();
-    for (const { projectId } of states) await runStep(() => pullHistory(this.context, projectId, push));
+    for (const { projectId } of states)
+      await runStep(() => pullHistory(this.context, projectId, push));
     if (isFullSync) await runStep(this.listeners.refreshUser);
     if (errors[0]) throw errors[0];
   }
@@ -128,7 +131,11 @@ export class SyncEngine {
     }
   }
 
-  private async pullProject(state: ProjectState, isForced: boolean, betweenPages: () => Promise<void>): Promise<void> {
+  private async pullProject(
+    state: ProjectState,
+    isForced: boolean,
+    betweenPages: () => Promise<void>,
+  ): Promise<void> {
     const { projectId } = state;
     const isBehind = state.cursor < state.serverCursor || state.lastSyncedAt === null;
     try {
@@ -158,7 +165,9 @@ export class SyncEngine {
     this.failureCount += 1;
     this.status.setState({ isReachable: error.status !== null, lastErrorCode: error.code });
     const delayMs = getBackoffDelayMs(this.failureCount);
-    return classifyFailure(error) === 'deferred' ? Math.min(delayMs, MAX_PROBE_DELAY_MS) : this.getNextRunDelayMs(delayMs);
+    return classifyFailure(error) === 'deferred'
+      ? Math.min(delayMs, MAX_PROBE_DELAY_MS)
+      : this.getNextRunDelayMs(delayMs);
   }
 
   private getNextRunDelayMs(maxDelayMs: number): number {

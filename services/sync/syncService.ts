@@ -54,7 +54,9 @@ export class SyncService {
 
   /** Overrides the Wi-Fi rule for the item's files. */
   sendNow({ fileIds }: PendingItem): void {
-    this.context.store.transaction(() => fileIds.forEach((fileId) => this.uploadQueue.allowCellular(fileId)));
+    this.context.store.transaction(() =>
+      fileIds.forEach((fileId) => this.uploadQueue.allowCellular(fileId)),
+    );
   }
 
   discard(item: PendingItem): void {

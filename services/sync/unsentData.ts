@@ -13,7 +13,11 @@ const CHUNK_BYTES = 256 * 1024;
  * Writes a ZIP with `unsent.json` (the outbox and the upload queue) and the unsent files. Large
  * files are listed but not copied, since the archive needs their space a second time.
  */
-export async function writeUnsentData({ store, fileStore, device: { files } }: UserContext): Promise<{ path: string; name: string; mime: string }> {
+export async function writeUnsentData({
+  store,
+  fileStore,
+  device: { files },
+}: UserContext): Promise<{ path: string; name: string; mime: string }> {
   const path = fileStore.getUnsentArchivePath();
   const items = store.db.select().from(outboxItems).orderBy(outboxItems.sequence).all();
   const queuedFiles = store.db.select().from(uploads).orderBy(uploads.sequence).all();
@@ -40,7 +44,10 @@ export async function writeUnsentData({ store, fileStore, device: { files } }: U
     const entry = addEntry(file.path.slice(file.path.lastIndexOf('files/')));
     for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
       const length = Math.min(CHUNK_BYTES, sizeBytes - offset);
-      entry.push(await files.readBytes(file.path, { offset, length }), offset + length === sizeBytes);
+      entry.push(
+        await files.readBytes(file.path, { offset, length }),
+        offset + length === sizeBytes,
+      );
       await flushOutput();
     }
   }

@@ -7,7 +7,13 @@ import { findUpload, listSendableUploads } from '@/db/uploads';
 import { getRetryState, isRetryDue } from '@/domain/backoff';
 
 import { ChunkSize } from '../api/chunkSize';
-import { ApiError, classifyFailure, ErrorCode, hasErrorCode, type FailureKind } from '../api/errors';
+import {
+  ApiError,
+  classifyFailure,
+  ErrorCode,
+  hasErrorCode,
+  type FailureKind,
+} from '../api/errors';
 import { startUpload } from '../api/generated';
 import { zUploadStatus } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
@@ -18,7 +24,12 @@ import { Worker } from '../worker';
 const DEFERRED_DELAY_MS = 30_000;
 
 /** These count as attempts like a 5xx response, because the next attempt can succeed. */
-const TRANSIENT_CODES: string[] = [ErrorCode.checksumMismatch, ErrorCode.connectionLost, ErrorCode.fileNotFound, ErrorCode.unexpected];
+const TRANSIENT_CODES: string[] = [
+  ErrorCode.checksumMismatch,
+  ErrorCode.connectionLost,
+  ErrorCode.fileNotFound,
+  ErrorCode.unexpected,
+];
 
 /** Uploads queued files in chunks, one at a time, always continuing from the server's offset. */
 export class UploadQueue {
@@ -74,7 +85,9 @@ export class UploadQueue {
       const checkUpload = () => {
         const upload = findUpload(store.db, fileId);
         if (upload?.state === 'pending') return;
-        settle(new ApiError(upload?.lastError ?? ErrorCode.cancelled, `File ${fileId} was not uploaded`));
+        settle(
+          new ApiError(upload?.lastError ?? ErrorCode.cancelled, `File ${fileId} was not uploaded`),
+        );
       };
       const unsubscribe = store.subscribe(checkUpload);
       this.completionListeners.add(handleCompletion);
@@ -117,9 +130,15 @@ export class UploadQueue {
       if (this.findNextUpload()?.fileId !== fileId) return;
       const range = { offset, length: Math.min(this.chunkSize.getBytes(), sizeBytes - offset) };
       const url = `/files/${fileId}?offset=${offset}`;
-      const nextOffset = this.recordOffset(fileId, await sendChunk(this.context, { url, path, range }));
+      const nextOffset = this.recordOffset(
+        fileId,
+        await sendChunk(this.context, { url, path, range }),
+      );
       if (nextOffset === offset) {
-        throw new ApiError(ErrorCode.connectionLost, `The server stored nothing at offset ${offset}`);
+        throw new ApiError(
+          ErrorCode.connectionLost,
+          `The server stored nothing at offset ${offset}`,
+        );
       }
       this.chunkSize.recordSuccess();
       offset = nextOffset;
@@ -142,11 +161,15 @@ export class UploadQueue {
   }
 
   /** Tells a damaged local file, which no retry can fix, from a failed transfer. */
-  private async diagnoseFailure({ path, sizeBytes, sha256 }: Upload, cause: unknown): Promise<ApiError> {
+  private async diagnoseFailure(
+    { path, sizeBytes, sha256 }: Upload,
+    cause: unknown,
+  ): Promise<ApiError> {
     const { files, crashReporter } = this.context.device;
     const isDamaged =
       (await files.getSize(path)) !== sizeBytes ||
-      (hasErrorCode(cause, ErrorCode.checksumMismatch) && (await files.computeSha256(path)) !== sha256);
+      (hasErrorCode(cause, ErrorCode.checksumMismatch) &&
+        (await files.computeSha256(path)) !== sha256);
     if (isDamaged) return new ApiError(ErrorCode.fileDamaged, `${path} is missing or has changed`);
     if (cause instanceof ApiError) return cause;
     crashReporter.captureError(cause);

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { EntityName, Fields } from '@/domain/entities';
 import { normalizeJson } from '@/domain/text';
 
-import type { OutboxItem } from '../api/generated';
 import * as schemas from '../api/generated/zod.gen';
 import { InvalidPayloadError } from './errors';
 
@@ -34,11 +33,11 @@ const UPDATE_SCHEMAS = {
   scan: schemas.zScanUpdate,
 } satisfies Partial<Record<EntityName, z.ZodObject>>;
 
-type Payloads<Op> = { [Item in Extract<OutboxItem, { op: Op }> as Item['entity']]: Item extends { payload: infer Payload } ? Payload : never };
-
 export type UpdatableEntity = keyof typeof UPDATE_SCHEMAS;
-export type CreatePayload<Entity extends EntityName> = Payloads<'create'>[Entity];
-export type UpdatePayload<Entity extends UpdatableEntity> = Payloads<'update'>[Entity];
+export type CreatePayload<Entity extends EntityName> = z.input<(typeof CREATE_SCHEMAS)[Entity]>;
+export type UpdatePayload<Entity extends UpdatableEntity> = z.input<
+  (typeof UPDATE_SCHEMAS)[Entity]
+>;
 
 /** Applies the server's own schemas before an item is queued, while the user can still fix it. */
 function parsePayload(entity: EntityName, schema: z.ZodType<Fields>, payload: unknown): Fields {

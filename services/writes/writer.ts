@@ -15,7 +15,13 @@ import { requiresWifi } from '@/domain/transfers';
 import type { CurrentUser } from '../auth/session';
 import type { StoredFile } from '../files/fileStore';
 import { RowNotFoundError } from './errors';
-import { parseCreatePayload, parseUpdatePayload, type CreatePayload, type UpdatableEntity, type UpdatePayload } from './payloads';
+import {
+  parseCreatePayload,
+  parseUpdatePayload,
+  type CreatePayload,
+  type UpdatableEntity,
+  type UpdatePayload,
+} from './payloads';
 
 export type DocumentFields = Omit<
   CreatePayload<'document'>,
@@ -178,7 +184,11 @@ export class Writer {
   private applyWifiRuleToSeries(scanId: string): void {
     const { db } = this.store;
     const isInSeries = eq(documents.scanId, scanId);
-    const series = db.select({ sizeBytes: sum(documents.sizeBytes).mapWith(Number) }).from(documents).where(isInSeries).get();
+    const series = db
+      .select({ sizeBytes: sum(documents.sizeBytes).mapWith(Number) })
+      .from(documents)
+      .where(isInSeries)
+      .get();
     if (!requiresWifi(series?.sizeBytes ?? 0)) return;
     const fileIds = db.select({ fileId: documents.fileRef }).from(documents).where(isInSeries);
     db.update(uploads).set({ requiresWifi: true }).where(inArray(uploads.fileId, fileIds)).run();

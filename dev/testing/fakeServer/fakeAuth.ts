@@ -40,7 +40,10 @@ export class FakeAuth {
   }
 
   login(email: unknown, password: unknown): SessionResponse {
-    return this.createSession(password === TEST_PASSWORD ? this.findAccount(email) : undefined, 'invalid_credentials');
+    return this.createSession(
+      password === TEST_PASSWORD ? this.findAccount(email) : undefined,
+      'invalid_credentials',
+    );
   }
 
   refresh(refreshToken: unknown): SessionResponse {

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { REFERENCES } from '@/db/references';
-import { ENTITY_NAMES, type EntityName, type Fields, type Operation, type Role } from '@/domain/entities';
+import {
+  ENTITY_NAMES,
+  type EntityName,
+  type Fields,
+  type Operation,
+  type Role,
+} from '@/domain/entities';
 import { getChangedFields, pickFields } from '@/domain/merge';
 import type { Account } from '@/services/api/generated';
 
@@ -52,7 +58,9 @@ export class FakeRows {
   }
 
   list(entity: EntityName): FakeRow[] {
-    return [...this.storedRows.values()].filter((stored) => stored.entity === entity && !stored.isDeleted).map(({ row }) => row);
+    return [...this.storedRows.values()]
+      .filter((stored) => stored.entity === entity && !stored.isDeleted)
+      .map(({ row }) => row);
   }
 
   createProject(owner: Account, values: Fields = {}, projectId: string = randomUUID()): string {
@@ -63,13 +71,38 @@ export class FakeRows {
   }
 
   addMember(projectId: string, account: Account, role: Role): FakeRow {
-    return this.create(account, 'membership', projectId, { userId: account.id, email: account.email, role, state: 'active' });
+    return this.create(account, 'membership', projectId, {
+      userId: account.id,
+      email: account.email,
+      role,
+      state: 'active',
+    });
   }
 
-  create(author: Account, entity: EntityName, projectId: string, values: Fields, id: string = randomUUID()): FakeRow {
+  create(
+    author: Account,
+    entity: EntityName,
+    projectId: string,
+    values: Fields,
+    id: string = randomUUID(),
+  ): FakeRow {
     const now = new Date().toISOString();
-    const authors = { createdBy: author.id, authorId: author.id, uploadedBy: author.id, updatedBy: author.id };
-    const row = { ...SERVER_DEFAULTS[entity], ...values, ...authors, id, projectId, version: 1, createdAt: now, updatedAt: now };
+    const authors = {
+      createdBy: author.id,
+      authorId: author.id,
+      uploadedBy: author.id,
+      updatedBy: author.id,
+    };
+    const row = {
+      ...SERVER_DEFAULTS[entity],
+      ...values,
+      ...authors,
+      id,
+      projectId,
+      version: 1,
+      createdAt: now,
+      updatedAt: now,
+    };
     this.storedRows.set(id, { entity, projectId, cursor: ++this.cursor, isDeleted: false, row });
     if (entity === 'fieldReport') this.applyReport(author, row);
     return row;
@@ -79,10 +112,26 @@ export class FakeRows {
     const { entity, projectId, row } = this.requireStoredRow(id);
     const isDoneTask = entity === 'task' && (values.status ?? row.status) === 'done';
     const changedFields = getChangedFields(row, isDoneTask ? { ...values, progress: 100 } : values);
-    const changes = Object.fromEntries(Object.entries(changedFields).map(([name, to]) => [name, { from: row[name], to }]));
+    const changes = Object.fromEntries(
+      Object.entries(changedFields).map(([name, to]) => [name, { from: row[name], to }]),
+    );
     const changedAt = new Date().toISOString();
-    this.historyEntries.push({ id: randomUUID(), projectId, entity, entityId: id, op: 'update', changes, userId: author.id, changedAt });
-    return this.setFields(id, { ...changedFields, version: row.version + 1, updatedAt: changedAt, updatedBy: author.id });
+    this.historyEntries.push({
+      id: randomUUID(),
+      projectId,
+      entity,
+      entityId: id,
+      op: 'update',
+      changes,
+      userId: author.id,
+      changedAt,
+    });
+    return this.setFields(id, {
+      ...changedFields,
+      version: row.version + 1,
+      updatedAt: changedAt,
+      updatedBy: author.id,
+    });
   }
 
   /** Moves the cursor but not the version, like the server does for `isUploaded`. */
@@ -107,26 +156,34 @@ export class FakeRows {
   }
 
   requireMembership(user: Account, projectId: unknown): FakeRow {
-    const membership = this.list('membership').find((row) => row.projectId === projectId && row.userId === user.id);
+    const membership = this.list('membership').find(
+      (row) => row.projectId === projectId && row.userId === user.id,
+    );
     if (!membership || !this.find(projectId)) throw new HttpError(403, 'membership_required');
     return membership;
   }
 
   applyItem(user: Account, item: FakeItem): FakeRow | null {
-    if (!this.appliedResults.has(item.id)) this.appliedResults.set(item.id, this.applyNewItem(user, item));
+    if (!this.appliedResults.has(item.id))
+      this.appliedResults.set(item.id, this.applyNewItem(user, item));
     return this.appliedResults.get(item.id) ?? null;
   }
 
   listProjects(user: Account): Fields[] {
     return this.list('membership')
       .filter((row) => row.userId === user.id && this.find(row.projectId))
-      .map(({ projectId, role }) => ({ ...this.find(projectId), role, cursor: this.listChanges(String(projectId), 0).at(-1)?.cursor }));
+      .map(({ projectId, role }) => ({
+        ...this.find(projectId),
+        role,
+        cursor: this.listChanges(String(projectId), 0).at(-1)?.cursor,
+      }));
   }
 
   getSyncPage(projectId: string, since: number): Fields {
     const pending = this.listChanges(projectId, since);
     const page = pending.slice(0, this.pageSize);
-    const getRows = (entity: EntityName) => page.filter((stored) => stored.entity === entity && !stored.isDeleted).map(({ row }) => row);
+    const getRows = (entity: EntityName) =>
+      page.filter((stored) => stored.entity === entity && !stored.isDeleted).map(({ row }) => row);
     return {
       cursor: page.at(-1)?.cursor ?? since,
       latestCursor: pending.at(-1)?.cursor ?? since,
@@ -135,7 +192,9 @@ export class FakeRows {
         users: this.accounts.map(({ id, displayName }) => ({ id, displayName })),
         ...Object.fromEntries(ENTITY_NAMES.map((entity) => [`${entity}s`, getRows(entity)])),
       },
-      removed: page.filter(({ isDeleted }) => isDeleted).map(({ entity, row }) => ({ entity, id: row.id })),
+      removed: page
+        .filter(({ isDeleted }) => isDeleted)
+        .map(({ entity, row }) => ({ entity, id: row.id })),
     };
   }
 
@@ -145,7 +204,9 @@ export class FakeRows {
   }
 
   private listChanges(projectId: string, since: number): StoredRow[] {
-    return [...this.storedRows.values()].filter((stored) => stored.projectId === projectId && stored.cursor > since).sort((left, right) => left.cursor - right.cursor);
+    return [...this.storedRows.values()]
+      .filter((stored) => stored.projectId === projectId && stored.cursor > since)
+      .sort((left, right) => left.cursor - right.cursor);
   }
 
   private requireStoredRow(id: string): StoredRow {
@@ -171,15 +232,19 @@ export class FakeRows {
       return this.create(user, entity, projectId, { ...values, ...invitation }, entityId);
     }
     const { row } = this.requireStoredRow(entityId);
-    if (row.version !== item.baseVersion) throw new HttpError(409, 'version_conflict', { current: row });
+    if (row.version !== item.baseVersion)
+      throw new HttpError(409, 'version_conflict', { current: row });
     return this.update(user, entityId, values);
   }
 
   private resolveReferences(entity: EntityName, payload: Fields): Fields {
     const values = { ...payload };
-    for (const { field, onDelete } of REFERENCES.filter((reference) => reference.entity === entity)) {
+    for (const { field, onDelete } of REFERENCES.filter(
+      (reference) => reference.entity === entity,
+    )) {
       if (!payload[field] || this.find(payload[field])) continue;
-      if (!this.storedRows.has(String(payload[field]))) throw new HttpError(422, 'reference_not_found');
+      if (!this.storedRows.has(String(payload[field])))
+        throw new HttpError(422, 'reference_not_found');
       if (onDelete === 'cascade') throw new HttpError(410, 'parent_deleted');
       values[field] = null;
     }
@@ -188,7 +253,9 @@ export class FakeRows {
 
   private applyReport(author: Account, report: FakeRow): void {
     const subject = this.find(report.taskId ?? report.featureId);
-    const names = (report.taskId ? ['status', 'progress'] : ['status']).filter((name) => report[name] != null);
+    const names = (report.taskId ? ['status', 'progress'] : ['status']).filter(
+      (name) => report[name] != null,
+    );
     if (subject && names.length > 0) this.update(author, subject.id, pickFields(report, names));
   }
 }

@@ -16,7 +16,8 @@ import { HttpError, type FakeRequest, type FakeResponse } from './http';
  * What happens to a request: a canned response, a timeout, a drop before or after the server has
  * handled it, or a delay until a promise resolves.
  */
-export type Fault = FakeResponse | 'timeout' | 'dropRequest' | 'dropResponse' | { delayUntil: Promise<unknown> };
+export type Fault =
+  FakeResponse | 'timeout' | 'dropRequest' | 'dropResponse' | { delayUntil: Promise<unknown> };
 
 function serializeBody(body: unknown): string {
   return typeof body === 'string' ? body : (JSON.stringify(body) ?? '');
@@ -58,7 +59,10 @@ export class FakeServer implements Transport {
       accessToken: getAccessToken(config.headers.Authorization),
       body: config.data ? JSON.parse(config.data) : {},
     };
-    const { status, body } = await this.exchange(request, (isTimeout) => new AxiosError('No response', isTimeout ? 'ECONNABORTED' : 'ERR_NETWORK'));
+    const { status, body } = await this.exchange(
+      request,
+      (isTimeout) => new AxiosError('No response', isTimeout ? 'ECONNABORTED' : 'ERR_NETWORK'),
+    );
     return { status, statusText: '', headers: {}, config, data: serializeBody(body) };
   };
 
@@ -71,12 +75,22 @@ export class FakeServer implements Transport {
   createTransferAdapter(files: FilesAdapter): TransferAdapter {
     const send = (method: string, { url, headers }: TransferRequest, bytes?: Uint8Array) =>
       this.exchange(
-        { method, url: new URL(url), accessToken: getAccessToken(headers.Authorization), body: {}, bytes },
+        {
+          method,
+          url: new URL(url),
+          accessToken: getAccessToken(headers.Authorization),
+          body: {},
+          bytes,
+        },
         (isTimeout) => new TransferError(isTimeout ? 'timeout' : 'network'),
       );
     return {
       async uploadChunk(request) {
-        const { status, body } = await send('PUT', request, await files.readBytes(request.path, request.range));
+        const { status, body } = await send(
+          'PUT',
+          request,
+          await files.readBytes(request.path, request.range),
+        );
         return { status, body: serializeBody(body) };
       },
       async downloadRange(request) {
@@ -90,7 +104,10 @@ export class FakeServer implements Transport {
     };
   }
 
-  private async exchange(request: FakeRequest, createError: (isTimeout: boolean) => Error): Promise<FakeResponse> {
+  private async exchange(
+    request: FakeRequest,
+    createError: (isTimeout: boolean) => Error,
+  ): Promise<FakeResponse> {
     this.requests.push(request);
     const fault = this.takeFault(`${request.method} ${request.url.pathname}`);
     if (fault === 'timeout' || fault === 'dropRequest') throw createError(fault === 'timeout');
@@ -102,14 +119,18 @@ export class FakeServer implements Transport {
   }
 
   private takeFault(requestLine: string): Fault | undefined {
-    const rule = this.faults.find(({ route, remainingCount }) => remainingCount > 0 && requestLine.includes(route));
+    const rule = this.faults.find(
+      ({ route, remainingCount }) => remainingCount > 0 && requestLine.includes(route),
+    );
     if (rule) rule.remainingCount -= 1;
     return rule?.fault;
   }
 
   private respond(request: FakeRequest): FakeResponse {
     try {
-      const body = request.url.pathname.startsWith('/auth/') ? this.routeAuth(request) : this.route(request, this.auth.authenticate(request.accessToken));
+      const body = request.url.pathname.startsWith('/auth/')
+        ? this.routeAuth(request)
+        : this.route(request, this.auth.authenticate(request.accessToken));
       return { status: body === undefined ? 204 : 200, body };
     } catch (error) {
       if (!(error instanceof HttpError)) throw error;
@@ -154,7 +175,10 @@ export class FakeServer implements Transport {
       case 'GET /projects/:id/history':
         return this.rows.getHistoryPage(id, since);
       case 'GET /projects/:id/members':
-        return this.rows.list('membership').filter((row) => row.projectId === id).map((row) => ({ lastSyncedAt: null, ...row }));
+        return this.rows
+          .list('membership')
+          .filter((row) => row.projectId === id)
+          .map((row) => ({ lastSyncedAt: null, ...row }));
       case 'POST /projects/:id/members/:id/resend':
         return undefined;
       case 'POST /outbox/batch':
@@ -162,7 +186,11 @@ export class FakeServer implements Transport {
       case 'POST /files':
         return this.files.startUpload(body as UploadStart);
       case 'PUT /files/:id':
-        return this.files.appendChunk(id, Number(url.searchParams.get('offset')), bytes ?? new Uint8Array());
+        return this.files.appendChunk(
+          id,
+          Number(url.searchParams.get('offset')),
+          bytes ?? new Uint8Array(),
+        );
       case 'GET /files/:id':
       case 'GET /files/:id/thumbnail':
         return this.files.read(id);
