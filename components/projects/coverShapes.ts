@@ -11,8 +11,8 @@ const MAX_VERTEX_COUNT = 48;
 const PADDING = 22;
 /** A tall project is enlarged by up to this factor and cropped, rather than drawn as a sliver. */
 const MAX_CROP_FACTOR = 2;
-/** About 50 m in world units; keeps a single object from an infinite scale. */
-const MIN_EXTENT = 2e-6;
+/** A few centimetres in world units; keeps a single object from an infinite scale. */
+const MIN_EXTENT = 1e-9;
 
 export interface CoverShapes {
   areaPath: string;

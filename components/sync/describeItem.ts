@@ -5,7 +5,7 @@ import type { Formatter } from '@/i18n/format';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import type { PendingItem } from '@/services/sync/pendingItems';
 
-const DELETION_CODES = ['row_deleted', 'entity_deleted', 'parent_deleted'];
+const DELETION_CODES = ['entity_deleted', 'parent_deleted'];
 
 const ENTITY_ICONS: Record<PendingItem['entity'], IconName> = {
   project: 'briefcase-outline',

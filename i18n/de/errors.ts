@@ -20,7 +20,6 @@ export const errors: Translation<typeof english> = {
   already_exists: 'Das gibt es im Projekt bereits.',
   not_found: 'Das gibt es nicht mehr.',
   row_not_found: 'Das wurde inzwischen gelöscht.',
-  row_deleted: 'Von jemand anderem gelöscht.',
   entity_deleted: 'Von jemand anderem gelöscht.',
   parent_deleted: 'Der zugehörige Eintrag wurde von jemand anderem gelöscht.',
   reference_not_found: 'Das verweist auf etwas, das es im Projekt nicht gibt.',

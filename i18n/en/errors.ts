@@ -16,7 +16,6 @@ export const errors = {
   already_exists: 'This already exists in the project.',
   not_found: 'This no longer exists.',
   row_not_found: 'Someone has deleted this in the meantime.',
-  row_deleted: 'Deleted by someone else.',
   entity_deleted: 'Deleted by someone else.',
   parent_deleted: 'What this belongs to was deleted by someone else.',
   reference_not_found: 'This refers to something that is not in the project.',
