@@ -1,0 +1,13 @@
+import '@/global.css';
+
+import * as SplashScreen from 'expo-splash-screen';
+
+import { RootLayout } from '@/components/navigation/RootLayout';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+export const unstable_settings = { anchor: 'index' };
+
+void SplashScreen.preventAutoHideAsync();
+
+export default RootLayout;
