@@ -67,6 +67,7 @@ export function useLocalFile(file: RemoteFile | null | undefined, { autoDownload
   return {
     path,
     uri: path && files.getUri(path),
+    isLoading: data === undefined,
     isPinned: data?.isPinned ?? false,
     isDownloading: progress !== undefined || mutation.isPending,
     progress: progress ?? 0,

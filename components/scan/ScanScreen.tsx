@@ -57,7 +57,7 @@ function ScanFlow({ projectId, initialLink }: { projectId: string; initialLink: 
   const { haptics } = useDevice();
   const context = useScanContext(projectId);
   const { draft, storeDraft, storeCheckpoint, discardDraft, clearDraft } = useScanDraft(context);
-  const [step, setStep] = useState<Step>({ name: draft ? 'recovery' : 'capture' });
+  const [step, setStep] = useState<Step>(draft ? { name: 'recovery' } : { name: 'capture' });
   const [section, setSection] = useState({ number: 1, link: initialLink });
   // Android shows one permission prompt at a time.
   const { fix } = usePosition({ shouldPrompt: useDevicePermission('camera').state === 'granted' });

@@ -1,6 +1,7 @@
 export { auth } from './auth';
 export { camera } from './camera';
 export { common } from './common';
+export { download } from './download';
 export { errors } from './errors';
 export { links } from './links';
 export { map } from './map';

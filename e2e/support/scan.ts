@@ -1,0 +1,69 @@
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { createDocument, createRow, type Account, type Payload } from '@/dev/demo/apiClient';
+import { renderTrenchWalk } from '@/dev/fakes/depth/syntheticTrench';
+import { fuseFrames } from '@/dev/testing/scanFixtures';
+import { getFootprint } from '@/domain/scan/footprint';
+import { encodeGlb, GLB_MIME_TYPE } from '@/domain/scan/glb';
+
+/** The simulated walk along a full section is rendered on the CPU. */
+export const SECTION_TIMEOUT_MS = 60_000;
+
+export function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Waits until the progress bar of the capture shows at least `percent` of a section. */
+export async function waitForProgress(page: Page, percent: number): Promise<void> {
+  const progressBar = page.getByRole('progressbar').last();
+  await expect
+    .poll(async () => Number(await progressBar.getAttribute('aria-valuenow')), {
+      timeout: SECTION_TIMEOUT_MS,
+    })
+    .toBeGreaterThanOrEqual(percent);
+}
+
+/** The initial view looks along the trench, which runs up the middle of the viewer. */
+export async function measureTrenchDepth(page: Page, t: TFunction): Promise<void> {
+  await page.getByRole('radio', { name: t('scan.measure.tool.depth') }).click();
+  const viewer = page.getByRole('img', { name: t('model.viewer') });
+  const { width, height } = (await viewer.boundingBox())!;
+  await viewer.click({ position: { x: width / 2 + height * 0.17, y: height * 0.6 } });
+  await expect(page.getByText(t('scan.measure.depth.second'))).toBeVisible();
+  await viewer.click({ position: { x: width / 2 - height * 0.02, y: height * 0.68 } });
+}
+
+export async function takePhotos(page: Page, t: TFunction, photoCount: number): Promise<void> {
+  for (let count = 1; count <= photoCount; count++) {
+    await pressButton(page, t('camera.takePhoto'));
+    await expect(page.getByLabel(t('camera.photoCount', { count }), { exact: true })).toBeVisible();
+  }
+  await pressButton(page, t('common.done'));
+}
+
+export async function createTrenchScan(
+  account: Account,
+  projectId: string,
+  fields: Payload = {},
+): Promise<string> {
+  const cloud = fuseFrames(renderTrenchWalk(5));
+  const file = {
+    name: 'Lindenallee east, 300 m.glb',
+    mime: GLB_MIME_TYPE,
+    bytes: encodeGlb(cloud),
+  };
+  return createRow(account, projectId, 'scan', {
+    documentId: await createDocument(account, projectId, file, { folder: 'scans' }),
+    format: 'glb',
+    pointCount: cloud.pointCount,
+    lengthM: getFootprint(cloud.positions).lengthM,
+    ...fields,
+  });
+}
+
+/** The server's rows of a project, by plural entity name. */
+export async function pullRows(account: Account, projectId: string) {
+  const { data } = await account.http.get(`/projects/${projectId}/sync?since=0`);
+  return data.changes;
+}

@@ -1,0 +1,11 @@
+export const download = {
+  progress: 'Downloading',
+  received: '{{received}} of {{size}}',
+  start: 'Download {{size}}',
+  missingTitle: 'Not on this phone yet',
+  offline: 'It will download ({{size}}) when you have a signal.',
+  cellular: 'You are on mobile data. Download it now, or wait for Wi-Fi.',
+  available: 'Once downloaded, it also opens without a signal.',
+  pendingTitle: 'Still being uploaded',
+  pending: 'The phone it came from has not finished sending it. Large files wait for Wi-Fi.',
+} as const;
