@@ -31,6 +31,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupScreens.ts'],
     testMatch: ['<rootDir>/**/*.test.tsx'],
   };
 }

@@ -21,7 +21,10 @@ export function createFakeServer(): FakeServer {
 }
 
 export function createDisposableDevice(): HeadlessTestDevice {
-  const device = createHeadlessDevice();
+  return disposeAfterTest(createHeadlessDevice());
+}
+
+export function disposeAfterTest<Device extends HeadlessTestDevice>(device: Device): Device {
   cleanups.push(() => device.controls.dispose());
   return device;
 }

@@ -1,0 +1,35 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act } from 'react';
+import 'react-native-gesture-handler/jestSetup';
+
+declare const globalThis: { IS_REACT_ACT_ENVIRONMENT?: boolean };
+
+// React Query notifies from a timer. Testing Library turns the act environment off while it waits.
+notifyManager.setNotifyFunction((notify) =>
+  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
+
+// Screens are rendered without a navigator; a test reads their navigation from these mocks.
+jest.mock('expo-router', () => ({
+  router: {
+    back: jest.fn(),
+    canGoBack: jest.fn(() => true),
+    dismissTo: jest.fn(),
+    navigate: jest.fn(),
+    push: jest.fn(),
+    replace: jest.fn(),
+    setParams: jest.fn(),
+  },
+  useFocusEffect: (effect: () => void) => jest.requireActual('react').useEffect(effect, [effect]),
+  useIsFocused: jest.fn(() => true),
+  useLocalSearchParams: jest.fn(() => ({})),
+  useNavigation: jest.fn(() => ({ setOptions: jest.fn() })),
+  usePreventRemove: jest.fn(),
+}));
+
+jest.mock('sonner-native', () => ({
+  toast: { success: jest.fn(), error: jest.fn() },
+  Toaster: () => null,
+}));
+
+beforeEach(() => jest.clearAllMocks());
