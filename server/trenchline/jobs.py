@@ -49,5 +49,5 @@ def _send_jobs(job_queue: Queue[Job]) -> None:
         task_name, arguments = job_queue.get()
         try:
             app.send_task(task_name, arguments, retry=False, ignore_result=True)
-        except (OperationalError, RedisError) as error:
+        except (OperationalError, RedisError, OSError) as error:
             logger.warning("Leaving %s to the scheduler: %s", task_name, error)

@@ -89,3 +89,9 @@ def test_mail_uses_requested_language_or_else_account_language(
     client.post("/auth/magic", json={"email": email, "language": requested_language})
 
     assert mailbox.deliver_messages(email)[0]["Subject"] == expected_subject
+
+
+def test_non_ascii_domain_is_sent_as_punycode(client: TestClient, mailbox: Mailbox) -> None:
+    client.post("/auth/magic", json={"email": create_user(email="info@müller.example").email})
+
+    assert len(mailbox.deliver_messages("info@xn--mller-kva.example")) == 1

@@ -10,7 +10,7 @@ THUMBNAIL_SIZE = (640, 640)
 THUMBNAIL_QUALITY = 80
 # Restricts Pillow to the decoders of the accepted image types.
 IMAGE_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "TIFF")
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, IndexError, RuntimeError)
 
 pi_heif.register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS

@@ -65,7 +65,9 @@ async def upload_chunk(
         async with request.form(max_files=1, max_fields=1) as form:
             chunk = form.get("chunk")
             if not isinstance(chunk, UploadFile):
-                raise ValidationFailedError("body.chunk: a multipart file part is required")
+                raise ValidationFailedError(
+                    "body.chunk: a multipart part with a filename is required"
+                )
             next_offset = await uploads.receive_chunk(file_id, user_id, offset, chunk)
     except ClientDisconnect as error:
         raise ApiError("The client disconnected before the end of the chunk.") from error

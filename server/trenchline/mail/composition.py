@@ -2,6 +2,7 @@ from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 
+from email_validator import validate_email
 from sqlalchemy.orm import Session
 
 from trenchline.accounts.magic_links import create_magic_link
@@ -24,7 +25,7 @@ def compose_message(session: Session, mail: PendingMail, recipient: User) -> Ema
 
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = recipient.email
+    message["To"] = _encode_address(recipient.email)
     # A project name may contain line breaks, which a header may not.
     message["Subject"] = " ".join(content.subject.split())
     message["Date"] = format_datetime(get_current_time())
@@ -33,6 +34,11 @@ def compose_message(session: Session, mail: PendingMail, recipient: User) -> Ema
     message.set_content(messages.render_plain_text(content))
     message.add_alternative(messages.render_html(content, language), subtype="html")
     return message
+
+
+def _encode_address(email: str) -> str:
+    """Use Punycode for a non-ASCII domain, because many SMTP servers lack SMTPUTF8."""
+    return validate_email(email, check_deliverability=False).ascii_email or email
 
 
 def _build_content(
