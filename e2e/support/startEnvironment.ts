@@ -14,7 +14,7 @@ const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 async function exportPreview() {
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', 'dev', '--platform=web', '--no-minify'],
+    [require.resolve('expo/bin/cli'), 'export', 'dev', '--platform', 'web', '--no-minify'],
     { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
 }
