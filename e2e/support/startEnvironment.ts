@@ -14,9 +14,8 @@ const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 async function exportPreview() {
   await promisify(execFile)(
     process.execPath,
-    // The CLI reads the project directory only in last place, and not after a boolean flag.
-    [require.resolve('expo/bin/cli'), 'export', '--no-minify', '--platform', 'web', 'dev'],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, EXPO_OFFLINE: '1' } },
+    [require.resolve('expo/bin/cli'), 'export', '--no-minify', '--platform', 'web'],
+    { cwd: path.dirname(EXPORT_DIRECTORY), env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
 }
 
