@@ -1,4 +1,4 @@
-import { getOutline, unwrapLongitude, wrapLongitude } from './positions';
+import { closeRing, getOutline, unwrapLongitude, wrapLongitude } from './positions';
 import type { Bounds, Geometry, Position } from './types';
 
 /** Returns null for no positions. Assumes that they span less than 180 degrees of longitude. */
@@ -25,4 +25,13 @@ export function getGeometryBounds(geometries: Geometry[]): Bounds | null {
 
 export function getBoundsCenter({ west, south, east, north }: Bounds): Position {
   return [wrapLongitude((west + east) / 2), (south + north) / 2];
+}
+
+export function getBoundsRing({ west, south, east, north }: Bounds): Position[] {
+  return closeRing([
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+  ]);
 }

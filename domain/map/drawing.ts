@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { FEATURE_KINDS } from '../entities';
 import { getDistanceM } from '../geometry/geodesy';
 import { closeRing, getOutline, removeRepeatedPositions } from '../geometry/positions';
 import { locateOnLine } from '../geometry/proximity';
@@ -15,7 +16,7 @@ const vertexSchema = z.object({
 
 /** The persisted part of a drawing. */
 export const draftSchema = z.object({
-  kind: z.enum(['area', 'route', 'object']),
+  kind: z.enum(FEATURE_KINDS),
   /** Set while the geometry of an existing feature is edited. */
   featureId: z.string().nullable(),
   vertices: z.array(vertexSchema),
@@ -166,4 +167,9 @@ export function buildGeometry(draft: Draft): Geometry | null {
 export function findDraftProblem(draft: Draft): GeometryProblem | null {
   const geometry = buildGeometry(draft);
   return geometry ? findGeometryProblem(geometry) : 'too_few_points';
+}
+
+export function hasUnsavedChanges(draft: Draft, original: MapFeature | null): boolean {
+  const originalGeometry = original && buildGeometry(startEditing(original));
+  return JSON.stringify(buildGeometry(draft)) !== JSON.stringify(originalGeometry);
 }

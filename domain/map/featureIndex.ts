@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 
+import type { FeatureKind, FeatureStatus } from '../entities';
 import { getPositionBounds } from '../geometry/bounds';
 import { getWorldSize, projectToWorld } from '../geometry/mercator';
 import type { PlanarPoint } from '../geometry/planar';
@@ -10,9 +11,9 @@ import type { Bounds, Geometry, Position } from '../geometry/types';
 export interface MapFeature {
   id: string;
   name: string;
-  kind: 'area' | 'route' | 'object';
+  kind: FeatureKind;
   objectType: string | null;
-  status: 'planned' | 'in_progress' | 'built' | 'documented';
+  status: FeatureStatus;
   geometry: Geometry;
   lengthM: number | null;
 }

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProjectMenuButton } from '@/components/navigation/ProjectMenuButton';
+import { ProjectSyncBadge } from '@/components/navigation/ProjectSyncBadge';
+import { IconButton, Text } from '@/components/ui';
+import { shadows } from '@/constants/theme';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
+
+export const MAP_HEADER_HEIGHT = 48;
+
+export function MapHeader() {
+  const { t } = useTranslation();
+  const { project } = useCurrentProject();
+  return (
+    <View pointerEvents="box-none" className="flex-row items-center gap-2.5">
+      <View
+        className="flex-1 flex-row items-center rounded-full bg-card pr-2.5"
+        style={[shadows.raised, { minHeight: MAP_HEADER_HEIGHT }]}
+      >
+        <IconButton
+          variant="plain"
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => router.dismissTo('/')}
+        />
+        <Text role="heading" weight="semibold" numberOfLines={1} className="-ml-1 mr-2 flex-1">
+          {project.name}
+        </Text>
+        <ProjectSyncBadge projectId={project.id} />
+      </View>
+      <ProjectMenuButton />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { shadows } from '@/constants/theme';
+import { useBottomPadding } from '@/hooks/useBottomPadding';
+
+interface MapPanelProps extends Pick<ViewProps, 'style'> {
+  label: string;
+  children: ReactNode;
+}
+
+/** A sheet along the bottom edge that leaves the map usable. */
+export function MapPanel({ label, style, children }: MapPanelProps) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <View
+      role="region"
+      aria-label={label}
+      className="shrink rounded-t-sheet bg-card"
+      style={[shadows.floating, { paddingBottom }, style]}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button, ChipField, Sheet, TextField, confirmDiscard } from '@/components/ui';
+import { FEATURE_STATUSES, type FeatureKind } from '@/domain/entities';
+import { getObjectTypes } from '@/domain/objectTypes';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
+import type { FeatureFields } from '@/hooks/useDrawing';
+import { useZodForm } from '@/hooks/useZodForm';
+
+import { getFeatureIcon, getFeatureTypeName } from '../featureAppearance';
+import { nameSchema } from './nameSchema';
+
+const featureFormSchema = z.object({
+  name: nameSchema,
+  objectType: z.string().nullable(),
+  status: z.enum(FEATURE_STATUSES),
+});
+
+interface FeatureFormSheetProps {
+  kind: FeatureKind;
+  /** Absent for a new feature, which starts as planned. */
+  feature?: FeatureFields;
+  subtitle?: string;
+  onSubmit(fields: FeatureFields): void | Promise<void>;
+  onClose(): void;
+}
+
+export function FeatureFormSheet({
+  kind,
+  feature,
+  subtitle,
+  onSubmit,
+  onClose,
+}: FeatureFormSheetProps) {
+  const { t } = useTranslation();
+  const sectorTypes = getObjectTypes(useCurrentProject().project.sector);
+  const defaultType = kind === 'object' ? (sectorTypes[0] ?? null) : null;
+  const { control, handleSubmit, formState } = useZodForm(featureFormSchema, {
+    name: feature?.name ?? '',
+    objectType: feature ? feature.objectType : defaultType,
+    status: feature?.status ?? 'planned',
+  });
+  const { isDirty, isSubmitting } = formState;
+  const submitForm = handleSubmit(onSubmit);
+  const objectTypes = new Set<string>([
+    ...sectorTypes,
+    ...(feature?.objectType ? [feature.objectType] : []),
+  ]);
+
+  async function closeSheet() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={feature ? t('map.form.editTitle') : t(`map.form.title.${kind}`)}
+      subtitle={subtitle}
+      onClose={closeSheet}
+      footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submitForm} />}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('map.form.name')}
+        placeholder={t(`map.form.placeholder.${kind}`)}
+        autoFocus={!feature && kind !== 'object'}
+        enterKeyHint="done"
+      />
+      {kind === 'object' && (
+        <ChipField
+          control={control}
+          name="objectType"
+          label={t('map.form.type')}
+          options={[...objectTypes].map((objectType) => ({
+            value: objectType,
+            label: getFeatureTypeName({ kind, objectType }),
+            icon: getFeatureIcon({ kind, objectType }),
+          }))}
+        />
+      )}
+      {feature && (
+        <ChipField
+          control={control}
+          name="status"
+          label={t('map.form.status')}
+          options={FEATURE_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,162 @@
+import { and, count, desc, eq, inArray, isNotNull, isNull, max, ne, or, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { MapFeature } from '@/domain/map/featureIndex';
+
+import { documents, features, fieldReports, scans, tasks, units } from '../schema';
+import type { Database, Feature } from '../types';
+
+export type FeatureListItem = Pick<
+  Feature,
+  'id' | 'name' | 'kind' | 'objectType' | 'status' | 'lengthM' | 'areaM2'
+>;
+
+const STAMP_GROUP_SIZE = 128;
+
+const listColumns = {
+  id: features.id,
+  name: features.name,
+  kind: features.kind,
+  objectType: features.objectType,
+  status: features.status,
+  lengthM: features.lengthM,
+};
+
+export function findFeature(db: Database, featureId: string): Feature | null {
+  return db.select().from(features).where(eq(features.id, featureId)).get() ?? null;
+}
+
+/**
+ * JSON arrays of stamps, one array per group of neighbouring rows. A stamp is a feature's id, a
+ * space, and values that change whenever the feature looks different on the map.
+ */
+export function listFeatureStampGroups(db: Database, projectId: string): string[] {
+  const { id, version, updatedAt, status, name, objectType, minLon, maxLat, lengthM, areaM2 } =
+    features;
+  const shapeChecksum = sql`${minLon} + ${maxLat} + coalesce(${lengthM}, ${areaM2}, 0)`;
+  const stamp = sql`concat_ws(' ', ${id}, ${version}, ${updatedAt}, ${status}, ${name}, ${objectType}, ${shapeChecksum})`;
+  return db
+    .select({ stamps: sql<string>`json_group_array(${stamp})` })
+    .from(features)
+    .where(eq(features.projectId, projectId))
+    .groupBy(sql.raw(`rowid / ${STAMP_GROUP_SIZE}`))
+    .all()
+    .map((group) => group.stamps);
+}
+
+export function listMapFeatures(db: Database, featureIds: string[]): MapFeature[] {
+  return db
+    .select({ ...listColumns, geometry: features.geometry })
+    .from(features)
+    .where(inArray(features.id, featureIds))
+    .all();
+}
+
+/** SQLite's LIKE folds only ASCII, so each character becomes a GLOB class with both its cases. */
+function createContainsPattern(word: string): string {
+  const classes = Array.from(word, (character) => {
+    const cases = [character.toLowerCase(), character.toUpperCase()];
+    if (cases[0] === cases[1]) return '*?['.includes(character) ? `[${character}]` : character;
+    return `[${cases.filter((variant) => variant.length === character.length).join('')}]`;
+  });
+  return `*${classes.join('')}*`;
+}
+
+/** The features whose name contains every word of `text`, in any case: routes first, then by name. */
+export function searchFeatures(
+  db: Database,
+  projectId: string,
+  text: string,
+  limit: number,
+): FeatureListItem[] {
+  const words = text.normalize().split(/\s+/).filter(Boolean);
+  const conditions = words.map((word) => sql`${features.name} glob ${createContainsPattern(word)}`);
+  // Sorting by the text before a trailing number, then by length, puts "Road 2" before "Road 10".
+  const nameStem = sql`rtrim(${features.name}, '0123456789') collate nocase`;
+  return db
+    .select({ ...listColumns, areaM2: features.areaM2 })
+    .from(features)
+    .where(and(eq(features.projectId, projectId), ...conditions))
+    .orderBy(desc(features.kind), nameStem, sql`length(${features.name})`, features.name)
+    .limit(limit)
+    .all();
+}
+
+export function listAssignedFeatureIds(db: Database, projectId: string, userId: string): string[] {
+  return db
+    .selectDistinct({ featureId: tasks.featureId })
+    .from(tasks)
+    .where(
+      and(eq(tasks.projectId, projectId), eq(tasks.assigneeId, userId), ne(tasks.status, 'done')),
+    )
+    .all()
+    .flatMap(({ featureId }) => featureId ?? []);
+}
+
+export function listFeatureTasks(db: Database, featureId: string) {
+  return db
+    .select({ id: tasks.id, title: tasks.title, status: tasks.status, progress: tasks.progress })
+    .from(tasks)
+    .where(eq(tasks.featureId, featureId))
+    .orderBy(sql`${tasks.status} = 'done'`, tasks.createdAt)
+    .all();
+}
+
+/** Matches rows linked to the feature itself or to one of its tasks. */
+function matchLinked(db: Database, table: typeof documents | typeof scans, featureId: string) {
+  const taskIds = db.select({ id: tasks.id }).from(tasks).where(eq(tasks.featureId, featureId));
+  return or(eq(table.featureId, featureId), inArray(table.taskId, taskIds));
+}
+
+export function listFeatureScans(db: Database, featureId: string) {
+  return db
+    .select({ id: scans.id, name: documents.name, capturedAt: scans.capturedAt })
+    .from(scans)
+    .innerJoin(documents, eq(documents.id, scans.documentId))
+    .where(matchLinked(db, scans, featureId))
+    .orderBy(desc(scans.capturedAt))
+    .all();
+}
+
+/** The photos inside a photo series count as their scan. */
+export function countFeatureDocuments(db: Database, featureId: string) {
+  return db
+    .select({ folder: documents.folder, count: count(), latestAt: max(documents.createdAt) })
+    .from(documents)
+    .where(and(matchLinked(db, documents, featureId), isNull(documents.scanId)))
+    .groupBy(documents.folder)
+    .all();
+}
+
+/** Each value comes from the latest report that has it. Returned reports do not count. */
+export function getAsBuiltValues(db: Database, { projectId, id }: Feature) {
+  const findLatestReport = (column: SQLiteColumn) =>
+    db
+      .select()
+      .from(fieldReports)
+      .where(
+        and(
+          eq(fieldReports.projectId, projectId),
+          eq(fieldReports.featureId, id),
+          ne(fieldReports.reviewState, 'returned'),
+          isNotNull(column),
+        ),
+      )
+      .orderBy(desc(fieldReports.capturedAt))
+      .limit(1)
+      .get();
+  return {
+    depthM: findLatestReport(fieldReports.depthM)?.depthM ?? null,
+    layingMethod: findLatestReport(fieldReports.layingMethod)?.layingMethod ?? null,
+    surface: findLatestReport(fieldReports.surface)?.surface ?? null,
+  };
+}
+
+export function listUnits(db: Database, featureId: string) {
+  return db
+    .select()
+    .from(units)
+    .where(eq(units.featureId, featureId))
+    .orderBy(units.floor, sql`length(${units.name})`, units.name)
+    .all();
+}
