@@ -60,3 +60,15 @@ export function isPointInRings([x, y]: PlanarPoint, rings: PlanarPoint[][]): boo
   }
   return isInside;
 }
+
+/** The shoelace formula for a closed ring, relative to its first point to keep precision. */
+export function getPlanarArea(ring: PlanarPoint[]): number {
+  const [originX, originY] = ring[0]!;
+  let doubledArea = 0;
+  for (let index = 1; index < ring.length; index++) {
+    const [startX, startY] = ring[index - 1]!;
+    const [endX, endY] = ring[index]!;
+    doubledArea += (startX - originX) * (endY - originY) - (endX - originX) * (startY - originY);
+  }
+  return Math.abs(doubledArea) / 2;
+}

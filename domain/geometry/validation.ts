@@ -1,8 +1,7 @@
 import { kinks } from '@turf/kinks';
 import { z } from 'zod';
 
-import { getAreaM2 } from './geodesy';
-import { isPointInRings } from './planar';
+import { getPlanarArea, isPointInRings } from './planar';
 import { removeRepeatedPositions, unwrapPositions } from './positions';
 import type { Geometry, Position } from './types';
 
@@ -11,7 +10,8 @@ export type GeometryProblem =
 
 export const MIN_ROUTE_VERTEX_COUNT = 2;
 export const MIN_AREA_VERTEX_COUNT = 3;
-const MIN_AREA_M2 = 0.01;
+/** About 0.01 m². Planar, as on the server: points along one parallel enclose a geodesic area. */
+const MIN_AREA_SQUARE_DEGREES = 1e-12;
 
 export const positionSchema = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]);
 const positionsSchema = z.array(positionSchema);
@@ -38,7 +38,7 @@ function findPolygonProblem(closedRings: Position[][]): GeometryProblem | null {
   if (holes.some((hole) => !hole.every((vertex) => isPointInRings(vertex, [outerRing])))) {
     return 'hole_outside';
   }
-  return getAreaM2(rings) < MIN_AREA_M2 ? 'no_area' : null;
+  return getPlanarArea(outerRing) < MIN_AREA_SQUARE_DEGREES ? 'no_area' : null;
 }
 
 /** Returns null for a geometry that may be saved. A route may cross itself; an area may not. */

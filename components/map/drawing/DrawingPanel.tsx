@@ -58,18 +58,18 @@ export function DrawingPanel({
   const { selectedIndex } = drawing;
 
   function saveFeature(fields: FeatureFields) {
-    try {
-      onSaved(editor.save(fields));
-      haptics.notifySuccess();
-    } catch (error) {
-      showErrorToast(error);
-    }
+    onSaved(editor.save(fields));
+    haptics.notifySuccess();
   }
 
   function finishDrawing() {
     setIsRecording(false);
-    if (editor.original) saveFeature(editor.original);
-    else setIsNaming(true);
+    if (!editor.original) return setIsNaming(true);
+    try {
+      saveFeature(editor.original);
+    } catch (error) {
+      showErrorToast(error);
+    }
   }
 
   function placeObjectAtFix(fix: LocationFix) {
@@ -159,7 +159,6 @@ export function DrawingPanel({
       {isNaming && (
         <FeatureFormSheet
           kind={drawing.kind}
-          subtitle={drawing.kind === 'object' ? undefined : figure}
           onSubmit={saveFeature}
           onClose={() => setIsNaming(false)}
         />

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, ChipField, Sheet, TextField, confirmDiscard } from '@/components/ui';
+import { ChipField, FormSheet, TextField } from '@/components/ui';
 import { FEATURE_STATUSES, type FeatureKind } from '@/domain/entities';
 import { getObjectTypes } from '@/domain/objectTypes';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import type { FeatureFields } from '@/hooks/useDrawing';
 import { useZodForm } from '@/hooks/useZodForm';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
 
 import { getFeatureIcon, getFeatureTypeName } from '../featureAppearance';
 import { nameSchema } from './nameSchema';
@@ -21,44 +22,39 @@ interface FeatureFormSheetProps {
   kind: FeatureKind;
   /** Absent for a new feature, which starts as planned. */
   feature?: FeatureFields;
-  subtitle?: string;
-  onSubmit(fields: FeatureFields): void | Promise<void>;
+  /** An error that it throws is shown in the sheet. */
+  onSubmit(fields: FeatureFields): void;
   onClose(): void;
 }
 
-export function FeatureFormSheet({
-  kind,
-  feature,
-  subtitle,
-  onSubmit,
-  onClose,
-}: FeatureFormSheetProps) {
+export function FeatureFormSheet({ kind, feature, onSubmit, onClose }: FeatureFormSheetProps) {
   const { t } = useTranslation();
   const sectorTypes = getObjectTypes(useCurrentProject().project.sector);
   const defaultType = kind === 'object' ? (sectorTypes[0] ?? null) : null;
-  const { control, handleSubmit, formState } = useZodForm(featureFormSchema, {
+  const { control, handleSubmit, setError } = useZodForm(featureFormSchema, {
     name: feature?.name ?? '',
     objectType: feature ? feature.objectType : defaultType,
     status: feature?.status ?? 'planned',
   });
-  const { isDirty, isSubmitting } = formState;
-  const submitForm = handleSubmit(onSubmit);
+  const submitForm = handleSubmit((fields) => {
+    try {
+      onSubmit(fields);
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
   const objectTypes = new Set<string>([
     ...sectorTypes,
     ...(feature?.objectType ? [feature.objectType] : []),
   ]);
 
-  async function closeSheet() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      visible
+    <FormSheet
+      control={control}
       title={feature ? t('map.form.editTitle') : t(`map.form.title.${kind}`)}
-      subtitle={subtitle}
-      onClose={closeSheet}
-      footer={<Button label={t('common.save')} loading={isSubmitting} onPress={submitForm} />}
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
+      onClose={onClose}
     >
       <TextField
         control={control}
@@ -88,6 +84,6 @@ export function FeatureFormSheet({
           options={FEATURE_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -23,7 +23,7 @@ export function FeatureMenu({ feature, hasUnits, onEditShape }: FeatureMenuProps
   const [editedFeature, setEditedFeature] = useState<Feature | null>(null);
   const { id, name, kind, projectId } = feature;
 
-  async function saveFields(original: Feature, fields: FeatureFields) {
+  function saveFields(original: Feature, fields: FeatureFields) {
     writer.update('feature', id, fields, original);
     setEditedFeature(null);
   }
@@ -81,7 +81,7 @@ export function FeatureMenu({ feature, hasUnits, onEditShape }: FeatureMenuProps
         <FeatureFormSheet
           kind={kind}
           feature={editedFeature}
-          onSubmit={(fields) => saveFields(editedFeature, fields).catch(showErrorToast)}
+          onSubmit={(fields) => saveFields(editedFeature, fields)}
           onClose={() => setEditedFeature(null)}
         />
       )}
