@@ -1,3 +1,5 @@
+import Flatbush from 'flatbush';
+
 import {
   PHONE_SIZE,
   createLine,
@@ -8,7 +10,6 @@ import {
 } from '@/dev/testing/mapFeatures';
 import { createRandom } from '@/dev/town/random';
 
-import { projectOntoPath } from '../geometry/planar';
 import { getOutline } from '../geometry/positions';
 import { convertPositionToScreen, fitCamera, type Viewport } from './camera';
 import { createFeatureIndex, type FeatureIndex, type MapFeature } from './featureIndex';
@@ -60,11 +61,14 @@ describe('selectOverlays with 10,000 features', () => {
     const viewport = fitViewport(networkIndex);
     const project = (position: [number, number]) => convertPositionToScreen(viewport, position);
     const { routes } = selectOverlays(networkIndex, viewport, MAX_OVERLAY_COUNT);
-    const paths = routes.map((route) => route.positions.map(project));
+    const drawnPoints = routes.flatMap((route) => route.positions.map(project));
+    const drawnIndex = new Flatbush(drawnPoints.length);
+    drawnPoints.forEach(([x, y]) => drawnIndex.add(x, y));
+    drawnIndex.finish();
     const missingRoutes = network.filter(({ lengthM, geometry }) => {
       if (lengthM !== 100) return false;
-      const point = project(getOutline(geometry)[1]!);
-      return !paths.some((path) => projectOntoPath(point, path).distance < 5);
+      const [x, y] = project(getOutline(geometry)[1]!);
+      return drawnIndex.neighbors(x, y, 1, 5).length === 0;
     });
     expect(missingRoutes).toEqual([]);
   });

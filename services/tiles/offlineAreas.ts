@@ -135,8 +135,8 @@ export class OfflineAreas {
     }
   }
 
-  stop(): void {
-    this.downloads.forEach((download) => download.abort());
+  async stop(): Promise<void> {
+    await Promise.all([...this.downloads.keys()].map((areaId) => this.pauseArea(areaId)));
   }
 
   private async downloadTiles(
