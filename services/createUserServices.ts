@@ -11,6 +11,7 @@ import { LiveConnection } from './live/liveConnection';
 import type { NetworkState } from './networkState';
 import { SyncEngine } from './sync/syncEngine';
 import { SyncService } from './sync/syncService';
+import { OfflineAreas } from './tiles/offlineAreas';
 import { UploadQueue } from './uploads/uploadQueue';
 import { Writer } from './writes/writer';
 
@@ -41,6 +42,8 @@ export function createUserServices(options: UserServicesOptions) {
     refreshUser,
   });
   const writer = new Writer({ store, ids: device.ids, user, onWrite: requestSync });
+  const drafts = new KeyValues(store);
+  const offlineAreas = new OfflineAreas(device, drafts, fileStore);
   const backgroundServices = [engine.worker, uploads.worker, downloads.worker, live];
 
   network.subscribe(() => {
@@ -57,13 +60,16 @@ export function createUserServices(options: UserServicesOptions) {
     db: store.db,
     store,
     writer,
-    drafts: new KeyValues(store),
+    drafts,
     fileStore,
     sync: new SyncService(context, engine, uploads, writer),
     uploads,
     downloads,
+    offlineAreas,
     start: () => backgroundServices.forEach((service) => service.start()),
-    stop: async () => void (await Promise.all(backgroundServices.map((service) => service.stop()))),
+    async stop() {
+      await Promise.all([...backgroundServices, offlineAreas].map((service) => service.stop()));
+    },
   };
 }
 
