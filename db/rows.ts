@@ -42,7 +42,7 @@ function getUpsertStatement(table: SQLiteTable): SQL {
  */
 export function upsertRows(db: Database, table: SQLiteTable, rows: Fields[]): void {
   if (rows.length === 0) return;
-  db.run(sql`${getUpsertStatement(table)} from json_each(${JSON.stringify(rows)})`);
+  db.run(sql`${getUpsertStatement(table)} from jsonb_each(${JSON.stringify(rows)})`);
 }
 
 export function upsertEntityRows(db: Database, entity: EntityName, rows: Fields[]): void {

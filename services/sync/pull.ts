@@ -12,8 +12,8 @@ import { getHistoryPage, getSyncPage, listProjects, type ProjectListItem } from 
 import { zProjectListItem } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
 import type { UserContext } from '../context';
-import { storeInSlices } from './slices';
-import { pageSchema, ROWS_PER_SLICE, rowsSchema, storePage } from './storePage';
+import { createSteps, runInSlices } from './slices';
+import { pageSchema, rowsSchema, storePage } from './storePage';
 
 /** During a long pull, screens re-run their queries at most this often. */
 const REFRESH_INTERVAL_MS = 2_000;
@@ -110,8 +110,9 @@ export async function pullHistory(
       query: { since: state.historyCursor },
     });
     const { cursor, hasMore, entries } = validateResponse(historyPageSchema, data);
-    await storeInSlices(context, entries, ROWS_PER_SLICE, (rows) =>
-      upsertRows(store.db, historyEntries, rows),
+    await runInSlices(
+      context,
+      createSteps(entries, (rows) => upsertRows(store.db, historyEntries, rows)),
     );
     if (entries.length > 0) store.markChanged('historyEntries');
     updateProjectState(store, projectId, {

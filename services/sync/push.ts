@@ -13,9 +13,7 @@ import type { UserContext } from '../context';
 import { wipeProject } from './removal';
 import { acknowledgeItem, getSentPayload, mergeItem, recordItemFailure } from './results';
 import { MAX_BATCH_SIZE, selectBatch } from './selectBatch';
-import { storeInSlices } from './slices';
-
-const RESULTS_PER_SLICE = 10;
+import { runInSlices } from './slices';
 
 const rowSchema = z.looseObject({ version: z.number() });
 const resultSchema = z.object({
@@ -83,8 +81,9 @@ async function sendBatch(context: UserContext, items: OutboxItem[]): Promise<voi
       await wipeProject(context, item.projectId);
     }
   }
-  await storeInSlices(context, results, RESULTS_PER_SLICE, (slice) =>
-    slice.forEach((result) => storeResult(context, result)),
+  await runInSlices(
+    context,
+    results.map((result) => () => storeResult(context, result)),
   );
 }
 

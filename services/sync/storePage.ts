@@ -8,9 +8,7 @@ import type { TableName } from '@/db/types';
 import { ENTITY_NAMES, type Fields } from '@/domain/entities';
 
 import type { UserContext } from '../context';
-import { storeInSlices } from './slices';
-
-export const ROWS_PER_SLICE = 200;
+import { createSteps, runInSlices } from './slices';
 
 /** Checking each field of each row would take several times as long as storing it. */
 export const rowsSchema = z.custom<(Fields & { id: string })[]>(Array.isArray);
@@ -30,19 +28,18 @@ export async function storePage(
   changedTables: Set<TableName>,
 ): Promise<void> {
   const { store } = context;
-  await storeInSlices(context, changes.users ?? [], ROWS_PER_SLICE, (rows) => {
+  const userSteps = createSteps(changes.users ?? [], (rows) => {
     upsertRows(store.db, users, rows);
     changedTables.add('users');
   });
-  for (const entity of ENTITY_NAMES) {
-    await storeInSlices(context, changes[`${entity}s`] ?? [], ROWS_PER_SLICE, (rows) => {
-      storePulledRows(store, entity, rows);
-      changedTables.add(ENTITY_TABLE_NAMES[entity]);
-    });
+  const entitySteps = ENTITY_NAMES.flatMap((entity) => {
     const removedIds = removed.filter((row) => row.entity === entity).map((row) => row.id);
-    await storeInSlices(context, removedIds, ROWS_PER_SLICE, (ids) => {
-      storePulledDeletions(store, entity, ids);
-      changedTables.add(ENTITY_TABLE_NAMES[entity]);
-    });
-  }
+    const steps = [
+      ...createSteps(changes[`${entity}s`] ?? [], (rows) => storePulledRows(store, entity, rows)),
+      ...createSteps(removedIds, (ids) => storePulledDeletions(store, entity, ids)),
+    ];
+    if (steps.length > 0) changedTables.add(ENTITY_TABLE_NAMES[entity]);
+    return steps;
+  });
+  await runInSlices(context, [...userSteps, ...entitySteps]);
 }
