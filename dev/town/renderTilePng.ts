@@ -1,4 +1,5 @@
-import { createCanvas } from '@napi-rs/canvas';
+import { GlobalFonts, createCanvas } from '@napi-rs/canvas';
+import path from 'node:path';
 
 import { TILE_SIZE } from '@/domain/geometry/mercator';
 import type { TileAddress } from '@/domain/map/tiles';
@@ -7,6 +8,8 @@ import { drawTownTile, type TownStyle } from './drawTownTile';
 
 export const TOWN_ATTRIBUTION = 'Lindenau demo map';
 export const TOWN_MAX_ZOOM = 18;
+
+GlobalFonts.registerFromPath(path.resolve('assets/fonts/Inter-Medium.ttf'), 'Inter-Medium');
 
 /** Node only. */
 export function renderTilePng(tile: TileAddress, style: TownStyle = 'standard'): Promise<Buffer> {
