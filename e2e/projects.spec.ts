@@ -1,0 +1,59 @@
+import { createManagerAccount } from '@/dev/demo/accounts';
+
+import { getEnvironment } from './support/environment';
+import { createAccountDetails, expect, test } from './support/fixtures';
+import { restartApp, setPhone } from './support/phone';
+
+test('acceptance 1: a new manager sees the empty state and creates a project at 0%', async ({
+  openPhone,
+}) => {
+  const manager = await createManagerAccount(getEnvironment(), createAccountDetails('Nora Brandt'));
+  const page = await openPhone(manager);
+  await expect(page.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'New project' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Pipe Lane');
+  await page.getByLabel('Sector').selectOption({ label: 'Water' });
+  await page.getByRole('button', { name: 'Create project' }).click();
+
+  const card = page.getByRole('button', { name: /Pipe Lane/ });
+  await expect(card.getByText('0%', { exact: true })).toBeVisible();
+  await expect(card).toContainText('Synced');
+  const { data: projects } = await manager.http.get('/projects');
+  expect(projects).toMatchObject([{ name: 'Pipe Lane', sector: 'water' }]);
+});
+
+test('a cached session opens the project list in offline mode', async ({
+  openPhone,
+  team,
+  project,
+}) => {
+  const page = await openPhone(team.field);
+  await expect(page.getByRole('button', { name: project.name })).toContainText('Synced');
+
+  await setPhone(page, { network: 'none' });
+  await restartApp(page);
+
+  await expect(page.getByText(/^Offline mode/)).toBeVisible();
+  await expect(page.getByRole('button', { name: project.name })).toContainText('Offline');
+});
+
+test('an edited project form asks before closing and can still delete the project', async ({
+  openPhone,
+  team,
+  project,
+}) => {
+  const page = await openPhone(team.manager);
+  await page.getByRole('button', { name: 'Project menu' }).click();
+  await page.getByRole('button', { name: 'Edit project' }).click();
+  await page.getByRole('textbox', { name: 'Description' }).fill('Cancelled by the client');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await page.getByRole('button', { name: 'Delete project' }).click();
+  await page.getByRole('textbox', { name: /name to confirm/ }).fill(project.name);
+  await page.getByRole('button', { name: 'Delete for everyone' }).click();
+
+  await expect(page.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
+  await expect.poll(async () => (await team.manager.http.get('/projects')).data).toEqual([]);
+});
