@@ -22,7 +22,6 @@ os.environ.update(
     SPATIALITE_LOAD="NO",
     OGR_SQLITE_STATIC_VIRTUAL_OGR="NO",
     PROJ_NETWORK="OFF",
-    SHAPE_RESTORE_SHX="YES",
     # Degrees per segment of an arc: 1.5 cm from the true curve at a radius of 100 m.
     OGR_ARC_STEPSIZE="2",
 )

@@ -46,7 +46,7 @@ class _Record(NamedTuple):
     content_hash: str
 
 
-def get_part_value(column_name: str | None) -> ColumnElement[str | None]:
+def get_part_value(column_name: str | None) -> ColumnElement[Any]:
     """SQL for a part's attribute as text, cut to the length of a feature's name."""
     if column_name is None:
         # The label keeps two such columns of one query apart.

@@ -13,7 +13,8 @@ from trenchline.imports.readers.csv_table import read_csv
 from trenchline.imports.readers.dxf import read_dxf
 from trenchline.imports.readers.geojson import read_geojson
 from trenchline.imports.readers.kml import read_kml
-from trenchline.imports.readers.ogr import read_geopackage, read_gpx, read_shapefile
+from trenchline.imports.readers.ogr import read_geopackage, read_gpx
+from trenchline.imports.readers.shapefile import read_shapefile
 from trenchline.imports.readers.values import clean_text
 from trenchline.imports.source import SourceLayer
 

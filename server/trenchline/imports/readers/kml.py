@@ -90,7 +90,7 @@ def _read_parts(parent: Element) -> Iterator[BaseGeometry]:
     for element in parent:
         match element.tag:
             case "Point":
-                yield shapely.Point(_read_positions(element)[:1])
+                yield shapely.MultiPoint(_read_positions(element))
             case "LineString" | "LinearRing":
                 yield build_line(_read_positions(element))
             case "Polygon":
@@ -119,6 +119,7 @@ def _read_positions(element: Element) -> list[Position]:
 
 def _parse_position(values: list[str]) -> Position:
     longitude, latitude, *rest = values
-    if len([value for value in rest if value]) > 1:
-        raise ValueError(f"Expected 2 or 3 values in a position, got {len(values)}")
+    # More than an altitude and a measure means that commas also separate the positions.
+    if len([value for value in rest if value]) > 2:
+        raise ValueError(f"Expected 2 to 4 values in a position, got {len(values)}")
     return float(longitude), float(latitude)

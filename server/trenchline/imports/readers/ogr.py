@@ -1,4 +1,4 @@
-"""Formats read through GDAL: Shapefile, GeoPackage and GPX, and the rows of a DXF drawing."""
+"""Reads a layer through GDAL, and the formats that need nothing more: GeoPackage and GPX."""
 
 import warnings
 from collections.abc import Iterator
@@ -7,24 +7,14 @@ from pathlib import Path
 from typing import Any
 
 import numpy as np
-import shapely
-from shapely.geometry.base import BaseGeometry
 
 from trenchline.gis import gdal
 from trenchline.gis.crs import WGS84, parse_crs_definition
 from trenchline.imports import limits
-from trenchline.imports.errors import ImportErrorCode, PlanError, SkipReason, check_limit
-from trenchline.imports.readers.text import detect_encoding
+from trenchline.imports.errors import ImportErrorCode, PlanError, check_limit
 from trenchline.imports.readers.values import build_attributes
+from trenchline.imports.readers.wkb import parse_wkb
 from trenchline.imports.source import SourceLayer, SourceRow
-
-_DBF_LANGUAGE_OFFSET = 29
-# "None" and "the system's ANSI code page", which programs also write for UTF-8.
-_UNSPECIFIC_DBF_LANGUAGES = (b"\x00", b"\x57")
-
-
-def read_shapefile(path: Path, name: str) -> list[SourceLayer]:
-    return [read_layer(path, name, encoding=_detect_dbf_encoding(path))]
 
 
 def read_geopackage(path: Path, _name: str) -> Iterator[SourceLayer]:
@@ -72,7 +62,7 @@ def read_layer(path: Path, name: str, **options: object) -> SourceLayer:
     rows = [
         SourceRow(
             index + 1,
-            _parse_wkb(wkb),
+            parse_wkb(wkb),
             build_attributes((key, values[index]) for key, values in columns.items()),
         )
         for index, wkb in enumerate(wkb_values)
@@ -95,27 +85,6 @@ def _convert_cell(value: object) -> object:
     if isinstance(value, np.ndarray):
         return value.tolist()
     return value.hex() if isinstance(value, bytes) else value
-
-
-def _parse_wkb(wkb: bytes | None) -> BaseGeometry | SkipReason:
-    if wkb is None:
-        return SkipReason.NO_GEOMETRY
-    geometry = shapely.from_wkb(wkb, on_invalid="fix")
-    return SkipReason.UNSUPPORTED_GEOMETRY if geometry is None else geometry
-
-
-def _detect_dbf_encoding(shp_path: Path) -> str | None:
-    """Return None where the files name their code page, which GDAL then applies."""
-    dbf_path = shp_path.with_suffix(".dbf")
-    if shp_path.with_suffix(".cpg").exists() or not dbf_path.exists():
-        return None
-    with dbf_path.open("rb") as dbf:
-        header = dbf.read(32)
-        if header[_DBF_LANGUAGE_OFFSET : _DBF_LANGUAGE_OFFSET + 1] not in _UNSPECIFIC_DBF_LANGUAGES:
-            return None
-        dbf.seek(int.from_bytes(header[8:10], "little"))
-        match = detect_encoding(dbf.read())
-    return "UTF-8" if match and match.encoding == "utf_8" else "CP1252"
 
 
 @contextmanager
