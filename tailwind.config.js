@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { colors, fontFamilies, GUTTER, radii, tones, typeScale } = require('./constants/theme.ts');
 
 function mapValues(object, transform) {
@@ -6,7 +8,7 @@ function mapValues(object, transform) {
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./{app,components,device}/**/*.tsx'] },
+  content: [path.join(__dirname, '{app,components,device}/**/*.tsx').replaceAll(path.sep, '/')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // `font-bold` and its siblings select a font family instead; see fontFamilies.
