@@ -1,0 +1,77 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { ApiError, classifyFailure } from '@/services/api/errors';
+import type { UserServices } from '@/services/createUserServices';
+import { listPendingItems, type PendingItem } from '@/services/sync/pendingItems';
+
+import type { AccountDetails } from '../demo/accounts';
+import { createHeadlessDevice, type HeadlessTestDevice } from '../testing/headlessDevice';
+import { AppProcess } from './appProcess';
+import type { FaultInjector } from './faults';
+
+/** A phone whose storage outlives the app's process. */
+export class Phone {
+  readonly device: HeadlessTestDevice;
+  process: AppProcess;
+  restartCount = 0;
+  private readonly databaseDirectory = mkdtempSync(join(tmpdir(), 'trenchline-simulation-'));
+
+  constructor(
+    readonly account: AccountDetails & { isManager: boolean },
+    /** Only this phone changes this task, so a conflict on it is a false conflict. */
+    readonly privateTaskId: string,
+    apiUrl: string,
+    private readonly faults: FaultInjector,
+  ) {
+    this.device = createHeadlessDevice({ apiUrl });
+    this.device.transfer = faults.wrapTransfer(this.device.transfer);
+    this.process = this.launchApp();
+  }
+
+  get user(): UserServices {
+    const { userServices } = this.process.services.auth.state.getState();
+    if (!userServices) throw new Error(`${this.account.email} is signed out`);
+    return userServices;
+  }
+
+  /** Restarts a killed app and signs in again where the session has ended. */
+  async ensureSignedIn(): Promise<void> {
+    for (;;) {
+      if (this.process.isKilled) {
+        this.process = this.launchApp();
+        this.restartCount += 1;
+      }
+      const { auth } = this.process.services;
+      await this.process.runUntilKilled(async () => {
+        await auth.restoreSession();
+        if (auth.state.getState().status === 'signedIn') return;
+        await auth.signIn(this.account.email, this.account.password).catch(ignoreInjectedFault);
+      });
+      if (!this.process.isKilled && auth.state.getState().status === 'signedIn') return;
+    }
+  }
+
+  listPending(): PendingItem[] {
+    return listPendingItems(this.user.db, {
+      networkType: 'wifi',
+      isPushing: false,
+      activeFileId: null,
+    });
+  }
+
+  dispose(): void {
+    this.process.kill();
+    this.device.controls.dispose();
+    rmSync(this.databaseDirectory, { recursive: true });
+  }
+
+  private launchApp(): AppProcess {
+    return new AppProcess(this.device, this.faults.createTransport(), this.databaseDirectory);
+  }
+}
+
+function ignoreInjectedFault(error: unknown): void {
+  if (!(error instanceof ApiError) || classifyFailure(error) === 'permanent') throw error;
+}

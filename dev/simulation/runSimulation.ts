@@ -1,0 +1,227 @@
+/**
+ * Runs the app's real services on five simulated phones against the real server, with random
+ * edits, network faults and kills. Usage: `npm run test:simulation -- [operationCount] [seed]`.
+ */
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+
+import axios from 'axios';
+import { and, eq } from 'drizzle-orm';
+
+import { documents } from '@/db/schema';
+
+import {
+  createInvitedAccount,
+  createManagerAccount,
+  signInToApi,
+  type AccountDetails,
+} from '../demo/accounts';
+import { createProject, createRow, createRows } from '../demo/apiClient';
+import { createTrenchPhoto } from '../demo/files';
+import { startTestBackend, type Backend } from '../runner/backend';
+import { FaultInjector } from './faults';
+import { OPERATIONS, resolvePendingItems, type World } from './operations';
+import { Phone } from './phone';
+import { Random } from './random';
+import { verifyConvergence } from './verify';
+
+const DEFAULT_OPERATION_COUNT = 400;
+const MAX_BACKOFF_MS = 600_000;
+const MAX_SETTLE_ROUND_COUNT = 100;
+
+function createAccountDetails(
+  name: string,
+  isManager: boolean,
+): AccountDetails & { isManager: boolean } {
+  return {
+    email: `${name}@simulation.example`,
+    password: `simulation-${name}`,
+    displayName: name,
+    isManager,
+  };
+}
+
+const OWNER = createAccountDetails('owner', true);
+const INVITEES = [
+  createAccountDetails('manager', true),
+  createAccountDetails('crew1', false),
+  createAccountDetails('crew2', false),
+];
+/** The owner uses two phones. */
+const PHONE_ACCOUNTS = [OWNER, OWNER, ...INVITEES];
+
+/** Backoff and token expiry read `Date.now`. Moving it lets hours of them pass in minutes. */
+function createClockAdvancer(): (durationMs: number) => void {
+  const getRealTime = Date.now;
+  let offsetMs = 0;
+  Date.now = () => getRealTime() + offsetMs;
+  return (durationMs) => void (offsetMs += durationMs);
+}
+
+async function createWorld(backend: Backend, random: Random, faults: FaultInjector) {
+  const manager = await createManagerAccount(backend, OWNER);
+  const projectId = await createProject(manager, {
+    name: 'Simulation',
+    sector: 'fibre',
+    startDate: '2027-01-04',
+  });
+  for (const details of INVITEES) {
+    await createInvitedAccount(
+      backend,
+      { manager, projectId, role: details.isManager ? 'manager' : 'field' },
+      details,
+    );
+  }
+  const workPackageId = await createRow(manager, projectId, 'workPackage', {
+    name: 'Private tasks',
+  });
+  const taskIds = await createRows(
+    manager,
+    projectId,
+    'task',
+    PHONE_ACCOUNTS.map(() => ({ workPackageId, title: 'Private task' })),
+  );
+  const world: World = {
+    random,
+    projectId,
+    protectedIds: new Set([workPackageId, ...taskIds]),
+    photoBytes: (await createTrenchPhoto('trench.jpg', 1)).bytes,
+    expected: { reportNotes: new Map(), photoHashes: new Map(), privateProgress: new Map() },
+    resolutionCounts: { conflicts: 0, discards: 0, retries: 0 },
+  };
+  const phones = PHONE_ACCOUNTS.map(
+    (account, index) => new Phone(account, taskIds[index] ?? '', backend.apiUrl, faults),
+  );
+  return { world, phones };
+}
+
+async function revokeSession({ device }: Phone): Promise<void> {
+  const session = await device.secureStore.getItem('session');
+  if (session)
+    await axios.post(`${device.config.apiUrl}/auth/logout`, {
+      refreshToken: JSON.parse(session).refreshToken,
+    });
+}
+
+async function runOperation(phone: Phone, world: World): Promise<void> {
+  const { random } = world;
+  const { controls } = phone.device;
+  if (random.getBoolean(0.002)) await revokeSession(phone);
+  await phone.ensureSignedIn();
+  const { process, user } = phone;
+  if (random.getBoolean(0.08))
+    controls.setNetwork(random.pickValue(['wifi', 'cellular', 'none'] as const) ?? 'none');
+  if (random.getBoolean(0.04)) process.killAfterSteps(random.getInteger(200));
+  if (random.getBoolean(0.1)) await process.runUntilKilled(() => resolvePendingItems(phone, world));
+
+  const operation = random.pickWeighted(
+    OPERATIONS.filter(({ needsManager }) => phone.account.isManager || !needsManager),
+  );
+  await process.runUntilKilled(() => operation?.run(phone, world));
+  // Mostly the next operation starts while requests are still under way.
+  await process.runUntilKilled(() =>
+    random.getBoolean(0.2) ? user.sync.syncNow() : setImmediate(),
+  );
+}
+
+/** Syncs without faults until no phone has anything left to send or resolve. */
+async function settlePhones(
+  phones: Phone[],
+  world: World,
+  advanceClock: (durationMs: number) => void,
+): Promise<void> {
+  for (const phone of phones) {
+    phone.process.killAfterSteps(Infinity);
+    phone.device.controls.setNetwork('wifi');
+  }
+  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round += 1) {
+    advanceClock(MAX_BACKOFF_MS);
+    let isSettled = true;
+    for (const phone of phones) {
+      await phone.ensureSignedIn();
+      const { sync } = phone.user;
+      isSettled &&= phone.listPending().length === 0;
+      resolvePendingItems(phone, world);
+      await sync.syncWithFiles();
+      isSettled &&= sync.status.getState().lastErrorCode === null;
+    }
+    if (isSettled) return;
+  }
+  throw new Error(
+    `Items are still pending: ${JSON.stringify(phones.flatMap((phone) => phone.listPending()).slice(0, 3))}`,
+  );
+}
+
+/** The worker's thumbnails change documents after the last upload. */
+async function waitForThumbnails({ user }: Phone): Promise<void> {
+  while (
+    user.db
+      .select()
+      .from(documents)
+      .where(and(eq(documents.isUploaded, true), eq(documents.hasThumbnail, false)))
+      .get()
+  ) {
+    await sleep(200);
+    await user.sync.syncNow();
+  }
+}
+
+async function runSimulation(
+  backend: Backend,
+  operationCount: number,
+  seed: number,
+): Promise<void> {
+  const faults = new FaultInjector(new Random(seed + 1));
+  const { world, phones } = await createWorld(backend, new Random(seed), faults);
+  const advanceClock = createClockAdvancer();
+  try {
+    await settlePhones(phones, world, advanceClock);
+    faults.isEnabled = true;
+    for (let index = 1; index <= operationCount; index += 1) {
+      const phone = world.random.pickValue(phones);
+      if (phone) await runOperation(phone, world);
+      advanceClock(world.random.getInteger(4_000));
+      if (index % 1000 === 0) console.log(`${index} operations`);
+    }
+    faults.isEnabled = false;
+    await settlePhones(phones, world, advanceClock);
+    for (const phone of phones) await waitForThumbnails(phone);
+    await verifyConvergence((await signInToApi(backend, OWNER)).http, phones, world);
+
+    const { reportNotes, photoHashes } = world.expected;
+    const restartCount = phones.reduce((total, phone) => total + phone.restartCount, 0);
+    const summary = {
+      operationCount,
+      seed,
+      reportCount: reportNotes.size,
+      photoCount: photoHashes.size,
+      restartCount,
+      ...world.resolutionCounts,
+      faults: faults.counts,
+    };
+    console.log(JSON.stringify(summary));
+  } finally {
+    phones.forEach((phone) => phone.dispose());
+  }
+}
+
+async function main(): Promise<void> {
+  const [operationCount = DEFAULT_OPERATION_COUNT, seed = 1] = process.argv.slice(2).map(Number);
+  if (!Number.isInteger(operationCount) || !Number.isInteger(seed)) {
+    throw new Error('operationCount and seed must be integers');
+  }
+  const backend = await startTestBackend();
+  try {
+    await runSimulation(backend, operationCount, seed);
+  } finally {
+    await backend.stop();
+  }
+}
+
+main().then(
+  // Killed app processes leave requests that never settle.
+  () => process.exit(0),
+  (error: unknown) => {
+    console.error(error);
+    process.exit(1);
+  },
+);
