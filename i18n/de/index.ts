@@ -3,6 +3,7 @@ export { camera } from './camera';
 export { common } from './common';
 export { download } from './download';
 export { errors } from './errors';
+export { exportJob } from './exportJob';
 export { links } from './links';
 export { map } from './map';
 export { members } from './members';
