@@ -38,6 +38,7 @@ function computeCreatePatches(db: Database, change: Change, userId: string): Pat
     ...payload,
     ...(entity === 'task' && payload.status === 'done' && { progress: 100 }),
     ...(entity === 'membership' && { email: payload.invitedEmail }),
+    ...(entity === 'scan' && { capturedAt: payload.capturedAt ?? changedAt }),
     id: entityId,
     projectId: change.projectId,
     createdAt: changedAt,

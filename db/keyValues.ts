@@ -14,12 +14,14 @@ export class KeyValues {
 
   /** A value stored with a `projectId` is wiped with that project. */
   set(key: string, value: NonNullable<unknown>, projectId: string | null = null): void {
-    this.store.db
-      .insert(keyValues)
-      .values({ key, value, projectId })
-      .onConflictDoUpdate({ target: keyValues.key, set: { value, projectId } })
-      .run();
-    this.store.markChanged('keyValues');
+    this.store.transaction(() => {
+      this.store.db
+        .insert(keyValues)
+        .values({ key, value, projectId })
+        .onConflictDoUpdate({ target: keyValues.key, set: { value, projectId } })
+        .run();
+      this.store.markChanged('keyValues');
+    });
   }
 
   remove(key: string): void {

@@ -1,6 +1,16 @@
+import { sql } from 'drizzle-orm';
+
+import { DiskFullError } from '@/device/files/errors';
+
 import type { Database, TableName } from './types';
 
 type ChangeListener = (tables: ReadonlySet<TableName>) => void;
+
+/** The drivers pass on SQLITE_FULL only as its message, which Drizzle may wrap. */
+function isStorageFull(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return error.message.includes('database or disk is full') || isStorageFull(error.cause);
+}
 
 /** One user's database, with nestable transactions and change notifications by table. */
 export class Store {
@@ -15,7 +25,13 @@ export class Store {
     if (this.isInTransaction) return operation();
     this.isInTransaction = true;
     try {
-      return this.db.transaction(operation);
+      this.db.run(sql`begin`);
+      const result = operation();
+      this.db.run(sql`commit`);
+      return result;
+    } catch (error) {
+      this.rollBack();
+      throw isStorageFull(error) ? new DiskFullError('the database') : error;
     } finally {
       this.isInTransaction = false;
       this.notifyListeners();
@@ -31,6 +47,15 @@ export class Store {
   subscribe(listener: ChangeListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  private rollBack(): void {
+    try {
+      this.db.run(sql`rollback`);
+    } catch {
+      // SQLite has already rolled back, as it does on a full disk. Drizzle's own `transaction`
+      // would throw this error in place of the original one.
+    }
   }
 
   private notifyListeners(): void {

@@ -10,7 +10,10 @@ export function findUpload(db: Database, fileId: string): Upload | undefined {
 }
 
 /** Uploads whose rows have reached the server. Small files come first, so no photo waits for a scan. */
-export function listSendableUploads(db: Database, isOnWifi: boolean): Upload[] {
+export function listSendableUploads(
+  db: Database,
+  isOnWifi: boolean,
+): Pick<Upload, 'fileId' | 'nextAttemptAt'>[] {
   const sentProject = db
     .select({ id: projects.id })
     .from(projects)
@@ -20,7 +23,7 @@ export function listSendableUploads(db: Database, isOnWifi: boolean): Upload[] {
     .from(documents)
     .where(and(eq(documents.fileRef, uploads.fileId), gt(documents.version, 0)));
   return db
-    .select()
+    .select({ fileId: uploads.fileId, nextAttemptAt: uploads.nextAttemptAt })
     .from(uploads)
     .where(
       and(

@@ -44,7 +44,9 @@ function getProjectSyncState(
 
 export function useProjectSyncStatus(projectId: string): ProjectSyncStatus {
   const { uploads } = useUserServices();
-  const { isSyncing, isReachable } = useSyncStatus();
+  const { isSyncing, lastErrorCode } = useSyncStatus();
+  // A server that answers only with errors is as good as unreachable: the data may be stale.
+  const isReachable = lastErrorCode === null;
   const isUploading = useStore(uploads.progress, ({ activeFileId }) => activeFileId !== null);
   const { data } = useLocalQuery({
     queryKey: ['projectSyncStatus', projectId],

@@ -24,7 +24,7 @@ import { Phone } from './phone';
 import { Random } from './random';
 import { verifyConvergence } from './verify';
 
-const DEFAULT_OPERATION_COUNT = 400;
+const DEFAULT_OPERATION_COUNT = 500;
 const MAX_BACKOFF_MS = 600_000;
 const MAX_SETTLE_ROUND_COUNT = 100;
 
@@ -119,7 +119,7 @@ async function runOperation(phone: Phone, world: World): Promise<void> {
   await process.runUntilKilled(() => operation?.run(phone, world));
   // Mostly the next operation starts while requests are still under way.
   await process.runUntilKilled(() =>
-    random.getBoolean(0.2) ? user.sync.syncNow() : setImmediate(),
+    random.getBoolean(0.1) ? user.sync.syncNow() : setImmediate(),
   );
 }
 
@@ -176,9 +176,15 @@ async function runSimulation(
   try {
     await settlePhones(phones, world, advanceClock);
     faults.isEnabled = true;
+    let activePhone: Phone | undefined;
     for (let index = 1; index <= operationCount; index += 1) {
-      const phone = world.random.pickValue(phones);
-      if (phone) await runOperation(phone, world);
+      if (!activePhone || world.random.getBoolean(0.2)) {
+        // Some phones stay in the foreground and receive live updates.
+        activePhone?.device.controls.setAppActive(world.random.getBoolean(0.1));
+        activePhone = world.random.pickValue(phones);
+        activePhone?.device.controls.setAppActive(true);
+      }
+      if (activePhone) await runOperation(activePhone, world);
       advanceClock(world.random.getInteger(4_000));
       if (index % 1000 === 0) console.log(`${index} operations`);
     }
@@ -210,6 +216,7 @@ async function main(): Promise<void> {
     throw new Error('operationCount and seed must be integers');
   }
   const backend = await startTestBackend();
+  process.once('SIGINT', () => void backend.stop().finally(() => process.exit(1)));
   try {
     await runSimulation(backend, operationCount, seed);
   } finally {

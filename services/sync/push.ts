@@ -111,7 +111,7 @@ export async function pushOutbox(context: UserContext): Promise<number | null> {
     try {
       await sendBatch(context, items);
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof ApiError) || classifyFailure(error) === 'deferred') throw error;
       const isRefused = classifyFailure(error) === 'permanent';
       if (isRefused && items.length > 1) {
         // The request as a whole was refused, for example for its size. Halving finds the cause.

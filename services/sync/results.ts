@@ -71,7 +71,7 @@ export function acknowledgeItem(
 
 /** Handles a 409: fields that merge are sent again on top of `current`; the rest await the user. */
 export function mergeItem(store: Store, item: OutboxItem, current: Fields): void {
-  storeReturnedRow(store, item, current);
+  setServerRow(store.db, item, current);
   rebuildRow(store, item);
   const conflictFields = findConflictingFields(item.baseValues, item.payload, current);
   const hasMergedFields = conflictFields.length < Object.keys(item.payload).length;
@@ -84,9 +84,10 @@ export function mergeItem(store: Store, item: OutboxItem, current: Fields): void
 
 export function recordItemFailure(store: Store, itemId: string, error: ApiError): void {
   const item = findItem(store.db, itemId);
-  const kind = classifyFailure(error);
-  if (!item || kind === 'deferred') return;
+  if (!item) return;
   const outcome =
-    kind === 'transient' ? getRetryState(item.attempts, Date.now()) : { state: 'failed' as const };
+    classifyFailure(error) === 'permanent'
+      ? { state: 'failed' as const }
+      : getRetryState(item.attempts, Date.now());
   updateItem(store, itemId, { ...outcome, lastError: error.code });
 }

@@ -95,14 +95,17 @@ export class UploadQueue {
     });
   }
 
-  private listCandidates(): Upload[] {
+  private listCandidates() {
     const { type } = this.context.network.getState();
     if (type === 'none' || this.worker.isStopped) return [];
     return listSendableUploads(this.context.store.db, type === 'wifi');
   }
 
   private findNextUpload(): Upload | undefined {
-    return this.listCandidates().find((upload) => isRetryDue(upload.nextAttemptAt, Date.now()));
+    const next = this.listCandidates().find(({ nextAttemptAt }) =>
+      isRetryDue(nextAttemptAt, Date.now()),
+    );
+    return next && findUpload(this.context.store.db, next.fileId);
   }
 
   private async run(): Promise<number | null> {

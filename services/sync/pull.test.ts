@@ -1,0 +1,203 @@
+import { unzipSync } from 'fflate';
+
+import { findProject } from '@/db/queries/projects';
+import { listMembers } from '@/db/queries/members';
+import { findRow } from '@/db/rows';
+import { historyEntries, removalNotices, tasks } from '@/db/schema';
+import { HttpError } from '@/dev/testing/fakeServer/http';
+import { createSyncFixture } from '@/dev/testing/syncFixtures';
+
+describe('pulling', () => {
+  it('resumes an interrupted pull from the last stored page', async () => {
+    const { user, server, colleague, projectId, workPackageId } = await createSyncFixture();
+    server.rows.pageSize = 2;
+    for (let index = 0; index < 6; index += 1) {
+      server.rows.create(colleague, 'task', projectId, { workPackageId, title: `Task ${index}` });
+    }
+    server.injectFault('/sync', { delayUntil: Promise.resolve() }, 1);
+    server.injectFault('/sync', 'dropRequest', 1);
+    await user.sync.syncNow();
+    server.requests.length = 0;
+
+    await user.sync.syncNow();
+
+    expect(user.db.select().from(tasks).all()).toHaveLength(7);
+    expect(server.listRequests('/sync')).toHaveLength(2);
+  });
+
+  it('does not overwrite a pending change, but updates the other fields', async () => {
+    const { user, server, colleague, taskId, getTask } = await createSyncFixture();
+    server.refuseItem = () => new HttpError(500, 'internal_server_error');
+    user.writer.update('task', taskId, { title: 'Mine' });
+    server.rows.update(colleague, taskId, { title: 'Theirs', weight: 5 });
+
+    await user.sync.syncNow();
+
+    expect(getTask()).toMatchObject({ title: 'Mine', weight: 5 });
+  });
+
+  it('does not bring back a row whose delete is pending', async () => {
+    const { user, server, colleague, taskId, getTask } = await createSyncFixture();
+    server.refuseItem = () => new HttpError(500, 'internal_server_error');
+    user.writer.remove('task', taskId);
+    server.rows.update(colleague, taskId, { weight: 5 });
+
+    await user.sync.syncNow();
+
+    expect(getTask()).toBeUndefined();
+  });
+
+  it("keeps a sent report's effect on its task while the pull fails", async () => {
+    const { user, server, fileReport, getTask } = await createSyncFixture();
+    server.injectFault('GET /projects', 'dropRequest');
+
+    await fileReport({ progress: 60 });
+    await user.sync.syncNow();
+
+    expect(getTask()?.progress).toBe(60);
+  });
+
+  it('does not bring back a deleted row when its create is replayed', async () => {
+    const { user, server, colleague, projectId, workPackageId, getTask, getPending } =
+      await createSyncFixture();
+    const taskId = user.writer.create('task', projectId, { workPackageId, title: 'Short-lived' });
+    server.injectFault('POST /outbox/batch', 'dropResponse', 1);
+    await user.sync.syncNow();
+    server.rows.remove(colleague, taskId);
+    server.injectFault('POST /outbox/batch', { status: 502 }, 1);
+    await user.sync.syncNow();
+
+    user.sync.retry(getPending());
+    await user.sync.syncNow();
+
+    expect(getTask(taskId)).toBeUndefined();
+  });
+
+  it('applies a role change', async () => {
+    const { user, server, colleague, projectId, membershipId } = await createSyncFixture();
+
+    server.rows.update(colleague, membershipId, { role: 'viewer' });
+    await user.sync.syncNow();
+
+    expect(findProject(user.db, projectId)?.role).toBe('viewer');
+  });
+
+  it("replaces a new project's provisional membership with the server's", async () => {
+    const { user } = await createSyncFixture();
+
+    const projectId = user.writer.createProject({
+      name: 'Gas Main',
+      sector: 'gas',
+      startDate: '2027-02-01',
+    });
+    await user.sync.syncNow();
+
+    expect(listMembers(user.db, projectId)).toMatchObject([{ role: 'manager', version: 1 }]);
+  });
+
+  it('stores the history', async () => {
+    const { user, server, colleague, taskId } = await createSyncFixture();
+
+    server.rows.update(colleague, taskId, { title: 'Backfill' });
+    await user.sync.syncNow();
+
+    expect(user.db.select().from(historyEntries).all()).toMatchObject([
+      { entityId: taskId, changes: { title: { from: 'Dig', to: 'Backfill' } } },
+    ]);
+  });
+
+  it('pulls the other projects when one answers 500', async () => {
+    const { user, server, account, colleague, projectId } = await createSyncFixture();
+    const otherProjectId = server.rows.createProject(account);
+    const workPackageId = server.rows.create(colleague, 'workPackage', otherProjectId, {
+      name: 'East',
+    }).id;
+    server.injectFault(`/projects/${projectId}/sync`, { status: 500 });
+
+    await user.sync.syncNow();
+
+    expect(findRow(user.db, 'workPackage', workPackageId)).toBeDefined();
+  });
+});
+
+describe('removal', () => {
+  async function removeMemberWithUnsentReport() {
+    const fixture = await createSyncFixture({ role: 'field' });
+    fixture.goOffline();
+    const { photos } = await fixture.fileReport({ photoCount: 2 });
+    fixture.user.drafts.set('draft', { note: 'Half done' }, fixture.projectId);
+    fixture.server.rows.remove(fixture.colleague, fixture.membershipId);
+    await fixture.goOnline();
+    return { ...fixture, photos };
+  }
+
+  it("wipes the project's rows, outbox, drafts and files", async () => {
+    const { user, device, projectId, getTask, listPending } = await removeMemberWithUnsentReport();
+
+    expect([findProject(user.db, projectId), getTask(), user.drafts.get('draft')]).toEqual([
+      null,
+      undefined,
+      null,
+    ]);
+    expect(listPending()).toEqual([]);
+    expect(await device.files.listDirectory(user.fileStore.getProjectDirectory(projectId))).toEqual(
+      [],
+    );
+  });
+
+  it('leaves a notice that counts a report with its photos as one unsent item', async () => {
+    const { user } = await removeMemberWithUnsentReport();
+
+    expect(user.db.select().from(removalNotices).all()).toMatchObject([
+      { projectName: 'Pipe Lane', unsentCount: 1 },
+    ]);
+  });
+
+  it('wipes a project that someone else deleted', async () => {
+    const { user, server, colleague, projectId } = await createSyncFixture();
+
+    server.rows.remove(colleague, projectId);
+    await user.sync.syncNow();
+
+    expect(user.db.select().from(removalNotices).all()).toMatchObject([
+      { projectId, unsentCount: 0 },
+    ]);
+  });
+
+  it('leaves no notice for a project that the user deleted', async () => {
+    const { user, projectId, getTask } = await createSyncFixture();
+
+    user.writer.remove('project', projectId);
+    await user.sync.syncNow();
+
+    expect(getTask()).toBeUndefined();
+    expect(user.db.select().from(removalNotices).all()).toEqual([]);
+  });
+
+  it.each([
+    ['an HTML 403', '/sync', { status: 403, body: '<html>Forbidden</html>' }],
+    ['a 403 with another code', '/sync', { status: 403, body: { code: 'blocked', message: '' } }],
+    ['an empty project list alone', 'GET /projects', { status: 200, body: [] }],
+  ])('keeps the project after %s', async (_name, route, response) => {
+    const { user, server, getTask } = await createSyncFixture();
+    server.injectFault(route, response, 1);
+
+    await user.sync.syncNow();
+
+    expect(getTask()).toBeDefined();
+  });
+});
+
+it('writes unsent reports and their photos to a ZIP', async () => {
+  const { user, device, fileReport, goOffline } = await createSyncFixture();
+  goOffline();
+  const {
+    photos: [photo],
+  } = await fileReport({ photoCount: 1 });
+
+  const { path } = await user.sync.writeUnsentData();
+
+  const entries = unzipSync(await device.files.readBytes(path));
+  expect(Buffer.from(entries['unsent.json'] ?? []).toString()).toContain('Trench open');
+  expect(Buffer.from(entries[`files/${photo?.fileId}.jpg`] ?? [])).toEqual(photo?.bytes);
+});
