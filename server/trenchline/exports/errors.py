@@ -5,6 +5,7 @@ class ExportErrorCode(StrEnum):
     OUTSIDE_CRS_AREA = "outside_crs_area"
     NO_FEATURES = "no_features"
     TOO_MANY_COLUMNS = "too_many_columns"
+    PDF_MISSING = "pdf_missing"
     TIME_LIMIT_EXCEEDED = "time_limit_exceeded"
     INTERRUPTED = "interrupted"
     INTERNAL_ERROR = "internal_error"

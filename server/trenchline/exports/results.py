@@ -1,6 +1,5 @@
 """Stores a finished export as a file and, unless a viewer asked for it, in Documents/Reports."""
 
-import re
 from pathlib import Path
 from zoneinfo import ZoneInfo
 
@@ -9,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from trenchline.database import open_transaction
 from trenchline.documents.models import Folder
+from trenchline.exports.file_names import sanitize_name
 from trenchline.exports.models import Export, ExportState
 from trenchline.exports.service import lock_export
 from trenchline.files.generated import create_document_for_file, store_generated_file
@@ -16,9 +16,6 @@ from trenchline.memberships.models import Membership, Role
 from trenchline.projects.models import Project
 from trenchline.sync.change_set import ChangeSet
 from trenchline.sync.changes import record_change
-
-# What Windows refuses in a file name.
-_UNSAFE_NAME_CHARACTERS = re.compile(r'[\x00-\x1f<>:"/\\|?*]')
 
 
 def store_result(export: Export, output_path: Path, suffix: str) -> None:
@@ -48,7 +45,7 @@ def _build_file_name(export: Export, suffix: str) -> str:
     with open_transaction() as session:
         project_name = session.get_one(Project, export.project_id).name
     local_time = export.created_at.astimezone(ZoneInfo(export.time_zone))
-    return f"{_UNSAFE_NAME_CHARACTERS.sub('_', project_name)} {local_time:%Y-%m-%d %H-%M}{suffix}"
+    return f"{sanitize_name(project_name)} {local_time:%Y-%m-%d %H-%M}{suffix}"
 
 
 def _can_store_documents(session: Session, export: Export) -> bool:
