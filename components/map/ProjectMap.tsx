@@ -26,6 +26,7 @@ import { LocationDeniedBanner, MapNotices, TileAttribution } from './MapNotices'
 import { createLocationShapes, createSelectionShapes } from './shapes/featureShapes';
 import { mergeShapes } from './shapes/mapShapes';
 import { useFeatureShapes } from './shapes/useFeatureShapes';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useAndroidBack } from './useAndroidBack';
 import { useFeatureSelection } from './useFeatureSelection';
 import { useInitialFocus } from './useInitialFocus';
@@ -74,12 +75,13 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
     location.fix ? createLocationShapes(location.fix) : {},
     drawing ? gestures.shapes : {},
   );
-  const { shapes, clusters } = useFeatureShapes(
-    snapshot,
-    camera.viewport,
+  const { shapes, clusters } = useFeatureShapes(snapshot, camera.viewport, {
     foreground,
-    layers.isVisible,
-  );
+    isVisible: layers.isVisible,
+    isOnImagery: layers.basemap.type === 'satellite',
+    // A label would take the tap that was meant for a new vertex.
+    hasLabels: !drawing,
+  });
   const isBrowsing = !drawing && !details;
 
   useInitialFocus(camera, snapshot, location.fix, Boolean(drawing?.vertices.length));
@@ -123,6 +125,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
         bottomInset={mapBottomInset}
         onPress={handleTap}
       />
+      <StatusBarScrim />
       <View
         pointerEvents="box-none"
         className="absolute inset-x-gutter gap-2.5"

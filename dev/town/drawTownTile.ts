@@ -150,8 +150,10 @@ function drawLabels(painter: Painter) {
   context.fillStyle = painter.palette.label;
   context.textAlign = 'center';
   context.textBaseline = 'middle';
-  if (zoom < 16) {
+  if (zoom < 15) {
     drawText(painter, town.name, project(town.center), 15);
+  }
+  if (zoom < 16) {
     return;
   }
   const labelInterval = zoom >= 18 ? 1 : 3;

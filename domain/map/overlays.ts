@@ -1,3 +1,4 @@
+import { getWorldSize } from '../geometry/mercator';
 import type { Position } from '../geometry/types';
 import type { Viewport } from './camera';
 import { clusterFeatures, type Cluster } from './clustering';
@@ -42,17 +43,25 @@ const AREA_SHARE = 0.1;
 const LABEL_SHARE = 0.04;
 /** Part of the view's size that is also drawn beyond each edge, so a short pan shows no gap. */
 const VIEWPORT_MARGIN = 0.2;
+/** When not all areas fit, those smaller than this many screen points are all clustered. */
+const MIN_CROWDED_AREA_SIZE = 24;
 
 function selectAreas(entries: IndexedFeature[], zoom: number, maxCount: number) {
   const getBoxArea = (entry: IndexedFeature) =>
     (entry.maxX - entry.minX) * (entry.maxY - entry.minY);
   const entriesBySize = [...entries].sort((a, b) => getBoxArea(b) - getBoxArea(a));
-  const overlays = entriesBySize.slice(0, maxCount).map((entry): AreaOverlay => {
+  const minBoxArea =
+    entries.length > maxCount ? (MIN_CROWDED_AREA_SIZE / getWorldSize(zoom)) ** 2 : 0;
+  const count = Math.min(
+    entries.filter((entry) => getBoxArea(entry) >= minBoxArea).length,
+    maxCount,
+  );
+  const overlays = entriesBySize.slice(0, count).map((entry): AreaOverlay => {
     const { geometry } = entry.feature;
     const holes = geometry.type === 'Polygon' ? geometry.coordinates.slice(1) : [];
     return { feature: entry.feature, rings: [simplifyOutline(entry, zoom), ...holes] };
   });
-  return { overlays, omitted: entriesBySize.slice(maxCount) };
+  return { overlays, omitted: entriesBySize.slice(count) };
 }
 
 function isDrawable(line: MergedLine): boolean {
@@ -146,8 +155,8 @@ export function selectOverlays(
   const markerEntries = objectEntries.concat(routes.omitted, areas.omitted);
   const { objects, clusters } = selectMarkers(markerEntries, zoom, maxMarkerCount);
 
-  const markerPoints = [...objects.filter((object) => !object.isCompact), ...clusters].map(
-    (marker) => index.projectPosition(marker.position),
+  const markerPoints = [...objects, ...clusters].map((marker) =>
+    index.projectPosition(marker.position),
   );
   const labelledRoutes = routes.overlays[0]?.isMerged === false ? routeEntries : [];
   const labels = placeLengthLabels(labelledRoutes, markerPoints, zoom, maxLabelCount);

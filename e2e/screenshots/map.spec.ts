@@ -116,7 +116,7 @@ test('offline maps', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await pressButton(page, t('map.offline.choose'));
   await saveScreenshot(page, 'map-offline-choose');
   await pressButton(page, t('map.offline.download'));
-  await expect(page.getByText(/^[1-9]\d\s?%/)).toBeVisible();
+  await expect(page.getByText(/^[1-9]\d\s?% · /)).toBeVisible();
   await setPhone(page, { network: 'none' });
   await saveScreenshot(page, 'map-offline-interrupted');
   await setPhone(page, { network: 'wifi' });

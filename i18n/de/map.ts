@@ -28,7 +28,7 @@ export const map: Translation<typeof english> = {
   draw: 'Zeichnen',
   cluster: '{{count}} Elemente. Vergrößern',
   notices: {
-    locationDenied: 'Trenchline darf Ihren Standort nicht nutzen und kann ihn daher nicht zeigen.',
+    locationDenied: 'Ohne Standortzugriff fehlt Ihre Position auf der Karte.',
     settings: 'Einstellungen',
     locationUnavailable: 'Keine Position. Prüfen Sie, ob die Ortung eingeschaltet ist.',
     locating: 'Position wird gesucht …',

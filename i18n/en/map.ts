@@ -25,7 +25,7 @@ export const map = {
   draw: 'Draw',
   cluster: '{{count}} features. Zoom in',
   notices: {
-    locationDenied: 'Location is off for Trenchline, so the map cannot show where you are.',
+    locationDenied: 'Location is off, so the map cannot show where you are.',
     settings: 'Settings',
     locationUnavailable: 'No position. Check that location services are on.',
     locating: 'Finding your position…',
@@ -94,7 +94,7 @@ export const map = {
     useMyPosition: 'Use my position',
     walking: 'Recording, ±{{accuracy}}. Keep the app open.',
     walkingWaiting: 'Waiting for a position…',
-    walkingInaccurate: 'Weak GPS. Points are set again at ±{{limit}} or better.',
+    walkingInaccurate: 'Weak GPS. Waiting for ±{{limit}} or better.',
     discardTitle: 'Discard this drawing?',
     discardMessage: 'The points you set have not been saved.',
     keepDrawing: 'Keep drawing',

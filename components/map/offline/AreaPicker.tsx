@@ -59,7 +59,9 @@ function AreaPickerMap(props: AreaPickerProps & { snapshot: IndexSnapshot; size:
   });
   const camera = useMapCamera(size, FIT_INSETS, () => snapshot.index.getBounds());
   const polygons = savedAreas.slice(-MAX_OUTLINED_AREA_COUNT).map(createSavedAreaPolygon);
-  const { shapes } = useFeatureShapes(snapshot, camera.viewport, mergeShapes({ polygons }));
+  const { shapes } = useFeatureShapes(snapshot, camera.viewport, {
+    foreground: mergeShapes({ polygons }),
+  });
   const bounds = getVisibleBounds(camera.viewport, FRAME_INSETS);
   const { tileCount, sizeBytes } = estimateArea(bounds, source);
   const isTooLarge = tileCount > MAX_AREA_TILE_COUNT;

@@ -1,4 +1,4 @@
-import { tones } from '@/constants/theme';
+import { colors, tones } from '@/constants/theme';
 import type { LocationFix } from '@/device/location/types';
 import type { MapLine, MapMarker, MapPolygon, MapShapes } from '@/device/map/types';
 import type { Position } from '@/domain/geometry/types';
@@ -16,7 +16,7 @@ const MIXED_STATUS_COLOR = '#A3B8CF';
 
 function createPolygon({ feature, rings }: AreaOverlay): MapPolygon {
   const color = getStatusColor(feature.status);
-  const fillColor = applyOpacity(color, 0.07);
+  const fillColor = applyOpacity(color, 0.05);
   return {
     id: feature.id,
     rings,
@@ -26,13 +26,22 @@ function createPolygon({ feature, rings }: AreaOverlay): MapPolygon {
   };
 }
 
-function createLine({ id, status, positions, isMerged }: RouteOverlay): MapLine {
+function getLineColor(status: RouteOverlay['status'], isOnImagery: boolean): string {
+  if (!status) return MIXED_STATUS_COLOR;
+  // The grey of a planned route cannot be told from asphalt.
+  return status === 'planned' && isOnImagery ? colors.white : getStatusColor(status);
+}
+
+function createLine(
+  { id, status, positions, isMerged }: RouteOverlay,
+  isOnImagery: boolean,
+): MapLine {
   const isDashed = status === 'planned' && !isMerged;
   return {
     id,
     positions,
     isDashed,
-    color: status ? getStatusColor(status) : MIXED_STATUS_COLOR,
+    color: getLineColor(status, isOnImagery),
     width: isMerged ? 2 : 4,
     zIndex: status ? Z_INDEX.route : Z_INDEX.network,
   };
@@ -49,7 +58,11 @@ function createObjectMarker({ feature, position, isCompact }: ObjectOverlay): Ma
   };
 }
 
-export function createFeatureShapes(overlays: Overlays, formatter: Formatter): Partial<MapShapes> {
+export function createFeatureShapes(
+  overlays: Overlays,
+  formatter: Formatter,
+  isOnImagery: boolean,
+): Partial<MapShapes> {
   const clusterMarkers = overlays.clusters.map(({ position, entries }): MapMarker => ({
     id: `cluster:${position.join()}:${entries.length}`,
     position,
@@ -63,7 +76,7 @@ export function createFeatureShapes(overlays: Overlays, formatter: Formatter): P
   });
   return {
     polygons: overlays.areas.map(createPolygon),
-    lines: overlays.routes.map(createLine),
+    lines: overlays.routes.map((route) => createLine(route, isOnImagery)),
     markers: [...labelMarkers, ...overlays.objects.map(createObjectMarker), ...clusterMarkers],
   };
 }
@@ -102,7 +115,7 @@ export function createLocationShapes({ lon, lat, accuracyM }: LocationFix): Part
   const position: Position = [lon, lat];
   const color = tones.primary.fill;
   const fillColor = applyOpacity(color, 0.12);
-  const content = <HaloDisc haloSize={30} size={18} color={color} />;
+  const content = <HaloDisc haloSize={40} size={20} color={color} />;
   return {
     circles: accuracyM ? [{ id: 'accuracy', center: position, radiusM: accuracyM, fillColor }] : [],
     markers: [{ id: 'location', position, zIndex: Z_INDEX.location, content }],

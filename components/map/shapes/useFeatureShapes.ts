@@ -12,19 +12,31 @@ import { countShapes, mergeShapes } from './mapShapes';
 /** The foreground's share of the budget grows in steps, so most changes reuse the selection. */
 const RESERVATION_STEP = 10;
 
-/** The features in view beneath `foreground`; together they stay within MAX_OVERLAY_COUNT. */
+interface FeatureShapeOptions {
+  /** Drawn over the features. */
+  foreground?: MapShapes;
+  isVisible?: FeaturePredicate;
+  isOnImagery?: boolean;
+  hasLabels?: boolean;
+}
+
+/** The features in view and the foreground; together they stay within MAX_OVERLAY_COUNT. */
 export function useFeatureShapes(
   snapshot: IndexSnapshot,
   viewport: Viewport,
-  foreground: MapShapes = mergeShapes(),
-  isVisible?: FeaturePredicate,
+  options: FeatureShapeOptions = {},
 ) {
+  const { foreground = mergeShapes(), isVisible, isOnImagery = false, hasLabels = true } = options;
   const formatter = useFormatter();
   const usedCount = countShapes(foreground) + BASEMAP_OVERLAY_COUNT;
   const maxCount = MAX_OVERLAY_COUNT - Math.ceil(usedCount / RESERVATION_STEP) * RESERVATION_STEP;
-  const { clusters, featureShapes } = useMemo(() => {
-    const overlays = selectOverlays(snapshot.index, viewport, maxCount, isVisible);
-    return { clusters: overlays.clusters, featureShapes: createFeatureShapes(overlays, formatter) };
-  }, [snapshot, viewport, maxCount, isVisible, formatter]);
-  return { shapes: mergeShapes(featureShapes, foreground), clusters };
+  const overlays = useMemo(
+    () => selectOverlays(snapshot.index, viewport, maxCount, isVisible),
+    [snapshot, viewport, maxCount, isVisible],
+  );
+  const featureShapes = useMemo(() => {
+    const labels = hasLabels ? overlays.labels : [];
+    return createFeatureShapes({ ...overlays, labels }, formatter, isOnImagery);
+  }, [overlays, hasLabels, formatter, isOnImagery]);
+  return { shapes: mergeShapes(featureShapes, foreground), clusters: overlays.clusters };
 }
