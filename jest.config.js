@@ -7,8 +7,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'sonner-native',
-  'supercluster',
-  'kdbush',
   'flatbush',
   'flatqueue',
   'pngjs',

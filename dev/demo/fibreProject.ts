@@ -1,7 +1,14 @@
 import { UNIT_STATUSES } from '@/domain/entities';
+import { closeRing } from '@/domain/geometry/positions';
 import type { Position } from '@/domain/geometry/types';
 
-import { getColumnPath, getJunction, getRowPath } from '../town/streetGrid';
+import {
+  convertToPosition,
+  getGridPoint,
+  getColumnPath,
+  getJunction,
+  getRowPath,
+} from '../town/streetGrid';
 import { town } from '../town/town';
 import { createDocument, createRow, createRows } from './apiClient';
 import type { DemoProject } from './context';
@@ -122,12 +129,14 @@ function planHouseConnections(): ObjectPlan[] {
 }
 
 async function createClusterArea({ projectId, manager }: DemoProject) {
-  const ring = [
-    ...getRowPath('Tannenstraße', 'Schulstraße', 'Lessingstraße'),
-    ...getColumnPath('Lessingstraße', 'Eichenweg', 'Hauptstraße'),
-    ...getRowPath('Marktstraße', 'Lessingstraße', 'Schulstraße'),
-    ...getColumnPath('Schulstraße', 'Hauptstraße', 'Tannenstraße'),
+  const corners = [
+    getGridPoint(3.75, 2.5),
+    getGridPoint(8.25, 2.5),
+    getGridPoint(8.25, 7.5),
+    getGridPoint(6, 8.5),
+    getGridPoint(3.75, 8.5),
   ];
+  const ring = closeRing(corners.map(convertToPosition));
   await createRow(manager, projectId, 'feature', {
     kind: 'area',
     name: 'Cluster Nordstadt',

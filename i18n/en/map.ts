@@ -25,7 +25,7 @@ export const map = {
   draw: 'Draw',
   cluster: '{{count}} features. Zoom in',
   notices: {
-    locationDenied: 'Location is off, so the map cannot show where you are.',
+    locationDenied: 'Location is off for Trenchline. Your position is hidden.',
     settings: 'Settings',
     locationUnavailable: 'No position. Check that location services are on.',
     locating: 'Finding your position…',
