@@ -6,6 +6,7 @@ import {
   Avatar,
   Button,
   ErrorState,
+  IconButton,
   ListRow,
   ListSection,
   ListSkeleton,
@@ -73,14 +74,12 @@ function InvitationRow({ member, onPress }: MemberRowProps) {
       onPress={onPress}
       action={
         isSent && (
-          <Button
-            variant="plain"
-            size="small"
-            label={t('members.resend')}
-            aria-label={t('members.resendTo', { email })}
-            loading={isPending}
+          <IconButton
+            variant="tinted"
+            icon="paper-plane-outline"
+            label={t('members.resendTo', { email })}
+            disabled={isPending}
             onPress={resendInvitation}
-            className="-mx-3"
           />
         )
       }

@@ -10,7 +10,6 @@ export function ManagersOnlyScreen({ title }: { title: string }) {
       <StackHeader title={title} />
       <EmptyState
         icon="lock-closed-outline"
-        tone="neutral"
         title={t('navigation.managersOnly.title')}
         message={t('navigation.managersOnly.message')}
         action={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}

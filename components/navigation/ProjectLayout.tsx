@@ -22,7 +22,6 @@ function MissingProjectState({ isLoading }: { isLoading: boolean }) {
   return (
     <EmptyState
       icon="lock-closed-outline"
-      tone="neutral"
       title={t('navigation.projectGone.title')}
       message={t('navigation.projectGone.message')}
       action={{ label: t('navigation.backToProjects'), onPress: () => router.dismissTo('/') }}

@@ -19,6 +19,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import { ProjectCover } from './ProjectCover';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface ProjectCardProps {
   project: ProjectSummary;
   onOpenMenu(): void;
@@ -38,7 +40,10 @@ export function ProjectCard({ project, onOpenMenu }: ProjectCardProps) {
         <ProjectCover projectId={project.id} sector={project.sector} />
         <View className="gap-3 px-4 pb-4 pt-3">
           <View>
-            <Text variant="title" numberOfLines={2}>
+            <Text
+              variant={project.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              numberOfLines={3}
+            >
               {project.name}
             </Text>
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -128,18 +128,18 @@ export function ProjectForm({
           className="flex-1"
         />
       </View>
-      <TextField
-        multiline
-        control={control}
-        name="description"
-        label={t('projects.form.description')}
-      />
       <NumberField
         control={control}
         name="evidenceIntervalM"
         unit="m"
         label={t('projects.form.evidenceInterval')}
         hint={t('projects.form.evidenceHint')}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="description"
+        label={t('projects.form.description')}
       />
       {renderExtra?.(allowLeaving)}
     </FormScreen>

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { HttpError } from '@/dev/testing/fakeServer/http';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import { i18n } from '@/i18n';
@@ -19,8 +20,8 @@ async function renderUnsentItem() {
 
 async function renderRefusedItem() {
   const context = await createScreenContext();
-  const { server, colleague, membershipId, projectId, user } = context;
-  server.rows.update(colleague, membershipId, { role: 'viewer' });
+  const { server, projectId, user } = context;
+  server.refuseItem = () => new HttpError(403, 'permission_denied');
   user.writer.create('workPackage', projectId, { name: 'North' });
   await user.sync.syncNow();
   await renderScreen(<SettingsScreen />, context);
@@ -38,12 +39,14 @@ test('says why an item is waiting', async () => {
 test('says why the server refused an item', async () => {
   await renderRefusedItem();
 
-  expect(await screen.findByText('Your role in this project does not allow this.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your role in this project does not allow this.'),
+  ).toBeOnTheScreen();
 });
 
 test('sends a refused item on Retry', async () => {
-  const { server, colleague, membershipId } = await renderRefusedItem();
-  server.rows.update(colleague, membershipId, { role: 'manager' });
+  const { server } = await renderRefusedItem();
+  server.refuseItem = () => undefined;
 
   await pressButton('Retry');
 
@@ -67,7 +70,9 @@ test('shares unsent data as a file', async () => {
   await pressButton(/Share unsent data/);
 
   await waitFor(() =>
-    expect(device.sharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ mime: 'application/zip' })),
+    expect(device.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ mime: 'application/zip' }),
+    ),
   );
 });
 
@@ -92,7 +97,10 @@ test('changes the display name', async () => {
 
 test('shows a wrong current password in the sheet', async () => {
   const context = await createScreenContext();
-  context.server.injectFault('PUT /me/password', { status: 400, body: { code: 'wrong_password', message: 'currentPassword is wrong' } });
+  context.server.injectFault('PUT /me/password', {
+    status: 400,
+    body: { code: 'wrong_password', message: 'currentPassword is wrong' },
+  });
   await renderScreen(<SettingsScreen />, context);
   await pressButton(/Change password/);
   await fillField('Current password', 'wrong');

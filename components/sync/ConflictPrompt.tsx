@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useOverlayStore } from '@/components/ui/overlayStore';
+import { useHasOutboxProblem } from '@/hooks/useHasOutboxProblem';
 import { usePendingItems } from '@/hooks/useSync';
 import type { PendingItem } from '@/services/sync/pendingItems';
 
@@ -20,7 +21,7 @@ function getPromptId({ key, errorCode, conflict }: PendingItem): string {
  * Opens each conflict, and each edit of a deleted row, once per launch on whichever screen is
  * shown. It waits until no other sheet or dialog is open.
  */
-export function ConflictPrompt() {
+function PromptQueue() {
   const { data: items = [] } = usePendingItems();
   const hasOverlay = useOverlayStore(
     ({ hostIds, confirmation }) => hostIds.length > 1 || confirmation !== null,
@@ -44,4 +45,9 @@ export function ConflictPrompt() {
 
   if (!openItem) return null;
   return <PendingItemSheet key={openId} item={openItem} onClose={() => setOpenId(null)} />;
+}
+
+/** Always mounted, so it reads the whole outbox only while an item has a problem. */
+export function ConflictPrompt() {
+  return useHasOutboxProblem() ? <PromptQueue /> : null;
 }

@@ -91,12 +91,19 @@ export function ListRow({
   flush = false,
 }: ListRowProps) {
   const hasChevron = onPress !== undefined && !destructive && !action;
+  // An address or file name is shortened in the middle instead of being split across lines.
+  const isTitleBreakable = title.includes(' ');
   const contentClassName = 'min-h-16 flex-1 flex-row items-center gap-3 py-2.5';
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text weight="semibold" color={destructive ? 'danger' : 'ink'} numberOfLines={2}>
+        <Text
+          weight="semibold"
+          color={destructive ? 'danger' : 'ink'}
+          numberOfLines={isTitleBreakable ? 2 : 1}
+          ellipsizeMode={isTitleBreakable ? 'tail' : 'middle'}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -113,6 +120,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
+          aria-label={subtitle || trailing ? undefined : title}
           onPress={() => onPress()}
           className={`${contentClassName} active:opacity-60`}
         >

@@ -48,7 +48,7 @@ export function SelectField<Values extends FieldValues, Output>({
     return (
       <Field error={error} {...fieldProps}>
         <View className={`${getFieldBoxClassName(Boolean(error))} overflow-hidden`}>
-          <View className="flex-1">{picker}</View>
+          <View className="flex-1 pr-2">{picker}</View>
         </View>
       </Field>
     );

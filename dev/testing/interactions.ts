@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  // fireEvent would await the handler, which never returns while its confirmation is open.
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

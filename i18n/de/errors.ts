@@ -5,6 +5,8 @@ export const errors: Translation<typeof english> = {
   unknown: 'Etwas ist schiefgegangen. Bitte versuchen Sie es erneut.',
   unreachable: 'Der Server ist nicht erreichbar. Prüfen Sie Ihre Verbindung.',
   timeout: 'Der Server hat zu lange nicht geantwortet.',
+  connection_lost: 'Die Verbindung ist während der Übertragung abgebrochen.',
+  file_damaged: 'Die Datei auf diesem Telefon fehlt oder ist beschädigt.',
   server_error: 'Der Server hat gerade ein Problem.',
   service_unavailable: 'Der Server ist gerade nicht verfügbar.',
   rate_limited: 'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es dann erneut.',

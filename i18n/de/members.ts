@@ -23,7 +23,6 @@ export const members: Translation<typeof english> = {
   },
   aloneHint: 'Laden Sie Ihr Team und Ihren Auftraggeber zu diesem Projekt ein.',
   notSent: 'Noch nicht gesendet',
-  resend: 'Erneut senden',
   resendTo: 'Einladung an {{email}} erneut senden',
   resent: 'Einladung erneut gesendet',
   saveRole: 'Rolle ändern',

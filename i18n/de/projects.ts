@@ -13,7 +13,7 @@ export const projects: Translation<typeof english> = {
   count_one: '{{count}} Projekt',
   count_other: '{{count}} Projekte',
   search: 'Projekte suchen',
-  offline: 'Offline-Modus. Änderungen werden gesendet, sobald Sie online sind.',
+  offline: 'Offline-Modus. Wir senden später.',
   until: 'bis {{date}}',
   from: 'ab {{date}}',
   progress: 'Fortschritt',

@@ -9,7 +9,7 @@ export const settings: Translation<typeof english> = {
   password: {
     change: 'Passwort ändern',
     set: 'Passwort festlegen',
-    description: 'Meldet Sie auf anderen Telefonen ab',
+    description: 'Meldet andere Telefone ab',
     current: 'Aktuelles Passwort',
     currentHint: 'Lassen Sie das Feld leer, wenn Sie sich gerade per Link angemeldet haben.',
     saved: 'Passwort gespeichert',

@@ -2,6 +2,8 @@ export const errors = {
   unknown: 'Something went wrong. Please try again.',
   unreachable: 'The server cannot be reached. Check your connection.',
   timeout: 'The server took too long to answer.',
+  connection_lost: 'The connection broke during the transfer.',
+  file_damaged: 'The file on this phone is missing or damaged.',
   server_error: 'The server has a problem right now.',
   service_unavailable: 'The server is not available right now.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',

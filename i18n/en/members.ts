@@ -20,7 +20,6 @@ export const members = {
   },
   aloneHint: 'Invite your crew and your client to work on this project with you.',
   notSent: 'Not sent yet',
-  resend: 'Resend',
   resendTo: 'Resend invitation to {{email}}',
   resent: 'Invitation sent again',
   saveRole: 'Change role',

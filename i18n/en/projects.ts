@@ -10,7 +10,7 @@ export const projects = {
   count_one: '{{count}} project',
   count_other: '{{count}} projects',
   search: 'Search projects',
-  offline: 'Offline mode. Changes are sent when you are online.',
+  offline: 'Offline mode. We send your changes later.',
   until: 'until {{date}}',
   from: 'from {{date}}',
   progress: 'Progress',
