@@ -127,6 +127,8 @@ CREATE TABLE `fieldReports` (
 );
 --> statement-breakpoint
 CREATE INDEX `fieldReports_review` ON `fieldReports` (`projectId`,`reviewState`,`capturedAt`);--> statement-breakpoint
+CREATE INDEX `fieldReports_captured` ON `fieldReports` (`projectId`,`capturedAt`);--> statement-breakpoint
+CREATE INDEX `fieldReports_correction` ON `fieldReports` (`correctsReportId`);--> statement-breakpoint
 CREATE INDEX `fieldReports_task` ON `fieldReports` (`taskId`,`capturedAt`);--> statement-breakpoint
 CREATE INDEX `fieldReports_feature` ON `fieldReports` (`projectId`,`featureId`,`taskId`,`capturedAt`,`builtLengthM`,`reviewState`);--> statement-breakpoint
 CREATE TABLE `historyEntries` (
@@ -232,12 +234,14 @@ CREATE TABLE `tasks` (
 	`status` text DEFAULT 'open' NOT NULL,
 	`progress` integer DEFAULT 0 NOT NULL,
 	`weight` integer DEFAULT 1 NOT NULL,
+	`order` integer DEFAULT 0 NOT NULL,
 	`statusChangedAt` text,
 	`importId` text
 );
 --> statement-breakpoint
 CREATE INDEX `tasks_package` ON `tasks` (`projectId`,`workPackageId`,`status`,`dueDate`,`assigneeId`,`progress`,`weight`);--> statement-breakpoint
 CREATE INDEX `tasks_assignee` ON `tasks` (`projectId`,`assigneeId`);--> statement-breakpoint
+CREATE INDEX `tasks_order` ON `tasks` (`projectId`,`workPackageId`,status = 'done',`order`,`title`);--> statement-breakpoint
 CREATE INDEX `tasks_feature` ON `tasks` (`featureId`);--> statement-breakpoint
 CREATE TABLE `units` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -19,7 +19,7 @@ function toGlobPattern(character: string): string {
 }
 
 /** Uses GLOB because SQLite's LIKE ignores the case of ASCII letters only. */
-function containsText(column: SQLWrapper, text: string): SQL {
+export function containsText(column: SQLWrapper, text: string): SQL {
   const pattern = Array.from(text.trim().normalize(), toGlobPattern).join('');
   return sql`${column} glob ${`*${pattern}*`}`;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { FeatureGeometry } from '@/domain/boundingBox';
@@ -145,6 +146,7 @@ export const tasks = sqliteTable(
     status: text().$type<TaskStatus>().notNull().default('open'),
     progress: integer().notNull().default(0),
     weight: integer().notNull().default(1),
+    order: integer().notNull().default(0),
     statusChangedAt: text(),
     importId: text(),
   },
@@ -160,6 +162,13 @@ export const tasks = sqliteTable(
       table.weight,
     ),
     index('tasks_assignee').on(table.projectId, table.assigneeId),
+    index('tasks_order').on(
+      table.projectId,
+      table.workPackageId,
+      sql`status = 'done'`,
+      table.order,
+      table.title,
+    ),
     index('tasks_feature').on(table.featureId),
   ],
 );
@@ -190,6 +199,8 @@ export const fieldReports = sqliteTable(
   },
   (table) => [
     index('fieldReports_review').on(table.projectId, table.reviewState, table.capturedAt),
+    index('fieldReports_captured').on(table.projectId, table.capturedAt),
+    index('fieldReports_correction').on(table.correctsReportId),
     index('fieldReports_task').on(table.taskId, table.capturedAt),
     // Covers the built length aggregate.
     index('fieldReports_feature').on(

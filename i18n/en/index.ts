@@ -1,3 +1,4 @@
+export { activity } from './activity';
 export { auth } from './auth';
 export { camera } from './camera';
 export { common } from './common';
@@ -9,9 +10,13 @@ export { map } from './map';
 export { members } from './members';
 export { model } from './model';
 export { navigation } from './navigation';
+export { photos } from './photos';
 export { projects } from './projects';
 export { report } from './report';
+export { review } from './review';
 export { scan } from './scan';
 export { settings } from './settings';
 export { sync } from './sync';
+export { task } from './task';
 export { validation } from './validation';
+export { work } from './work';

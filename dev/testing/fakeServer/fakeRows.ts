@@ -36,7 +36,7 @@ interface StoredRow {
 const SERVER_DEFAULTS: Partial<Record<EntityName, Fields>> = {
   project: { description: '', endDate: null, status: 'planning', evidenceIntervalM: 50 },
   membership: { state: 'invited', invitedEmail: null },
-  task: { status: 'open', progress: 0, weight: 1, description: '' },
+  task: { status: 'open', progress: 0, weight: 1, order: 0, description: '' },
   fieldReport: { reviewState: 'pending' },
   document: { isUploaded: false, hasThumbnail: false },
   export: { state: 'queued', progress: 0 },

@@ -452,6 +452,7 @@ def upgrade() -> None:
         ),
         sa.Column("progress", sa.Integer(), nullable=False),
         sa.Column("weight", sa.Integer(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("import_id", sa.Uuid(), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),

@@ -178,6 +178,7 @@ def _create_tasks(changes: ChangeSet, plan_import: Import, work_package_id: UUID
         "status": literal(TaskStatus.OPEN, Task.status.type),
         "progress": literal(0),
         "weight": literal(1),
+        "order": literal(0),
         "import_id": ImportPart.import_id,
     }
     return _insert_from_parts(changes, Task, source, values)

@@ -56,6 +56,7 @@ class Task(ProjectRow):
     status: Mapped[TaskStatus]
     progress: Mapped[int]
     weight: Mapped[int]
+    order: Mapped[int]
     status_changed_at: Mapped[datetime | None]
     import_id: Mapped[UUID | None]
 

@@ -39,6 +39,7 @@ class TaskRow(ProjectRowSchema):
     status: TaskStatus
     progress: int
     weight: int
+    order: int
     status_changed_at: Timestamp | None
     import_id: UUID | None
 
@@ -53,6 +54,7 @@ class TaskCreate(CreatePayload):
     status: TaskStatus = TaskStatus.OPEN
     progress: Percentage = 0
     weight: Weight = 1
+    order: SortOrder = 0
 
 
 class TaskUpdate(UpdatePayload):
@@ -65,6 +67,7 @@ class TaskUpdate(UpdatePayload):
     status: TaskStatus | MISSING = MISSING
     progress: Percentage | MISSING = MISSING
     weight: Weight | MISSING = MISSING
+    order: SortOrder | MISSING = MISSING
 
 
 class CommentRow(ProjectRowSchema):

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AppModal } from '@/components/ui';
+
+import { PhotoPager, type PhotoPagerProps } from './PhotoPager';
+
+/** The photo viewer as a modal, open while mounted. */
+export function PhotoViewer(props: PhotoPagerProps) {
+  const { t } = useTranslation();
+  if (props.photos.length === 0) return null;
+  return (
+    <AppModal label={t('photos.viewer')} onClose={props.onClose}>
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <PhotoPager {...props} />
+      </GestureHandlerRootView>
+    </AppModal>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormSheet, showToast, TextField } from '@/components/ui';
+import type { FieldReport } from '@/db/types';
+import { MAX_NOTE_LENGTH } from '@/domain/report';
+import { useUserServices } from '@/hooks/useServices';
+import { useZodForm } from '@/hooks/useZodForm';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createTextSchema } from '@/i18n/validation';
+
+const returnSchema = z.object({
+  reviewNote: createTextSchema({ minLength: 1, maxLength: MAX_NOTE_LENGTH }),
+});
+
+export function ReturnSheet({ report, onClose }: { report: FieldReport; onClose(): void }) {
+  const { t } = useTranslation();
+  const { writer } = useUserServices();
+  const { control, handleSubmit, setError } = useZodForm(returnSchema, { reviewNote: '' });
+
+  const submitForm = handleSubmit(({ reviewNote }) => {
+    try {
+      writer.update('fieldReport', report.id, { reviewState: 'returned', reviewNote }, report);
+      showToast(t('review.returned'));
+      onClose();
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <FormSheet
+      control={control}
+      title={t('review.returnTitle')}
+      submitLabel={t('review.returnSubmit')}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        multiline
+        control={control}
+        name="reviewNote"
+        label={t('review.reason')}
+        hint={t('review.reasonHint')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,169 @@
+import { useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LinkField } from '@/components/links/LinkField';
+import {
+  Banner,
+  Button,
+  ChipField,
+  DateField,
+  FormScreen,
+  goBack,
+  NumberField,
+  SelectField,
+  showToast,
+  TextField,
+  useDiscardGuard,
+} from '@/components/ui';
+import { getNextTaskOrder } from '@/db/queries/work';
+import type { Task, WorkPackage } from '@/db/types';
+import { TASK_STATUSES } from '@/domain/entities';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useUserServices } from '@/hooks/useServices';
+import { useZodForm } from '@/hooks/useZodForm';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+
+import { taskSchema, type TaskValues } from './taskSchema';
+import { useAssigneeOptions } from './useAssigneeOptions';
+import { resolveStatus } from './useTaskUpdate';
+
+interface TaskFormProps {
+  /** Null for a new task. */
+  task: Task | null;
+  workPackages: WorkPackage[];
+  initialLinks: { workPackageId?: string; featureId?: string };
+}
+
+export function TaskForm({ task, workPackages, initialLinks }: TaskFormProps) {
+  const { t } = useTranslation();
+  const { projectId } = useCurrentProject();
+  const { db, writer } = useUserServices();
+  // The base of the edit: a colleague's change that arrives meanwhile is merged, not overwritten.
+  const [original] = useState(task);
+  const assigneeOptions = useAssigneeOptions(projectId, original?.assigneeId);
+  const { control, handleSubmit, setError, formState } = useZodForm(taskSchema, {
+    title: original?.title ?? '',
+    description: original?.description ?? '',
+    workPackageId: original?.workPackageId ?? initialLinks.workPackageId ?? workPackages[0]?.id,
+    featureId: original ? original.featureId : (initialLinks.featureId ?? null),
+    assigneeId: original?.assigneeId ?? null,
+    dueDate: original?.dueDate ?? null,
+    status: original?.status ?? 'open',
+    progress: String(original?.progress ?? 0),
+    weight: String(original?.weight ?? 1),
+  });
+  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = formState;
+  const isDone = useWatch({ control, name: 'status' }) === 'done';
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  async function applyProgressRules(values: TaskValues): Promise<TaskValues> {
+    if (values.status === 'done') return { ...values, progress: 100 };
+    if (values.progress === (original?.progress ?? 0)) return values;
+    return { ...values, status: await resolveStatus(values.status, values.progress) };
+  }
+
+  function saveTask(values: TaskValues): void {
+    const isAppended = values.workPackageId !== original?.workPackageId;
+    const order = isAppended
+      ? getNextTaskOrder(db, projectId, values.workPackageId)
+      : original.order;
+    if (original) writer.update('task', original.id, { ...values, order }, original);
+    else writer.create('task', projectId, { ...values, order });
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    try {
+      saveTask(await applyProgressRules(values));
+      showToast(t(original ? 'task.form.saved' : 'task.form.created'));
+      allowLeaving();
+      goBack();
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <FormScreen
+      title={t(original ? 'task.edit' : 'work.newTask')}
+      footer={
+        <>
+          {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
+          <Button
+            label={t(original ? 'common.save' : 'task.form.create')}
+            loading={isSubmitting || isSubmitSuccessful}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <TextField
+        autoFocus={!original}
+        control={control}
+        name="title"
+        label={t('task.form.title')}
+        placeholder={t('task.form.titlePlaceholder')}
+      />
+      <SelectField
+        control={control}
+        name="workPackageId"
+        label={t('task.form.workPackage')}
+        options={workPackages.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <Controller
+        control={control}
+        name="featureId"
+        render={({ field }) => (
+          <LinkField
+            only="feature"
+            projectId={projectId}
+            label={t('task.form.feature')}
+            value={{ featureId: field.value, taskId: null }}
+            onChange={({ featureId }) => field.onChange(featureId)}
+          />
+        )}
+      />
+      <SelectField
+        control={control}
+        name="assigneeId"
+        label={t('task.form.assignee')}
+        emptyLabel={t('task.unassigned')}
+        options={assigneeOptions}
+      />
+      <DateField clearable control={control} name="dueDate" label={t('task.form.dueDate')} />
+      <TextField
+        multiline
+        control={control}
+        name="description"
+        label={t('task.form.description')}
+      />
+      <ChipField
+        control={control}
+        name="status"
+        label={t('task.form.status')}
+        options={TASK_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
+      />
+      <View className="flex-row gap-2.5">
+        {!isDone && (
+          <NumberField
+            integer
+            control={control}
+            name="progress"
+            unit="%"
+            label={t('task.form.progress')}
+            className="flex-1"
+          />
+        )}
+        <NumberField
+          integer
+          control={control}
+          name="weight"
+          label={t('task.form.weight')}
+          hint={t('task.form.weightHint')}
+          className="flex-1"
+        />
+      </View>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,170 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { ErrorState, IconButton, ListSkeleton, Screen, SearchField } from '@/components/ui';
+import { INITIAL_ROW_LIMIT, type RowLimits } from '@/db/queries/work';
+import { getPermissions } from '@/domain/permissions';
+import { isFilterActive, type TaskFilter } from '@/domain/tasks';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useManualSync } from '@/hooks/useManualSync';
+import { useUserNames } from '@/hooks/useMembers';
+import { useUserServices } from '@/hooks/useServices';
+import { useProjectSyncStatus } from '@/hooks/useSync';
+import { useToday } from '@/hooks/useToday';
+import { usePackageSummaries, useTaskGroups } from '@/hooks/useWork';
+
+import { WorkEmptyState } from './WorkEmptyState';
+import { WorkFilters } from './WorkFilters';
+import { WorkInbox } from './WorkInbox';
+import { WorkListRow } from './WorkListRow';
+import { createWorkParams, parseTaskFilter, type WorkParams } from './workParams';
+import { listWorkRows, type WorkRow } from './workRows';
+import { WorkSheets, type WorkSheet } from './WorkSheets';
+
+interface WorkScreenProps {
+  params: object;
+  onParamsChange(params: WorkParams): void;
+}
+
+/** Each filter starts from its default expansion. */
+function useRowLimits(filterKey: string) {
+  const [state, setState] = useState<{ filterKey: string; limits: RowLimits } | null>(null);
+  const rowLimits = state?.filterKey === filterKey ? state.limits : {};
+
+  function setRowLimit(workPackageId: string, limit: number): void {
+    setState({ filterKey, limits: { ...rowLimits, [workPackageId]: limit } });
+  }
+
+  return { rowLimits, setRowLimit };
+}
+
+export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
+  const { t } = useTranslation();
+  const { projectId, role } = useCurrentProject();
+  const { canManage } = getPermissions(role);
+  const { userId } = useUserServices();
+  const { firstSyncProgress } = useProjectSyncStatus(projectId);
+  const manualSync = useManualSync();
+  const paddingBottom = useTabBarSpace();
+  const userNames = useUserNames();
+  const today = useToday();
+  const [sheet, setSheet] = useState<WorkSheet | null>(null);
+  /** Null while the search field is closed. */
+  const [searchText, setSearchText] = useState<string | null>(null);
+
+  const search = useDeferredValue(searchText?.trim() || undefined);
+  const filter = { ...parseTaskFilter(params, role, userId), search };
+  const filterKey = JSON.stringify(filter);
+  const { rowLimits, setRowLimit } = useRowLimits(filterKey);
+  const summaries = usePackageSummaries(projectId, today);
+  const groups = useTaskGroups(projectId, { filter, today }, rowLimits);
+  const packageCount = summaries.data?.length ?? 0;
+  const rows = useMemo(
+    () => listWorkRows(summaries.data ?? [], groups.data ?? [], canManage),
+    [summaries.data, groups.data, canManage],
+  );
+
+  const list = useRef<FlashListRef<WorkRow>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [filterKey]);
+
+  function changeFilter(newFilter: TaskFilter): void {
+    if (search && !newFilter.search) setSearchText(null);
+    onParamsChange(createWorkParams(newFilter));
+  }
+
+  function renderEmptyState() {
+    const failedQuery = [summaries, groups].find((query) => query.isError);
+    if (failedQuery) return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
+    if (summaries.isPending || groups.isPending || firstSyncProgress !== null) {
+      return <ListSkeleton />;
+    }
+    return (
+      <WorkEmptyState
+        hasPackages={packageCount > 0}
+        filter={filter}
+        onClearFilter={() => changeFilter({})}
+        onAddPackage={() => setSheet({ kind: 'packageForm' })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('work.title')}
+        actions={
+          <>
+            {packageCount > 0 && (
+              <IconButton
+                variant={searchText === null ? 'raised' : 'dark'}
+                icon={searchText === null ? 'search' : 'close'}
+                label={t(searchText === null ? 'common.search' : 'common.close')}
+                onPress={() => setSearchText(searchText === null ? '' : null)}
+              />
+            )}
+            {canManage && (
+              <IconButton
+                icon="add"
+                label={t('work.add')}
+                onPress={() => setSheet({ kind: 'add' })}
+              />
+            )}
+          </>
+        }
+      />
+      {packageCount > 0 && (
+        <View className="gap-1.5 px-gutter pb-1.5">
+          {searchText !== null && (
+            <SearchField
+              autoFocus
+              label={t('work.filter.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
+          <WorkFilters filter={filter} onChange={changeFilter} />
+        </View>
+      )}
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingTop: 4, paddingBottom }}
+        ListHeaderComponent={search ? null : WorkInbox}
+        ListEmptyComponent={<View className="px-gutter">{renderEmptyState()}</View>}
+        renderItem={({ item }) => (
+          <WorkListRow
+            row={item}
+            today={today}
+            isFiltered={isFilterActive(filter)}
+            userNames={userNames}
+            onRowLimitChange={setRowLimit}
+            onOpenMenu={(summary) => setSheet({ kind: 'packageMenu', summary })}
+          />
+        )}
+        {...manualSync}
+      />
+      {canManage && sheet && (
+        <WorkSheets
+          sheet={sheet}
+          packageCount={packageCount}
+          onChange={setSheet}
+          onPackageCreated={(id) => {
+            if (isFilterActive(filter)) changeFilter({});
+            else setRowLimit(id, INITIAL_ROW_LIMIT);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

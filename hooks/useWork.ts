@@ -1,0 +1,67 @@
+import { getTaskDetails } from '@/db/queries/taskDetails';
+import {
+  countUnfinishedTasks,
+  listPackageSummaries,
+  listTaskGroups,
+  listTasks,
+  listWorkPackages,
+  type RowLimits,
+  type TaskQuery,
+} from '@/db/queries/work';
+
+import { useLocalQuery } from './useLocalQuery';
+import { useUserServices } from './useServices';
+
+export function useWorkPackages(projectId: string) {
+  return useLocalQuery({
+    queryKey: ['workPackages', projectId],
+    tables: ['workPackages'],
+    queryFn: (db) => listWorkPackages(db, projectId),
+  });
+}
+
+export function usePackageSummaries(projectId: string, today: string) {
+  return useLocalQuery({
+    queryKey: ['packageSummaries', projectId, today],
+    tables: ['workPackages', 'tasks', 'fieldReports', 'features'],
+    keepPrevious: true,
+    queryFn: (db) => listPackageSummaries(db, projectId, today),
+  });
+}
+
+export function useTaskGroups(projectId: string, query: TaskQuery, rowLimits: RowLimits) {
+  return useLocalQuery({
+    queryKey: ['taskGroups', projectId, query, rowLimits],
+    tables: ['workPackages', 'tasks', 'features'],
+    keepPrevious: true,
+    queryFn: (db) => listTaskGroups(db, projectId, query, rowLimits),
+  });
+}
+
+export function useTasks(projectId: string, query: TaskQuery, limit: number) {
+  return useLocalQuery({
+    queryKey: ['tasks', projectId, query, limit],
+    tables: ['tasks', 'features'],
+    keepPrevious: true,
+    queryFn: (db) => listTasks(db, projectId, query, limit),
+  });
+}
+
+/** Counts the signed-in user's unfinished tasks. */
+export function useOwnTaskCount(projectId: string) {
+  const { userId } = useUserServices();
+  return useLocalQuery({
+    queryKey: ['ownTaskCount', projectId],
+    tables: ['tasks'],
+    queryFn: (db) => countUnfinishedTasks(db, projectId, userId),
+  });
+}
+
+/** The data is null without `taskId`, and after the task was deleted. */
+export function useTaskDetails(projectId: string, taskId: string | undefined) {
+  return useLocalQuery({
+    queryKey: ['taskDetails', projectId, taskId],
+    tables: ['tasks', 'workPackages', 'features', 'fieldReports', 'documents', 'scans'],
+    queryFn: (db) => (taskId ? getTaskDetails(db, projectId, taskId) : null),
+  });
+}

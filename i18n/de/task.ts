@@ -1,0 +1,48 @@
+import type { task as english } from '../en/task';
+import type { Translation } from '../types';
+
+export const task: Translation<typeof english> = {
+  title: 'Aufgabe',
+  options: 'Optionen der Aufgabe',
+  edit: 'Aufgabe bearbeiten',
+  report: 'Melden',
+  unassigned: 'Nicht zugewiesen',
+  formerMember: '{{name}} (kein Mitglied mehr)',
+  changeStatus: 'Status ändern',
+  statusButton: 'Status ändern: {{status}}',
+  builtOfLength: '{{built}} von {{length}} gebaut',
+  attachments: 'Anhänge',
+  allAttachments: 'Alle {{count}} Anhänge',
+  addAttachment: 'Datei anhängen',
+  scan: '3D-Scan hinzufügen',
+  delete: 'Aufgabe löschen',
+  deleteTitle: '„{{title}}“ löschen?',
+  deleteMessage:
+    'Ihre Kommentare werden mit gelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
+  deleted: 'Aufgabe gelöscht',
+  missingTitle: 'Diese Aufgabe gibt es nicht mehr',
+  missingMessage: 'Sie wurde gelöscht. Ihre Meldungen und Fotos bleiben im Projekt.',
+  form: {
+    title: 'Titel',
+    titlePlaceholder: 'Rohrverband verlegen',
+    description: 'Beschreibung (optional)',
+    workPackage: 'Arbeitspaket',
+    feature: 'Auf der Karte (optional)',
+    assignee: 'Zuständig',
+    dueDate: 'Termin (optional)',
+    status: 'Status',
+    progress: 'Fortschritt',
+    weight: 'Gewicht',
+    weightHint: '1 bis 10: Anteil am Fortschritt',
+    create: 'Aufgabe anlegen',
+    created: 'Aufgabe angelegt',
+    saved: 'Aufgabe gespeichert',
+    noPackageTitle: 'Zuerst ein Arbeitspaket',
+    noPackageMessage: 'Jede Aufgabe gehört zu einem, etwa Tiefbau oder Verteiler.',
+  },
+  comment: {
+    label: 'Kommentar',
+    send: 'Senden',
+    unsent: 'noch nicht gesendet',
+  },
+};

@@ -1,0 +1,20 @@
+export const review = {
+  title: 'Field reports',
+  pendingCount_one: '{{count}} report to review',
+  pendingCount_other: '{{count}} reports to review',
+  approve: 'Approve',
+  approved: 'Report approved',
+  return: 'Return',
+  returnTitle: 'Return this report',
+  returnSubmit: 'Return to author',
+  returned: 'Report returned',
+  reason: 'What needs correcting?',
+  reasonHint: 'The report stays on record, but its built length no longer counts.',
+  returnedToYou: 'Returned to you',
+  empty: {
+    pending: { title: 'Nothing to review', message: 'New reports from the field appear here.' },
+    returned: { title: 'No returned reports', message: 'Reports you return are listed here.' },
+    approved: { title: 'No approved reports', message: 'Reports you approve are listed here.' },
+    all: { title: 'No reports yet', message: 'Every report from the field is kept here.' },
+  },
+} as const;
