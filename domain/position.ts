@@ -1,5 +1,7 @@
 const MAX_FIX_AGE_MS = 30_000;
 const MAX_GOOD_ACCURACY_M = 50;
+/** A position farther than this from a feature was not recorded at that feature. */
+export const ON_SITE_DISTANCE_M = 30;
 
 /** The position columns of a report, document or scan. */
 export interface RecordedPosition {

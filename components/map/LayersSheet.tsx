@@ -141,6 +141,15 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
       </View>
       <View>
         <Divider />
+        <SwitchRow
+          flush
+          icon="camera-outline"
+          tone="danger"
+          title={t('evidence.layer')}
+          subtitle={t('evidence.layerHint')}
+          value={settings.showsGaps}
+          onValueChange={(showsGaps) => changeSettings({ showsGaps })}
+        />
         {role !== 'viewer' && (
           <SwitchRow
             flush

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useGapShapes } from '@/components/evidence/useGapShapes';
 import { CAPTURE_BUTTON_RISE, useTabBarSpace } from '@/components/navigation/tabBarMetrics';
 import { useHideTabBar } from '@/components/navigation/useHideTabBar';
 import type { LocationFix } from '@/device/location/types';
@@ -70,8 +71,11 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
   const selection = useFeatureSelection(camera, panelHeight);
   const details = drawing ? null : selection.details;
   const gestures = useDrawingGestures(editor, index, camera.viewport, layers.isVisible);
+  const showsAllGaps = layers.settings.showsGaps && !drawing;
+  const gapShapes = useGapShapes(camera.viewport, details?.feature.id, showsAllGaps);
   const foreground = mergeShapes(
     details ? createSelectionShapes(details.feature) : {},
+    gapShapes,
     location.fix ? createLocationShapes(location.fix) : {},
     drawing ? gestures.shapes : {},
   );

@@ -14,13 +14,24 @@ export interface LayerSettings {
   hiddenKinds: FeatureKind[];
   hiddenStatuses: FeatureStatus[];
   showsOnlyMyTasks: boolean;
+  showsGaps: boolean;
 }
 
 export const NO_FILTERS = { hiddenKinds: [], hiddenStatuses: [], showsOnlyMyTasks: false };
-const DEFAULT_SETTINGS: LayerSettings = { basemapType: 'standard', ...NO_FILTERS };
+const DEFAULT_SETTINGS: LayerSettings = {
+  basemapType: 'standard',
+  showsGaps: false,
+  ...NO_FILTERS,
+};
 
 /** By project id. Not persisted, so that a forgotten filter cannot hide work the next day. */
 const useSettingsStore = create<Record<string, LayerSettings>>(() => ({}));
+
+export function showGapLayer(projectId: string): void {
+  useSettingsStore.setState((state) => ({
+    [projectId]: { ...(state[projectId] ?? DEFAULT_SETTINGS), showsGaps: true },
+  }));
+}
 
 function useBasemap(projectId: string, preferredType: Basemap['type']) {
   const { offlineAreas } = useUserServices();

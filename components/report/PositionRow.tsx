@@ -4,13 +4,11 @@ import { Button, ListRow } from '@/components/ui';
 import type { LocationFix } from '@/device/location/types';
 import { getDistanceToGeometryM, locateOnLine } from '@/domain/geometry/proximity';
 import type { Position } from '@/domain/geometry/types';
-import { isLowAccuracy } from '@/domain/position';
+import { isLowAccuracy, ON_SITE_DISTANCE_M } from '@/domain/position';
 import type { ReportSubject } from '@/domain/report';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LivePosition } from '@/hooks/usePosition';
 import { useFeatureGeometry } from '@/hooks/useReportSubjects';
-
-const ON_SITE_DISTANCE_M = 30;
 
 type SubjectFeature = ReportSubject['feature'];
 

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { EvidenceHint } from '@/components/evidence/EvidenceHint';
+import { useConfirmDocumented } from '@/components/evidence/useConfirmDocumented';
 import {
   Banner,
   Button,
@@ -50,6 +52,8 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
   const form = useReportForm(session);
   const libraryImport = useLibraryImport(session);
   const hasContent = useStore(session.state, hasDraftContent);
+  const photos = useStore(session.state, (state) => state.photos);
+  const confirmDocumented = useConfirmDocumented();
   const writeError = useStore(session.state, (state) => state.writeError);
   // A stored draft loses nothing on leaving, so only a failed write needs the question.
   const allowLeaving = useDiscardGuard(Boolean(writeError));
@@ -72,6 +76,8 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
       const values = omitUnchangedState(subject, formValues);
       if (!hasReportValues(values) && session.state.getState().photos.length === 0) return 'empty';
       if (!(await confirmBuiltLength(subject, values, formatter))) return 'cancelled';
+      const documentedId = values.status === 'documented' && subject.feature?.id;
+      if (documentedId && !(await confirmDocumented(documentedId, photos))) return 'cancelled';
       const isDone =
         values.progress === 100 && values.status !== 'done' && (await confirmMarkDone());
       session.submit(
@@ -149,6 +155,7 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
         />
       </Card>
       <ProgressFields form={form} subject={subject} canManage={canManage} />
+      <EvidenceHint featureId={subject.feature?.id} photos={photos} position={position.fix} />
       <PhotoGrid session={session} libraryImport={libraryImport} />
       <TextField
         multiline

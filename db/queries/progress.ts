@@ -1,4 +1,16 @@
-import { and, count, desc, eq, isNotNull, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import { features, fieldReports, tasks } from '../schema';
 import type { Database } from '../types';
@@ -17,16 +29,19 @@ interface BuiltLengthFilter {
   before?: string;
 }
 
-export function isTaskOverdue(today: string): SQL {
-  return sql`(${tasks.dueDate} < ${today} and ${tasks.status} <> 'done')`;
+/** The `tasks` table, or a subquery that gives these columns' values on a past day. */
+type TaskSource = Record<'status' | 'dueDate' | 'progress' | 'weight', SQLWrapper>;
+
+export function isTaskOverdue(today: string, source: TaskSource = tasks): SQL {
+  return sql`(${source.dueDate} < ${today} and ${source.status} <> 'done')`;
 }
 
-function getProgressColumns(today: string) {
+export function getProgressColumns(today: string, source: TaskSource = tasks) {
   return {
-    progress: sql<number>`coalesce(total(${tasks.progress} * ${tasks.weight}) / sum(${tasks.weight}), 0)`,
+    progress: sql<number>`coalesce(total(${source.progress} * ${source.weight}) / sum(${source.weight}), 0)`,
     taskCount: count(),
-    doneCount: sql<number>`count(*) filter (where ${tasks.status} = 'done')`,
-    overdueCount: sql<number>`count(*) filter (where ${isTaskOverdue(today)})`,
+    doneCount: sql<number>`count(*) filter (where ${source.status} = 'done')`,
+    overdueCount: sql<number>`count(*) filter (where ${isTaskOverdue(today, source)})`,
   };
 }
 
@@ -53,7 +68,7 @@ export function listPackageProgress(
     .all();
 }
 
-function matchCountedReports(projectId: string, { featureId, before }: BuiltLengthFilter) {
+export function matchCountedReports(projectId: string, { featureId, before }: BuiltLengthFilter) {
   return and(
     eq(fieldReports.projectId, projectId),
     isNotNull(fieldReports.builtLengthM),

@@ -2,7 +2,8 @@ import { createSquareRing, getOffsetPosition } from '@/dev/testing/mapFeatures';
 import { measureWithPyproj } from '@/dev/testing/pyproj';
 import { createRandom } from '@/dev/town/random';
 
-import { getAreaM2, getDestination, getLengthM, measureGeometry, sliceLine } from './geodesy';
+import { getAreaM2, getDestination, getLengthM, measureGeometry } from './geodesy';
+import { MeasuredLine } from './measuredLine';
 import { closeRing } from './positions';
 import { getDistanceToGeometryM, locateOnLine } from './proximity';
 import type { Geometry, Position } from './types';
@@ -75,7 +76,7 @@ describe('positions along a route', () => {
   });
 
   it('keeps the corner in a slice that spans it', () => {
-    const slice = sliceLine(route, 50, 130);
+    const slice = new MeasuredLine(route).sliceLine(50, 130);
     expect(slice[1]).toEqual(route[1]);
     expect(getLengthM(slice)).toBeCloseTo(80, 3);
   });

@@ -57,16 +57,3 @@ export function getPositionAlongLine(line: Position[], chainageM: number): Posit
   }
   return line[line.length - 1]!;
 }
-
-/** The part of `line` between two chainages. */
-export function sliceLine(line: Position[], startM: number, endM: number): Position[] {
-  const innerVertices: Position[] = [];
-  let chainageM = 0;
-  for (const [start, end] of getSegments(line)) {
-    chainageM += getDistanceM(start, end);
-    if (chainageM > startM && chainageM < endM) {
-      innerVertices.push(end);
-    }
-  }
-  return [getPositionAlongLine(line, startM), ...innerVertices, getPositionAlongLine(line, endM)];
-}

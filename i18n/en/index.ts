@@ -4,6 +4,7 @@ export { camera } from './camera';
 export { common } from './common';
 export { download } from './download';
 export { errors } from './errors';
+export { evidence } from './evidence';
 export { exportJob } from './exportJob';
 export { links } from './links';
 export { map } from './map';

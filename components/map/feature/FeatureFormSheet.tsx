@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useConfirmDocumented } from '@/components/evidence/useConfirmDocumented';
 import { ChipField, FormSheet, TextField } from '@/components/ui';
 import { FEATURE_STATUSES, type FeatureKind } from '@/domain/entities';
 import { getObjectTypes } from '@/domain/objectTypes';
@@ -21,7 +22,7 @@ const featureFormSchema = z.object({
 interface FeatureFormSheetProps {
   kind: FeatureKind;
   /** Absent for a new feature, which starts as planned. */
-  feature?: FeatureFields;
+  feature?: FeatureFields & { id: string };
   /** An error that it throws is shown in the sheet. */
   onSubmit(fields: FeatureFields): void;
   onClose(): void;
@@ -36,8 +37,11 @@ export function FeatureFormSheet({ kind, feature, onSubmit, onClose }: FeatureFo
     objectType: feature ? feature.objectType : defaultType,
     status: feature?.status ?? 'planned',
   });
-  const submitForm = handleSubmit((fields) => {
+  const confirmDocumented = useConfirmDocumented();
+  const submitForm = handleSubmit(async (fields) => {
     try {
+      if (feature && fields.status === 'documented' && !(await confirmDocumented(feature.id)))
+        return;
       onSubmit(fields);
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EvidenceStrip } from '@/components/evidence/EvidenceStrip';
 import { Divider, FigureRow, ListRow, type Figure } from '@/components/ui';
 import { getLengthM } from '@/domain/geometry/geodesy';
 import { getOutline } from '@/domain/geometry/positions';
@@ -121,6 +122,7 @@ export function FeatureSummary(props: FeatureSummaryProps) {
   return (
     <View className="gap-2">
       <FeatureFigures details={details} />
+      <EvidenceStrip featureId={details.feature.id} isExpanded={isExpanded} />
       <View>
         {hasUnits && (
           <>
