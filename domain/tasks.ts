@@ -24,3 +24,8 @@ export function getStatusForProgress(status: TaskStatus, progress: number): Task
   const isResumed = (status === 'open' && progress > 0) || (status === 'done' && progress < 100);
   return isResumed ? 'in_progress' : status;
 }
+
+export function createFeatureTaskTitle(prefix: string, featureName: string): string {
+  const title = `${prefix.trim()} ${featureName}`.trim();
+  return Array.from(title).slice(0, MAX_NAME_LENGTH).join('');
+}

@@ -27,6 +27,7 @@ export function ProjectMenu({ project, onClose }: ProjectMenuProps) {
       onClose={onClose}
       actions={[
         canManage && createAction(t('navigation.menu.edit'), 'create-outline', `${basePath}/edit`),
+        canManage && createAction(t('review.title'), 'document-text-outline', `${basePath}/review`),
         canManage && createAction(t('members.title'), 'people-outline', `${basePath}/members`),
         createAction(t('settings.offlineMaps'), 'map-outline', `${basePath}/offline-maps`),
         canManage &&

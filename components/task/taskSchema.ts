@@ -31,3 +31,7 @@ export const taskSchema = z.object({
 });
 
 export type TaskValues = z.output<typeof taskSchema>;
+
+export const featureTasksSchema = taskSchema
+  .pick({ workPackageId: true, assigneeId: true, dueDate: true })
+  .extend({ titlePrefix: createTextSchema({ maxLength: MAX_NAME_LENGTH / 2 }) });

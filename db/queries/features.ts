@@ -1,4 +1,17 @@
-import { and, count, desc, eq, inArray, isNotNull, isNull, max, ne, or, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  max,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { MapFeature } from '@/domain/map/featureIndex';
@@ -68,6 +81,7 @@ export function searchFeatures(
   projectId: string,
   text: string,
   limit: number,
+  extraCondition?: SQL,
 ): FeatureListItem[] {
   const words = text.normalize().split(/\s+/).filter(Boolean);
   const conditions = words.map((word) => sql`${features.name} glob ${createContainsPattern(word)}`);
@@ -76,7 +90,7 @@ export function searchFeatures(
   return db
     .select({ ...listColumns, areaM2: features.areaM2 })
     .from(features)
-    .where(and(eq(features.projectId, projectId), ...conditions))
+    .where(and(eq(features.projectId, projectId), extraCondition, ...conditions))
     .orderBy(desc(features.kind), nameStem, sql`length(${features.name})`, features.name)
     .limit(limit)
     .all();

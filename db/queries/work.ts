@@ -125,15 +125,6 @@ export function getNextTaskOrder(db: Database, projectId: string, workPackageId:
   return (row?.order ?? 0) + 1;
 }
 
-export function listPackageFeatureIds(db: Database, projectId: string, workPackageId: string) {
-  return db
-    .select({ featureId: tasks.featureId })
-    .from(tasks)
-    .where(and(eq(tasks.projectId, projectId), eq(tasks.workPackageId, workPackageId)))
-    .all()
-    .flatMap(({ featureId }) => featureId ?? []);
-}
-
 /** Unfinished tasks come first. */
 export function listTasks(
   db: Database,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FeatureActivity } from '@/components/activity/FeatureActivity';
 import { ListRow, SectionHeading, StatusPill, Text } from '@/components/ui';
 import { statusTones } from '@/constants/statusTones';
 import type { FeatureDetails } from '@/hooks/useFeatures';
@@ -117,6 +118,9 @@ export function FeatureSections({ details }: { details: FeatureDetails }) {
           formatAttribute(value),
         ])}
       />
+      <Section title={t('activity.title')}>
+        <FeatureActivity key={feature.id} featureId={feature.id} />
+      </Section>
     </>
   );
 }
