@@ -88,3 +88,12 @@ def run_after_commit(session: Session, key: object, callback: Callable[[], None]
 def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one array parameter however many ids there are."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def match_without_index(column: SQLColumnExpression[UUID], value: UUID) -> ColumnElement[bool]:
+    """Like `column == value`, but PostgreSQL cannot use an index for it.
+
+    Use it beside `match_any`. With outdated statistics the planner may otherwise prefer an
+    index on `project_id` to the primary key, and read every row of the project.
+    """
+    return column.is_not_distinct_from(value)

@@ -1,3 +1,5 @@
+import gc
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -20,3 +22,7 @@ def create_app() -> FastAPI:
 
 
 app = create_app()
+
+# Exempts the objects created at import from garbage collection, which otherwise rescans them
+# several times a second under load.
+gc.freeze()

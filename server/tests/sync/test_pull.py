@@ -139,3 +139,16 @@ def test_cursor_skips_no_row_of_concurrent_writers(manager_device: Device) -> No
                 cursor = page["cursor"]
 
     assert sorted(pulled_ids) == sorted(row_id for writer in writers for row_id in writer.result())
+
+
+def test_optional_fields_are_pulled_with_their_values(manager_device: Device) -> None:
+    document = manager_device.create(
+        "document",
+        tags=['say "duct"', "a,b", "{c}"],
+        taskId=manager_device.create("task", dueDate="2027-03-01")["id"],
+        capturedAt="2027-01-04T09:30:00.123456+01:00",
+        lat=-1e-07,
+        accuracyM=1e22,
+    )
+
+    assert manager_device.pull_row("document", document) == document

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 
-from trenchline.database import match_any
+from trenchline.database import match_any, match_without_index
 from trenchline.errors import NotFoundError, ReferenceNotFoundError
 from trenchline.memberships.models import Membership
 from trenchline.outbox.dispatch import create_row, delete_row, update_row
@@ -125,7 +125,7 @@ class ItemApplier:
     def _load_tombstones(self) -> None:
         rows = self.changes.session.execute(
             select(Tombstone.entity, Tombstone.id).where(
-                Tombstone.project_id == self.changes.project.id,
+                match_without_index(Tombstone.project_id, self.changes.project.id),
                 match_any(Tombstone.id, self._named_ids),
             )
         )

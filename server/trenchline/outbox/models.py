@@ -15,7 +15,7 @@ class AppliedItem(Base):
 
     __tablename__ = "applied_items"
 
-    project_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    project_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     user_id: Mapped[UUID] = mapped_column(primary_key=True)
     row: Mapped[dict[str, Any] | None] = mapped_column(JSON)

@@ -12,7 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from trenchline.bulk_insert import insert_rows
-from trenchline.database import match_any, open_transaction
+from trenchline.database import match_any, match_without_index, open_transaction
 from trenchline.errors import ApiError, MembershipRequiredError
 from trenchline.memberships.access import find_active_membership
 from trenchline.outbox.applier import ItemApplier
@@ -134,7 +134,7 @@ def _load_stored_rows(
 ) -> dict[UUID, dict[str, Any] | None]:
     rows = session.execute(
         select(AppliedItem.id, AppliedItem.row).where(
-            AppliedItem.project_id == items[0].project_id,
+            match_without_index(AppliedItem.project_id, items[0].project_id),
             AppliedItem.user_id == user_id,
             match_any(AppliedItem.id, (item.id for item in items)),
         )

@@ -1,5 +1,6 @@
 from collections import defaultdict
 from collections.abc import Collection
+from functools import cache, cached_property
 from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
@@ -9,8 +10,9 @@ from sqlalchemy.orm import Session
 
 from trenchline.bulk_insert import insert_rows
 from trenchline.clock import get_current_time
-from trenchline.database import match_any
+from trenchline.database import match_any, match_without_index
 from trenchline.history.models import HistoryEntry
+from trenchline.memberships.models import ProjectUser
 from trenchline.projects.models import Project
 from trenchline.sync.base_schemas import Values
 from trenchline.sync.changes import advance_cursor, record_change
@@ -24,6 +26,11 @@ RowT = TypeVar("RowT", bound=ProjectRow)
 
 # These repeat the author and time of the history entry that records the same change.
 COLUMNS_WITHOUT_HISTORY = {"status_changed_at", "reviewed_at", "reviewed_by"}
+
+
+@cache
+def get_column_names(model: type[ProjectRow]) -> list[str]:
+    return model.__table__.columns.keys()
 
 
 class ChangeSet:
@@ -43,6 +50,12 @@ class ChangeSet:
         self._new_rows: dict[type[ProjectRow], list[ProjectRow]] = defaultdict(list)
         self._history_entries: list[Values] = []
 
+    @cached_property
+    def project_user_ids(self) -> set[UUID]:
+        """The ids of the project's current and former members."""
+        query = select(ProjectUser.id).where(ProjectUser.project_id == self.project.id)
+        return set(self.session.scalars(query))
+
     def prefetch(self, model: type[ProjectRow], ids: Collection[UUID]) -> None:
         """Load the rows that later lookups need with one query."""
         missing_ids = [row_id for row_id in ids if (model, row_id) not in self._cached_rows]
@@ -54,20 +67,21 @@ class ChangeSet:
 
     def is_id_in_use(self, model: type[ProjectRow], row_id: UUID) -> bool:
         """Whether any project has a row with this id."""
-        self.prefetch(model, [row_id])
-        return self._cached_rows[model, row_id] is not None
+        return self._find_in_any_project(model, row_id) is not None
 
     def find(self, model: type[RowT], row_id: UUID | None) -> RowT | None:
         """Return this project's row with this id."""
         if row_id is None:
             return None
-        self.prefetch(model, [row_id])
-        row = self._cached_rows[model, row_id]
+        row = self._find_in_any_project(model, row_id)
         return cast(RowT, row) if row and row.project_id == self.project.id else None
 
     def create(self, model: type[RowT], values: Values) -> RowT:
         """`values` must hold `id` and every column that is not nullable."""
-        row = model(
+        row = model()
+        # The session never tracks this object, so SQLAlchemy's change tracking is bypassed.
+        vars(row).update(dict.fromkeys(get_column_names(model)), **values)
+        vars(row).update(
             project_id=self.project.id,
             version=1,
             change_sequence=advance_cursor(self.project).start,
@@ -75,7 +89,6 @@ class ChangeSet:
             created_by=self.user_id,
             updated_at=self.now,
             updated_by=self.user_id,
-            **values,
         )
         self._new_rows[model].append(row)
         self._cached_rows[model, row.id] = row
@@ -108,7 +121,9 @@ class ChangeSet:
         deleted_ids = list(
             self.session.scalars(
                 delete(model)
-                .where(model.project_id == self.project.id, match_any(model.id, ids))
+                .where(
+                    match_without_index(model.project_id, self.project.id), match_any(model.id, ids)
+                )
                 .returning(model.id),
                 execution_options={"synchronize_session": "fetch"},
             )
@@ -130,11 +145,8 @@ class ChangeSet:
     def flush(self) -> None:
         self.session.flush()
         for model, rows in self._new_rows.items():
-            column_names = model.__table__.columns.keys()
-            values = [
-                dict(zip(column_names, map(vars(row).get, column_names), strict=True))
-                for row in rows
-            ]
+            names = get_column_names(model)
+            values = [{name: vars(row)[name] for name in names} for row in rows]
             insert_rows(self.session, model, values)
             # The session does not track these objects, so a later lookup must load its own.
             for row in rows:
@@ -142,6 +154,11 @@ class ChangeSet:
         self._new_rows.clear()
         insert_rows(self.session, HistoryEntry, self._history_entries)
         self._history_entries.clear()
+
+    def _find_in_any_project(self, model: type[ProjectRow], row_id: UUID) -> ProjectRow | None:
+        if (model, row_id) not in self._cached_rows:
+            self.prefetch(model, [row_id])
+        return self._cached_rows[model, row_id]
 
     def _detach_children(self, parent: type[ProjectRow], parent_ids: list[UUID]) -> None:
         for reference in REFERENCES_BY_PARENT[parent]:

@@ -14,7 +14,7 @@ class Tombstone(Base):
     __tablename__ = "tombstones"
     __table_args__ = (create_cursor_index(),)
 
-    project_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    project_id: Mapped[UUID] = mapped_column(primary_key=True)
     entity: Mapped[Entity] = mapped_column(primary_key=True)
     change_sequence: Mapped[int] = mapped_column(BigInteger)

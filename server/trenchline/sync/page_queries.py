@@ -6,14 +6,18 @@ from typing import Any
 from sqlalchemy import (
     JSON,
     BigInteger,
+    Column,
     ColumnElement,
     DateTime,
+    Double,
+    Enum,
     FromClause,
+    Integer,
     Select,
     Text,
     Uuid,
     bindparam,
-    cast,
+    case,
     func,
     literal_column,
     select,
@@ -29,7 +33,7 @@ LIMIT = bindparam("limit", type_=BigInteger)
 
 # Ends a page early when its rows hold large geometries.
 MAX_PAGE_STORED_JSON_BYTES = 2 * 1024 * 1024
-TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
+TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 
 @dataclass(frozen=True)
@@ -81,21 +85,42 @@ def _select_sequences(source: RowSource) -> Select[int, int]:
     )
 
 
-def _select_json_array(source: RowSource) -> Select[Any]:
-    columns = [
-        _format_column(source.table.c[name]).label(field.alias)
-        for name, field in source.schema.model_fields.items()
-    ]
-    rows = (
-        select(*columns)
-        .where(source.match_changed_rows(), source.table.c.change_sequence <= UNTIL)
-        .order_by(source.table.c.change_sequence)
-        .subquery()
+def _select_json_array(source: RowSource) -> Select[str]:
+    # concat takes a third less time than json_agg, which looks up each value's type and
+    # escapes each key again for every row.
+    parts: list[ColumnElement[Any]] = []
+    for name, field in source.schema.model_fields.items():
+        separator = "," if parts else "{"
+        parts += _render_member(f'{separator}"{field.alias}":', source.table.c[name])
+    row = func.concat(*parts, _quote("}"))
+    rows = func.string_agg(row, _quote(","))
+    return select(func.concat(_quote("["), rows, _quote("]"))).where(
+        source.match_changed_rows(), source.table.c.change_sequence <= UNTIL
     )
-    return select(func.coalesce(cast(func.json_agg(rows.table_valued()), Text), "[]"))
 
 
-def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    if isinstance(column.type, DateTime):
-        return func.to_char(column, literal_column(TIMESTAMP_FORMAT))
-    return column
+def _render_member(prefix: str, column: ColumnElement[Any]) -> list[ColumnElement[Any]]:
+    """Return the arguments of concat, which skips NULL, for `prefix` and the JSON value."""
+    value, delimiter = _render_value(column)
+    opening, closing = _quote(prefix + delimiter), _quote(delimiter)
+    if isinstance(column, Column) and column.nullable:
+        opening = case((column.is_(None), _quote(f"{prefix}null")), else_=opening)
+        closing = case((column.is_not(None), closing))
+    return [opening, value, closing] if delimiter else [opening, value]
+
+
+def _render_value(column: ColumnElement[Any]) -> tuple[ColumnElement[Any], str]:
+    """Return an expression and the delimiter that makes its text a JSON value."""
+    match column.type:
+        case DateTime():
+            return func.to_char(column, _quote(TIMESTAMP_FORMAT)), '"'
+        case Uuid() | Enum():
+            return column, '"'
+        case Integer() | Double() | JSON():
+            return column, ""
+        case _:
+            return func.to_json(column), ""
+
+
+def _quote(constant: str) -> ColumnElement[str]:
+    return literal_column(f"'{constant}'", Text)

@@ -1,6 +1,8 @@
 """Maps each entity to its table and the schema in which devices receive it."""
 
 from dataclasses import dataclass
+from datetime import datetime
+from functools import cache
 from typing import Any
 
 from trenchline.documents.models import Document
@@ -17,6 +19,7 @@ from trenchline.reports.models import FieldReport
 from trenchline.reports.schemas import FieldReportRow
 from trenchline.scans.models import Measurement, Scan
 from trenchline.scans.schemas import MeasurementRow, ScanRow
+from trenchline.schemas import format_timestamp
 from trenchline.sync.base_schemas import RowSchema
 from trenchline.sync.columns import VersionedRow
 from trenchline.sync.entities import Entity
@@ -49,5 +52,16 @@ ENTITY_BY_MODEL = {entity_type.model: entity for entity, entity_type in ENTITY_T
 
 
 def serialize_row(row: VersionedRow) -> dict[str, Any]:
-    schema = ENTITY_TYPES[ENTITY_BY_MODEL[type(row)]].schema
-    return schema.model_validate(row, by_alias=False, by_name=True).model_dump(mode="json")
+    """Return a snapshot of the row schema's fields for `to_json`, without validating them."""
+    values = vars(row)
+    fields = {}
+    for name, alias in _get_aliases(type(row)).items():
+        value = values[name]
+        fields[alias] = format_timestamp(value) if isinstance(value, datetime) else value
+    return fields
+
+
+@cache
+def _get_aliases(model: type[VersionedRow]) -> dict[str, str]:
+    schema = ENTITY_TYPES[ENTITY_BY_MODEL[model]].schema
+    return {name: field.alias or name for name, field in schema.model_fields.items()}

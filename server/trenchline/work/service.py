@@ -1,5 +1,4 @@
 from trenchline.errors import ReferenceNotFoundError
-from trenchline.memberships.models import ProjectUser
 from trenchline.sync.base_schemas import Values
 from trenchline.sync.change_set import ChangeSet
 from trenchline.sync.status import add_status_changed_at
@@ -26,9 +25,5 @@ def force_progress_if_done(current_status: TaskStatus, values: Values) -> Values
 def _validate_assignee(changes: ChangeSet, values: Values) -> None:
     """A former member is accepted: the edit may have been made offline before the removal."""
     assignee_id = values.get("assignee_id")
-    if assignee_id is None:
-        return
-    with changes.session.no_autoflush:
-        project_user = changes.session.get(ProjectUser, (assignee_id, changes.project.id))
-    if project_user is None:
+    if assignee_id is not None and assignee_id not in changes.project_user_ids:
         raise ReferenceNotFoundError("assigneeId", assignee_id)
