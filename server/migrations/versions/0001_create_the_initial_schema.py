@@ -10,11 +10,14 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "applied_items",
-        sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("row", sa.JSON(), nullable=True),
-        sa.PrimaryKeyConstraint("project_id", "id", "user_id", name=op.f("pk_applied_items")),
+        sa.PrimaryKeyConstraint("id", "project_id", "user_id", name=op.f("pk_applied_items")),
+    )
+    op.create_index(
+        op.f("ix_applied_items_project_id"), "applied_items", ["project_id"], unique=False
     )
     op.create_table(
         "projects",
@@ -70,8 +73,8 @@ def upgrade() -> None:
     )
     op.create_table(
         "tombstones",
-        sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column(
             "entity",
             sa.Enum(
@@ -92,7 +95,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
-        sa.PrimaryKeyConstraint("project_id", "id", "entity", name=op.f("pk_tombstones")),
+        sa.PrimaryKeyConstraint("id", "project_id", "entity", name=op.f("pk_tombstones")),
     )
     op.create_index(
         op.f("ix_tombstones_project_id_change_sequence"),
