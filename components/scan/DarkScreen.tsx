@@ -17,7 +17,9 @@ export function DarkScreen({ children, panel, ...headerProps }: DarkScreenProps)
     <Screen dark>
       <StatusBar style="light" />
       <StackHeader dark {...headerProps} />
-      <View className="flex-1 overflow-hidden">{children}</View>
+      <View className={`flex-1 overflow-hidden ${panel ? 'mb-1.5 rounded-sheet' : ''}`}>
+        {children}
+      </View>
       {panel && (
         <View className="gap-3 rounded-t-sheet bg-card px-gutter pt-5" style={{ paddingBottom }}>
           {panel}

@@ -27,6 +27,9 @@ jest.mock('expo-router', () => ({
   usePreventRemove: jest.fn(),
 }));
 
+// The gesture handler asks for the UI runtime, which exists only on a phone.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
 jest.mock('sonner-native', () => ({
   toast: { success: jest.fn(), error: jest.fn() },
   Toaster: () => null,

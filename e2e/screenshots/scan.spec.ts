@@ -94,8 +94,10 @@ test('photo series', async ({ openPhone, team, project, t, saveScreenshot }) => 
   await expect.poll(async () => (await pullRows(team.field, project.id)).scans?.length).toBe(1);
   const { scans } = await pullRows(team.field, project.id);
   await restartApp(page, `/projects/${project.id}/scans/${scans[0].id}`);
-  await expect(page.getByText(t('common.syncState.synced'))).toBeVisible();
+  await expect(page.getByText(t('common.syncState.synced')).last()).toBeVisible();
   await saveScreenshot(page, 'series-gallery');
+  await pressButton(page, t('scan.series.photo', { number: 2, count: 5 }));
+  await saveScreenshot(page, 'series-viewer');
 });
 
 test('saved scan', async ({ openPhone, team, project, t, saveScreenshot }) => {

@@ -29,9 +29,9 @@ export async function measureTrenchDepth(page: Page, t: TFunction): Promise<void
   await page.getByRole('radio', { name: t('scan.measure.tool.depth') }).click();
   const viewer = page.getByRole('img', { name: t('model.viewer') });
   const { width, height } = (await viewer.boundingBox())!;
-  await viewer.click({ position: { x: width / 2 + height * 0.17, y: height * 0.6 } });
+  await viewer.click({ position: { x: width / 2 + height * 0.21, y: height * 0.55 } });
   await expect(page.getByText(t('scan.measure.depth.second'))).toBeVisible();
-  await viewer.click({ position: { x: width / 2 - height * 0.02, y: height * 0.68 } });
+  await viewer.click({ position: { x: width / 2 - height * 0.03, y: height * 0.7 } });
 }
 
 export async function takePhotos(page: Page, t: TFunction, photoCount: number): Promise<void> {

@@ -34,7 +34,7 @@ export type ModelResult =
   { isDecoded: true; model: Model } | { isDecoded: false; reason: ModelFailureReason };
 
 /** three scales points as if the field of view were 90°, and discs need to overlap a little. */
-const POINT_SIZE_PER_SPACING = 2.4;
+const POINT_SIZE_PER_SPACING = 3;
 
 function createPointsMaterial({ geometry }: Points, bounds: Box3): Material {
   const [length = 0, width = 0] = bounds

@@ -43,7 +43,7 @@ export function createInitialOrbit({ bounds, clouds }: Model): Orbit {
   }
   const [directionX, , directionZ] = footprint.direction;
   const azimuthRad = Math.atan2(-directionX, -directionZ);
-  return { target, modelRadius, distance: modelRadius * 1.25, azimuthRad, elevationRad: 0.62 };
+  return { target, modelRadius, distance: modelRadius * 0.9, azimuthRad, elevationRad: 0.62 };
 }
 
 export function createCamera(orbit: Orbit, viewport: ViewportSize): PerspectiveCamera {
