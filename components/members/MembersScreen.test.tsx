@@ -54,7 +54,7 @@ test('moves a member to the section of their new role', async () => {
 
 test('says that the last sync is unknown when removing a member offline', async () => {
   const context = await createScreenContext();
-  context.device.controls.setNetwork('none');
+  context.server.injectFault('/members', 'dropRequest');
   await renderScreen(<MembersScreen />, context);
   await pressButton(/Mira Sommer/);
 
