@@ -109,7 +109,7 @@ export function CameraCapture(props: CameraCaptureProps) {
           canCapture={cameraState === 'ready' && !isFull}
           isCapturing={capture.isPending}
           onCapture={() => capture.mutate()}
-          onDone={() => !capture.isPending && onDone()}
+          onDone={onDone}
         />
       </View>
     );

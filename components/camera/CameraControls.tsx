@@ -43,7 +43,9 @@ export function CameraControls(props: CameraControlsProps) {
         </View>
       </Pressable>
       <View className="flex-1 items-end">
-        {photoCount > 0 && <Button size="small" label={t('common.done')} onPress={onDone} />}
+        {photoCount > 0 && (
+          <Button size="small" label={t('common.done')} disabled={isCapturing} onPress={onDone} />
+        )}
       </View>
     </View>
   );

@@ -12,15 +12,14 @@ interface DraftSectionProps {
 
 export function DraftSection({ drafts, onOpen }: DraftSectionProps) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatter();
+  const { formatDateTime } = useFormatter();
 
   function describeDraft({ subject, photos, updatedAt }: ReportDraft): string {
     const parts = [
       subject.taskId && subject.feature?.name,
-      formatDayAndTime(updatedAt),
       photos.length > 0 && t('camera.photoCount', { count: photos.length }),
     ];
-    return parts.filter(Boolean).join(' · ');
+    return [parts.filter(Boolean).join(' · '), formatDateTime(updatedAt)].join('\n').trim();
   }
 
   if (drafts.length === 0) return null;

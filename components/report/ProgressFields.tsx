@@ -104,7 +104,7 @@ export function ProgressFields({ form, subject, canManage }: FieldsProps & { can
           {isRoute && <BuiltLengthField form={form} subject={subject} />}
         </View>
       )}
-      {isTask && (
+      {isTask && !isRoute && (
         <ProgressSteps
           value={readNumber(progress)}
           onChange={(step) => changeProgress(String(step))}

@@ -54,6 +54,7 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
   const hasContent = useStore(session.state, hasDraftContent);
   const photos = useStore(session.state, (state) => state.photos);
   const confirmDocumented = useConfirmDocumented();
+  const isStoringPhoto = useStore(session.state, (state) => state.pendingPhotoCount > 0);
   const writeError = useStore(session.state, (state) => state.writeError);
   // A stored draft loses nothing on leaving, so only a failed write needs the question.
   const allowLeaving = useDiscardGuard(Boolean(writeError));
@@ -124,7 +125,7 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
           )}
           <Button
             label={t('report.save')}
-            disabled={libraryImport.isPending}
+            disabled={isStoringPhoto || libraryImport.isPending}
             loading={save.isPending || save.data === 'saved'}
             onPress={form.handleSubmit((values) => save.mutate(values), haptics.notifyError)}
           />

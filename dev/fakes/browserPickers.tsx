@@ -19,6 +19,8 @@ const INPUT_STYLE: CSSProperties = {
   height: 50,
   padding: '0 14px',
   border: 0,
+  // Keeps a select's arrow away from the edge; it ignores padding.
+  borderRight: '12px solid transparent',
   background: 'transparent',
   color: colors.ink,
   font: `16px ${fontFamilies.normal}`,

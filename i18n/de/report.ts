@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const report: Translation<typeof english> = {
   title: 'Meldung',
   correctionTitle: 'Korrektur',
-  offline: 'Kein Netz. Wir senden, sobald Sie online sind.',
+  offline: 'Kein Netz. Wir senden automatisch später.',
   status: 'Status',
   progress: 'Fortschritt',
   progressSteps: 'Schnellauswahl',

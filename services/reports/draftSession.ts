@@ -15,6 +15,8 @@ const TYPING_DELAY_MS = 300;
 type DraftServices = Pick<UserServices, 'db' | 'writer' | 'drafts' | 'fileStore'>;
 
 interface DraftState extends Pick<ReportDraft, 'changes' | 'photos'> {
+  /** Photos that are still being stored; saving now would leave them out. */
+  pendingPhotoCount: number;
   /** Set while the stored draft is behind the form, for example on a full disk. */
   writeError: unknown;
 }
@@ -50,6 +52,7 @@ export class DraftSession {
     this.state = createStore<DraftState>(() => ({
       changes: draft?.changes ?? {},
       photos: draft?.photos ?? [],
+      pendingPhotoCount: 0,
       writeError: null,
     }));
   }
@@ -66,9 +69,14 @@ export class DraftSession {
   }
 
   async addPhoto(source: PhotoSource): Promise<void> {
-    const photo = await storePhoto(this.services.fileStore, this.projectId, source);
-    this.state.setState(({ photos }) => ({ photos: [...photos, photo] }));
-    this.writeDraft();
+    this.state.setState((state) => ({ pendingPhotoCount: state.pendingPhotoCount + 1 }));
+    try {
+      const photo = await storePhoto(this.services.fileStore, this.projectId, source);
+      this.state.setState(({ photos }) => ({ photos: [...photos, photo] }));
+      this.writeDraft();
+    } finally {
+      this.state.setState((state) => ({ pendingPhotoCount: state.pendingPhotoCount - 1 }));
+    }
   }
 
   async removePhoto(photo: StoredPhoto): Promise<void> {
