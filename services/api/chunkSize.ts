@@ -1,6 +1,6 @@
 import type { NetworkState } from '../networkState';
 
-const WIFI_CHUNK_BYTES = 4 * 1024 * 1024;
+const WIFI_CHUNK_BYTES = 2 * 1024 * 1024;
 const CELLULAR_CHUNK_BYTES = 1024 * 1024;
 const MIN_CHUNK_BYTES = 64 * 1024;
 
