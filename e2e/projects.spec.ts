@@ -57,3 +57,25 @@ test('an edited project form asks before closing and can still delete the projec
   await expect(page.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
   await expect.poll(async () => (await team.manager.http.get('/projects')).data).toEqual([]);
 });
+
+test('an edited project form leaves on Discard and on Save', async ({
+  openPhone,
+  team,
+  project,
+}) => {
+  const page = await openPhone(team.manager);
+  async function typeProjectName(name: string) {
+    await page.getByRole('button', { name: 'Project menu' }).click();
+    await page.getByRole('button', { name: 'Edit project' }).click();
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  }
+
+  await typeProjectName('Discarded name');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('button', { name: project.name })).toBeVisible();
+
+  await typeProjectName('Saved name');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await expect(page.getByRole('button', { name: 'Saved name' })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { i18n } from '@/i18n';
 
@@ -20,17 +20,17 @@ export function confirmDiscard(): Promise<boolean> {
  * navigating away after a save.
  */
 export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void) {
-  const isLeavingAllowed = useRef(false);
+  const [isLeavingAllowed, setIsLeavingAllowed] = useState(false);
 
-  usePreventRemove(isDirty, async ({ repeat }) => {
-    if (!isLeavingAllowed.current) {
-      if (!(await confirmDiscard())) return;
-      onDiscard?.();
-    }
+  const disablePrevention = usePreventRemove(isDirty && !isLeavingAllowed, async ({ repeat }) => {
+    if (!(await confirmDiscard())) return;
+    onDiscard?.();
+    setIsLeavingAllowed(true);
     repeat();
   });
 
   return function allowLeaving() {
-    isLeavingAllowed.current = true;
+    setIsLeavingAllowed(true);
+    disablePrevention();
   };
 }

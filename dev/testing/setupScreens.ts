@@ -24,7 +24,7 @@ jest.mock('expo-router', () => ({
   useIsFocused: jest.fn(() => true),
   useLocalSearchParams: jest.fn(() => ({})),
   useNavigation: jest.fn(() => ({ setOptions: jest.fn() })),
-  usePreventRemove: jest.fn(),
+  usePreventRemove: jest.fn(() => jest.fn()),
 }));
 
 // The gesture handler asks for the UI runtime, which exists only on a phone.
