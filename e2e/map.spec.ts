@@ -170,6 +170,7 @@ test('a large network stays within the overlay limit and opens up cluster by clu
   await createRows(team.manager, project.id, 'feature', payloads);
   const page = await openPhone(team.viewer);
   await openProject(page, project);
+  await expect(page.getByRole('button', { name: /Synced/ })).toBeVisible();
   const clusters = page.getByRole('img', { name: /features\. Zoom in$/ });
   await expect(clusters.first()).toBeVisible();
   const overlays = page.locator(

@@ -1,10 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useId, useMemo } from 'react';
 
-import { listFeatureStampGroups } from '@/db/queries/features';
 import type { FeatureIndex } from '@/domain/map/featureIndex';
 import { FeatureIndexLoader } from '@/services/map/featureIndexLoader';
 
-import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
 
 /** The index is mutated in place; a new snapshot object tells React that it has changed. */
@@ -14,27 +13,18 @@ export interface IndexSnapshot {
 
 export function useFeatureIndex(projectId: string) {
   const { db } = useUserServices();
-  const loader = useMemo(() => new FeatureIndexLoader(db), [db]);
-  const [snapshot, setSnapshot] = useState<IndexSnapshot | null>(null);
-  const [loadError, setLoadError] = useState<unknown>(null);
-  const {
-    data: stampGroups,
-    dataUpdatedAt,
-    error,
-    refetch,
-  } = useLocalQuery({
-    queryKey: ['featureStampGroups', projectId],
-    tables: ['features'],
-    queryFn: (database) => listFeatureStampGroups(database, projectId),
+  const loader = useMemo(() => new FeatureIndexLoader(db, projectId), [db, projectId]);
+  const { data, error, refetch } = useQuery({
+    // Each caller has its own loader, so it needs its own query.
+    queryKey: ['featureIndex', projectId, useId()],
+    async queryFn(): Promise<IndexSnapshot> {
+      await loader.refresh();
+      return { index: loader.index };
+    },
+    meta: { tables: ['features'] },
+    structuralSharing: false,
+    staleTime: Infinity,
+    gcTime: 0,
   });
-
-  useEffect(() => {
-    if (!stampGroups) return;
-    loader.update(stampGroups).then(() => {
-      setSnapshot({ index: loader.index });
-      setLoadError(null);
-    }, setLoadError);
-  }, [loader, stampGroups, dataUpdatedAt]);
-
-  return { snapshot, error: error ?? loadError, retry: refetch };
+  return { snapshot: data, error, retry: refetch };
 }

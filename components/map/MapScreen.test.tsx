@@ -166,6 +166,16 @@ describe('drawing', () => {
   });
 });
 
+describe('the camera', () => {
+  it('fits features that arrive before the user has touched the map', async () => {
+    const { server, colleague, projectId, user } = await openMap('viewer');
+    const pole = { kind: 'object', name: 'Distant pole', geometry: createPoint(3000, 0) };
+    server.rows.create(colleague, 'feature', projectId, pole);
+    await act(() => user.sync.syncNow());
+    expect(await screen.findByLabelText('Distant pole')).toBeOnTheScreen();
+  });
+});
+
 describe('layers', () => {
   it('shows only the features of my tasks', async () => {
     await openMap('field');

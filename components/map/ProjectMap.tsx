@@ -88,7 +88,8 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
   });
   const isBrowsing = !drawing && !details;
 
-  useInitialFocus(camera, snapshot, location.fix, Boolean(drawing?.vertices.length));
+  const isBusy = selection.hasSelection || Boolean(drawing?.vertices.length);
+  const stopFollowing = useInitialFocus(camera, snapshot, location.fix, isBusy);
   useHideTabBar(!isBrowsing);
   useAndroidBack(
     isFocused && !isBrowsing,
@@ -102,7 +103,8 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
       return camera.showPosition(cluster.position, zoom + CLUSTER_ZOOM_STEP);
     }
     const feature = findFeatureAt(index, position, zoom, layers.isVisible);
-    if (!feature || feature.id === details?.feature.id) return selection.clearSelection();
+    // An area often covers the whole view; a tap on it must still close an open sheet.
+    if (!feature || (details && feature.kind === 'area')) return selection.clearSelection();
     haptics.notifySelection();
     selection.selectTappedFeature(feature.id, position);
   }
@@ -121,7 +123,13 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
   const mapBottomInset = tabBarSpace - CAPTURE_BUTTON_RISE;
 
   return (
-    <>
+    <View
+      className="flex-1"
+      onStartShouldSetResponderCapture={() => {
+        stopFollowing();
+        return false;
+      }}
+    >
       <map.View
         {...camera.viewProps}
         basemap={layers.basemap}
@@ -182,6 +190,6 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
           />
         )}
       </View>
-    </>
+    </View>
   );
 }

@@ -13,6 +13,7 @@ import { useUserServices } from '@/hooks/useServices';
 import type { MapCamera } from './useMapCamera';
 
 const PANEL_CLEARANCE = 28;
+const CONTROLS_CLEARANCE = 80;
 
 /** The feature whose sheet is open. Other screens open one through the route's `featureId`. */
 export function useFeatureSelection(camera: MapCamera, panelHeight: number) {
@@ -28,7 +29,7 @@ export function useFeatureSelection(camera: MapCamera, panelHeight: number) {
     const bounds = feature && getGeometryBounds([feature.geometry]);
     if (!bounds) return showToast(t('map.feature.missing'));
     setSelectedId(featureId);
-    camera.showBounds(bounds, coveredInsets);
+    camera.showBounds(bounds, { ...coveredInsets, right: CONTROLS_CLEARANCE });
   }
 
   /** Moves the map only if the sheet would cover the tapped `position`. */
@@ -54,6 +55,7 @@ export function useFeatureSelection(camera: MapCamera, panelHeight: number) {
 
   return {
     details: selectedId ? (data ?? null) : null,
+    hasSelection: selectedId !== null,
     showFeature,
     selectTappedFeature,
     clearSelection: () => setSelectedId(null),

@@ -1,8 +1,7 @@
 import Flatbush from 'flatbush';
 
 import type { FeatureKind, FeatureStatus } from '../entities';
-import { getPositionBounds } from '../geometry/bounds';
-import { getWorldSize, projectToWorld } from '../geometry/mercator';
+import { getWorldSize, projectToWorld, unprojectFromWorld } from '../geometry/mercator';
 import type { PlanarPoint } from '../geometry/planar';
 import { getOutline, unwrapLongitude } from '../geometry/positions';
 import type { Bounds, Geometry, Position } from '../geometry/types';
@@ -37,6 +36,17 @@ export interface IndexedFeature extends Box {
 /** Up to this many changed features are searched linearly instead of rebuilding the tree. */
 const MAX_UNPACKED_COUNT = 200;
 
+function createEmptyBox(): Box {
+  return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+}
+
+function extendBox(box: Box, x: number, y: number): void {
+  box.minX = Math.min(box.minX, x);
+  box.minY = Math.min(box.minY, y);
+  box.maxX = Math.max(box.maxX, x);
+  box.maxY = Math.max(box.maxY, y);
+}
+
 function intersectsBox(first: Box, second: Box): boolean {
   return (
     first.minX <= second.maxX &&
@@ -68,22 +78,9 @@ export class FeatureIndex {
     this.removeFeature(feature.id);
     const outline = getOutline(feature.geometry);
     this.referenceLongitude ??= outline[0]![0];
-    const entry: IndexedFeature = {
-      feature,
-      outline,
-      path: outline.map((position) => this.projectPosition(position)),
-      isRemoved: false,
-      minX: Infinity,
-      minY: Infinity,
-      maxX: -Infinity,
-      maxY: -Infinity,
-    };
-    for (const point of entry.path) {
-      entry.minX = Math.min(entry.minX, point[0]);
-      entry.minY = Math.min(entry.minY, point[1]);
-      entry.maxX = Math.max(entry.maxX, point[0]);
-      entry.maxY = Math.max(entry.maxY, point[1]);
-    }
+    const path = outline.map((position) => this.projectPosition(position));
+    const entry: IndexedFeature = { feature, outline, path, isRemoved: false, ...createEmptyBox() };
+    path.forEach((point) => extendBox(entry, point[0], point[1]));
     this.entriesById.set(feature.id, entry);
     this.unpackedEntries.push(entry);
   }
@@ -133,7 +130,17 @@ export class FeatureIndex {
 
   /** Returns null for an empty index. */
   getBounds(): Bounds | null {
-    return getPositionBounds([...this.entriesById.values()].flatMap((entry) => entry.outline));
+    if (this.featureCount === 0) {
+      return null;
+    }
+    const box = createEmptyBox();
+    this.entriesById.forEach((entry) => {
+      extendBox(box, entry.minX, entry.minY);
+      extendBox(box, entry.maxX, entry.maxY);
+    });
+    const [west, north] = unprojectFromWorld([box.minX, box.minY]);
+    const [, south] = unprojectFromWorld([box.maxX, box.maxY]);
+    return { west, south, east: west + (box.maxX - box.minX) * 360, north };
   }
 }
 

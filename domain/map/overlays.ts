@@ -92,7 +92,11 @@ function selectMergedRoutes(entries: IndexedFeature[], zoom: number, maxCount: n
     .slice(0, maxCount - baseLines.size);
   const baseOverlays = [...baseLines].map((line) => createMergedOverlay(line, baseStatus));
   return {
-    overlays: [...baseOverlays, ...statusOverlays],
+    // MapKit stacks lines in the order added. New ids make it add all of them again, base first.
+    overlays: [...baseOverlays, ...statusOverlays].map((overlay) => ({
+      ...overlay,
+      id: `${overlay.id}:${zoom}:${entries.length}`,
+    })),
     omitted: lines.filter((line) => !baseLines.has(line)).flatMap((line) => line.routes),
   };
 }

@@ -1,4 +1,3 @@
-import { listFeatureStampGroups } from '@/db/queries/features';
 import { createPoint } from '@/dev/testing/mapFeatures';
 import { createSignedInServices } from '@/dev/testing/services';
 import { TOWN_CENTER } from '@/dev/town/streetGrid';
@@ -18,8 +17,8 @@ async function createLoadedIndex(featureCount: number) {
       }),
     ),
   );
-  const loader = new FeatureIndexLoader(db);
-  const refreshIndex = () => loader.update(listFeatureStampGroups(db, projectId));
+  const loader = new FeatureIndexLoader(db, projectId);
+  const refreshIndex = () => loader.refresh();
   await refreshIndex();
   const listIndexed = () =>
     loader.index.searchAround(TOWN_CENTER, 5, 100).map((entry) => entry.feature);

@@ -1,4 +1,4 @@
-import { listMapFeatures } from '@/db/queries/features';
+import { listFeatureStampGroups, listMapFeatures } from '@/db/queries/features';
 import type { Database } from '@/db/types';
 import { FeatureIndex } from '@/domain/map/featureIndex';
 
@@ -25,27 +25,30 @@ function getIds(stamps: Set<string>, excludedStamps: Set<string>): string[] {
 export class FeatureIndexLoader {
   readonly index = new FeatureIndex();
   private appliedGroups: string[] = [];
-  private lastUpdate: Promise<unknown> = Promise.resolve();
+  private lastRefresh = Promise.resolve();
 
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly projectId: string,
+  ) {}
 
-  /** `stampGroups` is the result of `listFeatureStampGroups`. Updates run one after another. */
-  update(stampGroups: string[]): Promise<void> {
-    const applyChanges = () => this.applyChanges(stampGroups);
-    const update = this.lastUpdate.then(applyChanges, applyChanges);
-    this.lastUpdate = update;
-    return update;
+  /** Overlapping calls run one after another. */
+  refresh(): Promise<void> {
+    const applyChanges = () => this.applyChanges();
+    this.lastRefresh = this.lastRefresh.then(applyChanges, applyChanges);
+    return this.lastRefresh;
   }
 
-  private async applyChanges(stampGroups: string[]): Promise<void> {
+  private async applyChanges(): Promise<void> {
+    const stampGroups = listFeatureStampGroups(this.db, this.projectId);
     const oldStamps = parseStamps(this.appliedGroups, stampGroups);
     const newStamps = parseStamps(stampGroups, this.appliedGroups);
     getIds(oldStamps, newStamps).forEach((id) => this.index.removeFeature(id));
     const changedIds = getIds(newStamps, oldStamps);
     for (let start = 0; start < changedIds.length; start += SLICE_SIZE) {
+      if (changedIds.length > SLICE_SIZE) await yieldToEventLoop();
       const features = listMapFeatures(this.db, changedIds.slice(start, start + SLICE_SIZE));
       features.forEach((feature) => this.index.setFeature(feature));
-      if (changedIds.length > SLICE_SIZE) await yieldToEventLoop();
     }
     this.index.packIfNeeded();
     this.appliedGroups = stampGroups;

@@ -9,8 +9,9 @@ export const Z_INDEX = {
   drawing: 5,
   label: 6,
   dot: 7,
-  object: 8,
-  location: 9,
+  /** Beneath objects, so that it takes no tap from the one the user stands at. */
+  location: 8,
+  object: 9,
   selectedObject: 10,
   handle: 11,
 } as const;
