@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { listTasks, listWorkPackages } from '@/db/queries/work';
+import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
+import { createTaskContext, fillField, pressButton } from '@/dev/testing/taskScreens';
+
+import type { WorkParams } from './workParams';
+import { WorkScreen } from './WorkScreen';
+
+function WorkTab() {
+  const [params, setParams] = useState<WorkParams>({});
+  return <WorkScreen params={params} onParamsChange={setParams} />;
+}
+
+test('opens on their own tasks for a field user', async () => {
+  const context = await createTaskContext('field');
+  context.createTask({ title: 'Splice', assigneeId: context.user.userId });
+  await context.user.sync.syncNow();
+  await renderScreen(<WorkTab />, context);
+  await screen.findByText('Splice');
+  expect(screen.queryByText('Lay duct')).toBeNull();
+});
+
+test('leads a field user without tasks to all tasks', async () => {
+  await renderScreen(<WorkTab />, await createTaskContext('field'));
+  await pressButton('Show all tasks');
+  expect(await screen.findByText('Lay duct')).toBeOnTheScreen();
+});
+
+test('filters by status', async () => {
+  await renderScreen(<WorkTab />, await createTaskContext('viewer'));
+  await pressButton('Status');
+  await pressButton(/Blocked/);
+  expect(await screen.findByText('No matching tasks')).toBeOnTheScreen();
+});
+
+test.each(['1,5', '1.5'])('stores a planned length typed as "%s" as 1.5', async (text) => {
+  const context = await createScreenContext('manager');
+  await renderScreen(<WorkTab />, context);
+  await pressButton('New work package');
+  await fillField('Name', 'Cabinets');
+  await fillField('Planned length (optional)', text);
+  await pressButton('Save');
+  await screen.findByText('Cabinets');
+  expect(listWorkPackages(context.user.db, context.projectId)[0]?.plannedLengthM).toBe(1.5);
+});
+
+test('moves a task up', async () => {
+  const context = await createTaskContext('manager');
+  const { user, projectId } = context;
+  context.createTask({ title: 'Splice' });
+  await user.sync.syncNow();
+  await renderScreen(<WorkTab />, context);
+  await pressButton('Options for Civil works');
+  await pressButton(/Reorder tasks/);
+  await pressButton('Move Splice up');
+  await waitFor(() =>
+    expect(listTasks(user.db, projectId, { filter: {}, today: '' }, 1)[0]?.title).toBe('Splice'),
+  );
+});
+
+test('deletes a package with its tasks after a confirmation', async () => {
+  const context = await createTaskContext('manager');
+  await renderScreen(<WorkTab />, context);
+  await pressButton('Options for Civil works');
+  await pressButton(/Delete work package/);
+  await pressButton('Delete');
+  await screen.findByText('No work planned yet');
+  expect(context.findTask()).toBeUndefined();
+});

@@ -1,0 +1,86 @@
+import { createSignedInServices } from '@/dev/testing/services';
+import { createRouteTask } from '@/dev/testing/reportFixtures';
+import type { TaskFilter } from '@/domain/tasks';
+import type { CreatePayload } from '@/services/writes/payloads';
+
+import { INITIAL_ROW_LIMIT, listPackageSummaries, listTaskGroups, listTasks } from './work';
+
+const TODAY = '2027-01-11';
+
+async function setUpPackage(tasks: Omit<CreatePayload<'task'>, 'workPackageId'>[] = []) {
+  const { user, projectId, device } = await createSignedInServices();
+  device.controls.setNetwork('none');
+  const workPackageId = user.writer.create('workPackage', projectId, { name: 'Cabinets' });
+  tasks.forEach((task) => user.writer.create('task', projectId, { ...task, workPackageId }));
+  return {
+    user,
+    projectId,
+    workPackageId,
+    listTitles: (filter: TaskFilter) =>
+      listTasks(user.db, projectId, { filter, today: TODAY }, 50).map(({ title }) => title),
+    listGroups: (filter: TaskFilter, rowLimits = {}) =>
+      listTaskGroups(user.db, projectId, { filter, today: TODAY }, rowLimits),
+  };
+}
+
+test('gives a package without tasks 0% progress', async () => {
+  const { user, projectId } = await setUpPackage();
+  expect(listPackageSummaries(user.db, projectId, TODAY)).toMatchObject([{ progress: 0 }]);
+});
+
+test('sorts tasks by order and puts done tasks last', async () => {
+  const { listTitles } = await setUpPackage([
+    { title: 'A', order: 1, status: 'done' },
+    { title: 'B', order: 3 },
+    { title: 'C', order: 2 },
+  ]);
+  expect(listTitles({})).toEqual(['C', 'B', 'A']);
+});
+
+test.each([
+  ['overdue', ['Yesterday']],
+  ['today', ['Today']],
+  ['week', ['In 6 days', 'Today']],
+] as const)('filters unfinished tasks by the due filter %s', async (due, expectedTitles) => {
+  const { listTitles } = await setUpPackage([
+    { title: 'Yesterday', dueDate: '2027-01-10' },
+    { title: 'Done late', dueDate: '2027-01-10', status: 'done' },
+    { title: 'Today', dueDate: TODAY },
+    { title: 'In 6 days', dueDate: '2027-01-17' },
+    { title: 'In 7 days', dueDate: '2027-01-18' },
+    { title: 'Undated' },
+  ]);
+  expect(listTitles({ due })).toEqual(expectedTitles);
+});
+
+test('finds a task by its title in any case', async () => {
+  const { listTitles } = await setUpPackage([{ title: 'Übergabe' }, { title: 'Splice' }]);
+  expect(listTitles({ search: 'überg' })).toEqual(['Übergabe']);
+});
+
+test('finds a task by the name of its feature', async () => {
+  const { user, projectId, listTitles } = await setUpPackage([{ title: 'Splice' }]);
+  createRouteTask(user, projectId);
+  expect(listTitles({ search: 'lindenallee' })).toEqual(['Lay duct']);
+});
+
+test('omits packages without a match from a filtered list', async () => {
+  const { user, projectId, workPackageId, listGroups } = await setUpPackage([
+    { title: 'Splice', status: 'blocked' },
+  ]);
+  createRouteTask(user, projectId);
+  expect(listGroups({ status: 'blocked' })).toMatchObject([{ workPackageId, matchCount: 1 }]);
+});
+
+test('loads one page of a large package and counts the rest', async () => {
+  const { listGroups } = await setUpPackage(
+    Array.from({ length: 30 }, (_, index) => ({ title: `Task ${index}` })),
+  );
+  const [group] = listGroups({});
+  expect([group?.tasks?.length, group?.matchCount]).toEqual([INITIAL_ROW_LIMIT, 30]);
+});
+
+test('loads no tasks of a collapsed package', async () => {
+  const { workPackageId, listGroups } = await setUpPackage([{ title: 'Splice' }]);
+  expect(listGroups({}, { [workPackageId]: 0 })).toMatchObject([{ tasks: null }]);
+});

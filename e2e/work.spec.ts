@@ -1,0 +1,190 @@
+import type { Page } from '@playwright/test';
+
+import { createRow, createRows } from '@/dev/demo/apiClient';
+import { createTrenchPhoto } from '@/dev/demo/files';
+import { createPoint, getOffsetPosition } from '@/dev/testing/mapFeatures';
+
+import { expect, test } from './support/fixtures';
+import { drawRoute } from './support/map';
+import { openProject, setPhone } from './support/phone';
+import { addLibraryPhotos } from './support/reports';
+import { createRouteTask } from './support/work';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function openWorkTab(page: Page) {
+  return page.getByRole('tab', { name: 'Work' }).click();
+}
+
+async function createPackage(page: Page, name: string) {
+  await getButton(page, 'New work package').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Save').click();
+}
+
+async function openTaskForm(page: Page, title: string) {
+  await getButton(page, 'Add task').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+}
+
+test('acceptance 4: tasks of weight 1 at 100% and weight 3 at 0% make 25%', async ({
+  team,
+  project,
+  openPhone,
+}) => {
+  const page = await openPhone(team.manager);
+  await openProject(page, project, 'work');
+  await createPackage(page, 'Cabinets');
+
+  await openTaskForm(page, 'Set cabinet');
+  await page.getByRole('textbox', { name: 'Progress' }).fill('100');
+  await getButton(page, 'Create task').click();
+  await getButton(page, 'Mark as done').click();
+  await openTaskForm(page, 'Splice cabinet');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('3');
+  await getButton(page, 'Create task').click();
+
+  const workPackage = getButton(page, /^Cabinets/);
+  await expect(workPackage).toContainText('1 of 2 done');
+  await expect(workPackage.getByText('25%', { exact: true })).toBeVisible();
+});
+
+test('acceptance 6: a viewer has no status control and can comment', async ({
+  team,
+  project,
+  openPhone,
+}) => {
+  const { taskId } = await createRouteTask(team, project.id);
+  const [viewer, worker] = [await openPhone(team.viewer), await openPhone(team.field)];
+  await openProject(worker, project, `tasks/${taskId}`);
+  await openProject(viewer, project, 'work');
+
+  await getButton(viewer, /Lay duct bundle/).click();
+  await viewer.getByLabel('Add a comment').fill('When does the road reopen?');
+  await getButton(viewer, 'Send').click();
+
+  await expect(worker.getByText('When does the road reopen?')).toBeVisible();
+  await expect(getButton(worker, /Change status/)).toBeVisible();
+  await expect(getButton(viewer, /Change status/)).toHaveCount(0);
+  await expect(viewer.getByRole('radio')).toHaveCount(0);
+  await expect(getButton(viewer, 'Report')).toHaveCount(0);
+});
+
+test('a returned report stops counting until its author corrects it', async ({
+  team,
+  project,
+  openPhone,
+}) => {
+  const { taskId } = await createRouteTask(team, project.id);
+  await createRow(team.field, project.id, 'fieldReport', { taskId, builtLengthM: 131 });
+  const [manager, author] = [await openPhone(team.manager), await openPhone(team.field)];
+  await openProject(manager, project, 'work');
+  await openProject(author, project, 'work');
+  const workPackage = getButton(author, /^Civil works/);
+  await expect(workPackage).toContainText('131 m built');
+
+  await getButton(manager, /1 report to review/).click();
+  await getButton(manager, 'Return').click();
+  await manager.getByLabel('What needs correcting?').fill('Please measure again.');
+  await getButton(manager, 'Return to author').click();
+
+  await expect(author.getByText('Please measure again.')).toBeVisible();
+  await expect(workPackage).not.toContainText('built');
+
+  await getButton(author, 'File a correction').click();
+  await author.getByLabel('Built so far').fill('113');
+  await getButton(author, 'Save report').click();
+
+  await expect(workPackage).toContainText('113 m built');
+  await expect(getButton(author, 'File a correction')).toHaveCount(0);
+  await expect(manager.getByTestId('report-card')).toContainText('Correction');
+
+  await getButton(manager, 'Approve').click();
+  await getButton(author, /Lay duct bundle/).click();
+
+  await expect(author.getByText('Approved by Jana Weber')).toBeVisible();
+});
+
+test('a manager creates one task for each matching feature', async ({
+  team,
+  project,
+  openPhone,
+}) => {
+  const houses = ['Birkenweg 1', 'Birkenweg 2', 'Ostring 1'].map((name, index) => ({
+    kind: 'object',
+    objectType: 'house_connection',
+    name,
+    geometry: createPoint(index * 20, 0),
+  }));
+  await createRows(team.manager, project.id, 'feature', houses);
+  await createRow(team.manager, project.id, 'workPackage', { name: 'Connections' });
+  const page = await openPhone(team.manager);
+  await openProject(page, project, 'work');
+  await expect(getButton(page, /^Connections/)).toBeVisible();
+
+  await getButton(page, 'Add work').click();
+  await getButton(page, /Tasks from the map/).click();
+  await page.getByRole('searchbox').fill('birken');
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Continue with 2 items').click();
+  await page.getByLabel('What is to be done?').fill('Connect');
+  await getButton(page, 'Create 2 tasks').click();
+
+  await expect(page.getByText(/^Connect /)).toHaveText(['Connect Birkenweg 1', 'Connect Birkenweg 2']);
+});
+
+test('the whole job: plan a route and its task, report offline, see the report', async ({
+  team,
+  openPhone,
+}) => {
+  const manager = await openPhone(team.manager);
+  await getButton(manager, 'New project').click();
+  await manager.getByRole('textbox', { name: 'Name' }).fill('Pipe Lane');
+  await manager.getByLabel('Sector').selectOption({ label: 'Fibre' });
+  await getButton(manager, 'Create project').click();
+  await getButton(manager, /^Pipe Lane/).click();
+  await drawRoute(manager, [getOffsetPosition(-60, 20), getOffsetPosition(60, 20)], 'Birkenweg');
+  await getButton(manager, 'Close').click();
+
+  await openWorkTab(manager);
+  await getButton(manager, 'Project menu').click();
+  await getButton(manager, /Members/).click();
+  await getButton(manager, /Invite/).first().click();
+  await manager.getByRole('textbox', { name: 'Email' }).fill(team.field.email);
+  await getButton(manager, 'Send invitation').click();
+  await expect(manager.getByText(team.field.displayName, { exact: true })).toBeVisible();
+  await getButton(manager, 'Back').click();
+
+  await createPackage(manager, 'Civil works');
+  await openTaskForm(manager, 'Lay duct');
+  await getButton(manager, /^On the map/).click();
+  await getButton(manager, /Birkenweg/).click();
+  await manager.getByLabel('Assignee').selectOption({ label: team.field.displayName });
+  await getButton(manager, 'Create task').click();
+
+  const worker = await openPhone(team.field);
+  await getButton(worker, /^Pipe Lane/).click();
+  await openWorkTab(worker);
+  await getButton(worker, /^Lay duct/).click();
+  await setPhone(worker, { network: 'none' });
+  await getButton(worker, 'Report').click();
+  await worker.getByLabel('Built so far').fill('45,5');
+  await addLibraryPhotos(worker, [
+    await createTrenchPhoto('start.jpg', 1),
+    await createTrenchPhoto('end.jpg', 2),
+  ]);
+  await expect(getButton(worker, 'Photo 2')).toBeVisible();
+  await getButton(worker, 'Save report').click();
+  await expect(worker.getByTestId('report-card')).toContainText('Local');
+  await setPhone(worker, { network: 'cellular' });
+  await expect(worker.getByTestId('report-card')).toContainText('Synced');
+
+  await getButton(manager, /1 report to review/).click();
+  await expect(manager.getByTestId('report-card')).toContainText('45.5 m built');
+  await getButton(manager, 'Photo 2 of 2').click();
+  const viewer = manager.getByRole('dialog', { name: 'Photo viewer' });
+  await expect(viewer.getByRole('heading')).toHaveText('Photo 2 of 2');
+  await expect(viewer.getByRole('button', { name: 'Share' })).toBeEnabled();
+});
