@@ -1,3 +1,4 @@
+import { getProjectBuiltLength } from '@/db/queries/progress';
 import { getTaskDetails } from '@/db/queries/taskDetails';
 import {
   countUnfinishedTasks,
@@ -23,9 +24,18 @@ export function useWorkPackages(projectId: string) {
 export function usePackageSummaries(projectId: string, today: string) {
   return useLocalQuery({
     queryKey: ['packageSummaries', projectId, today],
-    tables: ['workPackages', 'tasks', 'fieldReports', 'features'],
+    tables: ['workPackages', 'tasks'],
     keepPrevious: true,
     queryFn: (db) => listPackageSummaries(db, projectId, today),
+  });
+}
+
+/** A query per package, so that a large project computes it only for the packages on screen. */
+export function usePackageBuiltLength(projectId: string, workPackageId: string) {
+  return useLocalQuery({
+    queryKey: ['packageBuiltLength', workPackageId],
+    tables: ['tasks', 'fieldReports', 'features'],
+    queryFn: (db) => getProjectBuiltLength(db, projectId, { workPackageId }),
   });
 }
 

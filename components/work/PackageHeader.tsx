@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, ProgressBar, Text } from '@/components/ui';
 import type { PackageSummary } from '@/db/queries/work';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePackageBuiltLength } from '@/hooks/useWork';
 
 interface PackageHeaderProps {
   summary: PackageSummary;
@@ -16,8 +17,9 @@ interface PackageHeaderProps {
 export function PackageHeader({ summary, isExpanded, matchCount, onToggle }: PackageHeaderProps) {
   const { t } = useTranslation();
   const { formatLength, formatNumber, formatPercent } = useFormatter();
-  const { workPackage, progress, taskCount, doneCount, overdueCount, builtLengthM } = summary;
-  const { name, plannedLengthM } = workPackage;
+  const { workPackage, progress, taskCount, doneCount, overdueCount } = summary;
+  const { id, projectId, name, plannedLengthM } = workPackage;
+  const { data: builtLengthM } = usePackageBuiltLength(projectId, id);
 
   function formatCounts(): string {
     if (taskCount === 0) return t('work.package.noTasks');
@@ -30,6 +32,7 @@ export function PackageHeader({ summary, isExpanded, matchCount, onToggle }: Pac
   }
 
   function formatLengths(): string | null {
+    if (builtLengthM === undefined) return null;
     if (plannedLengthM) {
       const planned = formatLength(plannedLengthM, 0);
       return t('work.package.length', { built: formatNumber(builtLengthM), planned });

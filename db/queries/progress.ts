@@ -25,6 +25,8 @@ export interface Progress {
 
 interface BuiltLengthFilter {
   featureId?: string;
+  /** Only the reports of this package's tasks count. */
+  workPackageId?: string;
   /** ISO 8601 instant; only reports captured before it count. */
   before?: string;
 }
@@ -68,9 +70,17 @@ export function listPackageProgress(
     .all();
 }
 
-export function matchCountedReports(projectId: string, { featureId, before }: BuiltLengthFilter) {
+export /** The tasks of a package imply the project; naming it too would make SQLite scan all its reports. */
+function matchReportScope(projectId: string, workPackageId: string | undefined): SQL {
+  if (!workPackageId) return eq(fieldReports.projectId, projectId);
+  return sql`${fieldReports.taskId} in (
+    select id from tasks where projectId = ${projectId} and workPackageId = ${workPackageId})`;
+}
+
+function matchCountedReports(projectId: string, filter: BuiltLengthFilter) {
+  const { featureId, workPackageId, before } = filter;
   return and(
-    eq(fieldReports.projectId, projectId),
+    matchReportScope(projectId, workPackageId),
     isNotNull(fieldReports.builtLengthM),
     ne(fieldReports.reviewState, 'returned'),
     featureId ? eq(fieldReports.featureId, featureId) : undefined,

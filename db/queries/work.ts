@@ -8,16 +8,10 @@ import { isFilterActive, type DueFilter, type TaskFilter } from '@/domain/tasks'
 import { features, tasks, workPackages } from '../schema';
 import type { Database, Task, WorkPackage } from '../types';
 import { containsText } from './links';
-import {
-  isTaskOverdue,
-  listPackageBuiltLengths,
-  listPackageProgress,
-  type Progress,
-} from './progress';
+import { isTaskOverdue, listPackageProgress, type Progress } from './progress';
 
 export interface PackageSummary extends Progress {
   workPackage: WorkPackage;
-  builtLengthM: number;
 }
 
 export interface TaskListItem extends Pick<
@@ -64,13 +58,9 @@ export function listPackageSummaries(
   const progress = new Map(
     listPackageProgress(db, projectId, today).map((row) => [row.workPackageId, row]),
   );
-  const builtLengths = new Map(
-    listPackageBuiltLengths(db, projectId).map((row) => [row.workPackageId, row.builtLengthM]),
-  );
   return listWorkPackages(db, projectId).map((workPackage) => ({
     workPackage,
     ...(progress.get(workPackage.id) ?? NO_PROGRESS),
-    builtLengthM: builtLengths.get(workPackage.id) ?? 0,
   }));
 }
 
