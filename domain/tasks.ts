@@ -20,7 +20,10 @@ export function isFilterActive(filter: TaskFilter): boolean {
 }
 
 /** Progress starts an open task and reopens a done one; a blocked task stays blocked. */
-export function getStatusForProgress(status: TaskStatus, progress: number): TaskStatus {
+export function getStatusForProgress<Status>(
+  status: Status,
+  progress: number,
+): Status | 'in_progress' {
   const isResumed = (status === 'open' && progress > 0) || (status === 'done' && progress < 100);
   return isResumed ? 'in_progress' : status;
 }

@@ -3,30 +3,20 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Document, FieldReport } from '@/db/types';
-import { type Account, createRow } from '@/dev/demo/apiClient';
+import type { Account } from '@/dev/demo/apiClient';
 import { createTrenchPhoto } from '@/dev/demo/files';
-import { getRowPath } from '@/dev/town/streetGrid';
 
 import { test as base, expect } from './support/fixtures';
 import { openProject, restartApp, setPhone } from './support/phone';
 import { addLibraryPhotos } from './support/reports';
+import { createRouteTask } from './support/work';
 
 const NOTE = 'Reached the cabinet. Sand bed laid.';
 const samplesDirectory = process.env.TRENCHLINE_SAMPLES_DIRECTORY;
 
 const test = base.extend<{ taskId: string }>({
   async taskId({ team, project }, provide) {
-    const coordinates = getRowPath('Lindenallee', 'Bahnhofstraße', 'Kirchstraße');
-    const featureId = await createRow(team.manager, project.id, 'feature', {
-      kind: 'route',
-      name: 'Lindenallee east',
-      geometry: { type: 'LineString', coordinates },
-    });
-    const workPackageId = await createRow(team.manager, project.id, 'workPackage', {
-      name: 'Civil works',
-    });
-    const task = { workPackageId, featureId, title: 'Lay duct bundle', assigneeId: team.field.id };
-    await provide(await createRow(team.manager, project.id, 'task', task));
+    await provide((await createRouteTask(team, project.id)).taskId);
   },
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createRow, createRows } from '@/dev/demo/apiClient';
+import { createDocument, createRow, createRows } from '@/dev/demo/apiClient';
 import { createTrenchPhoto } from '@/dev/demo/files';
 import { createPoint, getOffsetPosition } from '@/dev/testing/mapFeatures';
 
@@ -132,7 +132,10 @@ test('a manager creates one task for each matching feature', async ({
   await page.getByLabel('What is to be done?').fill('Connect');
   await getButton(page, 'Create 2 tasks').click();
 
-  await expect(page.getByText(/^Connect /)).toHaveText(['Connect Birkenweg 1', 'Connect Birkenweg 2']);
+  await expect(page.getByText(/^Connect /)).toHaveText([
+    'Connect Birkenweg 1',
+    'Connect Birkenweg 2',
+  ]);
 });
 
 test('the whole job: plan a route and its task, report offline, see the report', async ({
@@ -151,7 +154,7 @@ test('the whole job: plan a route and its task, report offline, see the report',
   await openWorkTab(manager);
   await getButton(manager, 'Project menu').click();
   await getButton(manager, /Members/).click();
-  await getButton(manager, /Invite/).first().click();
+  await getButton(manager, 'Invite a member').first().click();
   await manager.getByRole('textbox', { name: 'Email' }).fill(team.field.email);
   await getButton(manager, 'Send invitation').click();
   await expect(manager.getByText(team.field.displayName, { exact: true })).toBeVisible();
@@ -180,6 +183,8 @@ test('the whole job: plan a route and its task, report offline, see the report',
   await expect(worker.getByTestId('report-card')).toContainText('Local');
   await setPhone(worker, { network: 'cellular' });
   await expect(worker.getByTestId('report-card')).toContainText('Synced');
+  await getButton(worker, /^Birkenweg/).click();
+  await expect(worker.getByRole('region', { name: 'Birkenweg' })).toContainText('45.5');
 
   await getButton(manager, /1 report to review/).click();
   await expect(manager.getByTestId('report-card')).toContainText('45.5 m built');
@@ -187,4 +192,42 @@ test('the whole job: plan a route and its task, report offline, see the report',
   const viewer = manager.getByRole('dialog', { name: 'Photo viewer' });
   await expect(viewer.getByRole('heading')).toHaveText('Photo 2 of 2');
   await expect(viewer.getByRole('button', { name: 'Share' })).toBeEnabled();
+});
+
+test('the photo viewer pages, and zooms by double tap and pinch', async ({
+  team,
+  project,
+  openPhone,
+}) => {
+  const { taskId } = await createRouteTask(team, project.id);
+  const report = { taskId, photoCount: 2 };
+  const fieldReportId = await createRow(team.field, project.id, 'fieldReport', report);
+  for (const sortOrder of [1, 2]) {
+    const photo = await createTrenchPhoto(`${sortOrder}.jpg`, sortOrder);
+    await createDocument(team.field, project.id, photo, {
+      folder: 'photos',
+      fieldReportId,
+      sortOrder,
+    });
+  }
+  const page = await openPhone(team.viewer);
+  await openProject(page, project, `tasks/${taskId}`);
+  await getButton(page, 'Photo 2 of 2').click();
+  await getButton(page, 'Previous photo').click();
+  const image = page.getByRole('img', { name: '1.jpg' }).locator('img').last();
+  const getImageWidth = async () => Math.round((await image.boundingBox())?.width ?? 0);
+  await expect(image).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.dblclick(195, 400, { delay: 30 });
+  await expect.poll(getImageWidth).toBe(390 * 3);
+  await page.mouse.dblclick(195, 400, { delay: 30 });
+  await expect.poll(getImageWidth).toBe(390);
+
+  const session = await page.context().newCDPSession(page);
+  for (let offset = 20; offset <= 140; offset += 20) {
+    const touchPoints = [-offset, offset].map((x, id) => ({ id, x: 195 + x, y: 400 }));
+    const type = offset === 20 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await expect.poll(getImageWidth).toBeGreaterThan(390 * 2);
 });

@@ -25,12 +25,17 @@ function SubjectLink({ report }: { report: FieldReport }) {
   const { t } = useTranslation();
   const { projectId, taskId, featureId, subjectName } = report;
   const hasSubject = taskId !== null || featureId !== null;
-  const path = taskId ? `tasks/${taskId}` : `map?featureId=${featureId}`;
+
+  function openSubject(): void {
+    if (taskId) router.push(`/projects/${projectId}/tasks/${taskId}`);
+    else router.dismissTo(`/projects/${projectId}/map?featureId=${featureId}`);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={!hasSubject}
-      onPress={() => router.navigate(`/projects/${projectId}/${path}`)}
+      onPress={openSubject}
       className="-mt-2.5 min-h-11 flex-row items-center gap-2 border-b border-border py-1.5 active:opacity-60"
     >
       <Text weight="semibold" numberOfLines={2} className="flex-1">
@@ -43,8 +48,8 @@ function SubjectLink({ report }: { report: FieldReport }) {
 
 function ReportValues({ report }: { report: FieldReport }) {
   const { t } = useTranslation();
-  const { formatLength, formatMeasurement, formatPercent } = useFormatter();
-  const { status, progress, builtLengthM, depthM, layingMethod, surface, accuracyM } = report;
+  const { formatLength, formatPercent } = useFormatter();
+  const { status, progress, builtLengthM, accuracyM } = report;
   const pills = [
     report.correctsReportId && (
       <Pill key="correction" icon="create-outline" label={t('activity.report.correction')} />
@@ -58,11 +63,6 @@ function ReportValues({ report }: { report: FieldReport }) {
         label={t('activity.report.built', { length: formatLength(builtLengthM, 1) })}
       />
     ),
-    depthM !== null && (
-      <Pill key="depth" label={t('activity.report.depth', { depth: formatMeasurement(depthM) })} />
-    ),
-    layingMethod && <Pill key="method" label={t(`common.layingMethod.${layingMethod}`)} />,
-    surface && <Pill key="surface" label={t(`common.surface.${surface}`)} />,
     accuracyM !== null && isLowAccuracy(accuracyM) && (
       <Pill
         key="accuracy"
@@ -76,12 +76,29 @@ function ReportValues({ report }: { report: FieldReport }) {
   return <View className="flex-row flex-wrap gap-1.5">{pills}</View>;
 }
 
+function AsBuiltValues({ report: { depthM, layingMethod, surface } }: { report: FieldReport }) {
+  const { t } = useTranslation();
+  const { formatMeasurement } = useFormatter();
+  const values = [
+    depthM !== null && t('activity.report.depth', { depth: formatMeasurement(depthM) }),
+    layingMethod && t(`common.layingMethod.${layingMethod}`),
+    surface && t(`common.surface.${surface}`),
+  ].filter(Boolean);
+  if (values.length === 0) return null;
+  return (
+    <Text variant="caption" weight="medium" color="muted">
+      {values.join(' · ')}
+    </Text>
+  );
+}
+
 export function ReportCard({ details, showsSubject, actions, className = '' }: ReportCardProps) {
   const { t } = useTranslation();
   const { formatDayAndTime, formatLength } = useFormatter();
   const { report, photos, syncState } = details;
   const { lat, accuracyM } = report;
   const uploadingPhotoCount = photos.filter((photo) => !photo.isUploaded).length;
+  const missingPhotoCount = report.photoCount - photos.length;
 
   return (
     <Card testID="report-card" className={`gap-2.5 p-3.5 ${className}`}>
@@ -96,6 +113,7 @@ export function ReportCard({ details, showsSubject, actions, className = '' }: R
         trailing={<SyncStatePill state={syncState} />}
       />
       <ReportValues report={report} />
+      <AsBuiltValues report={report} />
       {report.note ? (
         <Text selectable variant="callout">
           {report.note}
@@ -105,6 +123,11 @@ export function ReportCard({ details, showsSubject, actions, className = '' }: R
       {syncState === 'uploading' && (
         <Text variant="caption" color="warning">
           {t('activity.report.photosArriving', { count: uploadingPhotoCount })}
+        </Text>
+      )}
+      {missingPhotoCount > 0 && (
+        <Text variant="caption" color="warning">
+          {t('activity.report.photosMissing', { count: missingPhotoCount })}
         </Text>
       )}
       {syncState === 'failed' && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ChipGroup, NumberField } from '@/components/ui';
 import { listReportStatuses, type ReportStatus, type ReportSubject } from '@/domain/report';
+import { getStatusForProgress } from '@/domain/tasks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { parseDecimal } from '@/i18n/decimal';
 
@@ -69,14 +70,10 @@ export function ProgressFields({ form, subject, canManage }: FieldsProps & { can
     else if (status === 'done') setProgress(String(subject.progress));
   }
 
-  /** An open task with progress has started, and a task below 100 is no longer done. */
   function changeProgress(text: string): void {
     setProgress(text);
     const value = readNumber(text);
-    if (value === null) return;
-    if ((status === 'open' && value > 0) || (status === 'done' && value < 100)) {
-      setValue('status', 'in_progress');
-    }
+    if (value !== null) setValue('status', getStatusForProgress(status, value));
   }
 
   if (statuses.length === 0) return null;

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,12 +14,27 @@ interface ReviewActionsProps {
 export function ReviewActions({ report, onReturn }: ReviewActionsProps) {
   const { t } = useTranslation();
   const { writer } = useUserServices();
-  const { mutate: approveReport } = useMutation({
-    mutationFn: async (reportId: string) =>
-      writer.update('fieldReport', reportId, { reviewState: 'approved', reviewNote: null }),
-    onSuccess: () => showToast(t('review.approved')),
-    onError: showErrorToast,
-  });
+
+  /** Returns whether the review was saved. */
+  function saveReview(review: Pick<FieldReport, 'reviewState' | 'reviewNote'>): boolean {
+    try {
+      writer.update('fieldReport', report.id, review);
+      return true;
+    } catch (error) {
+      showErrorToast(error);
+      return false;
+    }
+  }
+
+  /** Offers Undo, because the next report moves under the finger and a double tap approves it. */
+  function approveReport(): void {
+    const { reviewState, reviewNote } = report;
+    if (!saveReview({ reviewState: 'approved', reviewNote: null })) return;
+    showToast(t('review.approved'), {
+      label: t('common.undo'),
+      onPress: () => saveReview({ reviewState, reviewNote }),
+    });
+  }
 
   return (
     <View className="flex-row gap-2 pt-0.5">
@@ -39,7 +53,7 @@ export function ReviewActions({ report, onReturn }: ReviewActionsProps) {
           variant="tinted"
           icon="checkmark"
           label={t('review.approve')}
-          onPress={() => approveReport(report.id)}
+          onPress={approveReport}
           className="flex-1"
         />
       )}

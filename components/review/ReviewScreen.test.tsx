@@ -39,6 +39,11 @@ test('does not return a report without a reason', async () => {
   expect(findReport()?.reviewState).toBe('pending');
 });
 
+test('says when photos of a report are missing', async () => {
+  await openReviewList({ photoCount: 2 });
+  expect(await screen.findByText(/2 photos are missing/)).toBeOnTheScreen();
+});
+
 test('flags a position less accurate than 50 m', async () => {
   await openReviewList({ lat: 52.6, lon: 9.6, accuracyM: 51 });
   expect(await screen.findByText(/Inaccurate position, ±51\sm/)).toBeOnTheScreen();

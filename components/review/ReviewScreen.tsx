@@ -92,7 +92,7 @@ export function ReviewScreen() {
               key={value}
               role="radio"
               label={t(value === 'all' ? 'common.all' : `common.status.${value}`)}
-              count={value === 'pending' ? pendingCount : undefined}
+              count={value === 'pending' && pendingCount ? pendingCount : undefined}
               selected={value === filter}
               onPress={() => setFilter(value)}
             />

@@ -24,11 +24,11 @@ function DuePill({ task, dueDate }: { task: Task; dueDate: string }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
+  const date = formatter.formatShortDate(dueDate);
   if (isOverdue(task, today)) {
-    const label = `${formatDueDate(task, today, formatter)} · ${formatter.formatShortDate(dueDate)}`;
+    const label = `${formatDueDate(task, today, formatter)} · ${date}`;
     return <Pill tone="danger" icon="calendar-outline" label={label} />;
   }
-  const date = formatter.formatWeekdayDate(dueDate);
   return <Pill icon="calendar-outline" label={t('work.due.on', { date })} />;
 }
 
@@ -73,7 +73,7 @@ export function TaskOverview({ details, canContribute }: TaskOverviewProps) {
           {task.title}
         </Text>
       </View>
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-1.5">
         {canContribute ? <StatusControl task={task} /> : <StatusPill status={task.status} />}
         {task.dueDate && <DuePill task={task} dueDate={task.dueDate} />}
         <Pill icon="person-outline" label={task.assigneeId ? assigneeName : t('task.unassigned')} />

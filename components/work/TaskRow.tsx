@@ -17,7 +17,6 @@ interface TaskRowProps {
 /** Has no horizontal padding of its own. */
 export function TaskRow({ task, today, assigneeName }: TaskRowProps) {
   const dueText = formatDueDate(task, today, useFormatter());
-  const isLate = isOverdue(task, today);
   const featureName =
     task.featureName && !task.title.includes(task.featureName) && task.featureName;
   return (
@@ -30,19 +29,22 @@ export function TaskRow({ task, today, assigneeName }: TaskRowProps) {
         <Text variant="callout" weight="semibold" numberOfLines={2}>
           {task.title}
         </Text>
-        {featureName || dueText ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {featureName}
-            {featureName && dueText ? ' · ' : null}
+        <View className="flex-row flex-wrap gap-x-2">
+          {featureName ? (
+            <Text variant="caption" color="muted" numberOfLines={1} className="max-w-full">
+              {featureName}
+            </Text>
+          ) : null}
+          {dueText ? (
             <Text
               variant="caption"
-              weight={isLate ? 'semibold' : 'normal'}
-              color={isLate ? 'danger' : 'muted'}
+              weight="semibold"
+              color={isOverdue(task, today) ? 'danger' : 'muted'}
             >
               {dueText}
             </Text>
-          </Text>
-        ) : null}
+          ) : null}
+        </View>
       </View>
       <View className="max-w-[40%]">
         <StatusPill status={task.status} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionSheet, Chip, ChipRow } from '@/components/ui';
 import { TASK_STATUSES } from '@/domain/entities';
@@ -8,6 +9,9 @@ import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useLinkedName } from '@/hooks/useLinkedName';
 import { useUserServices } from '@/hooks/useServices';
 import { useOwnTaskCount } from '@/hooks/useWork';
+
+/** On a narrower screen the icons would push the last chip out of view. */
+const MIN_WIDTH_FOR_ICONS = 390;
 
 interface WorkFiltersProps {
   filter: TaskFilter;
@@ -20,6 +24,7 @@ export function WorkFilters({ filter, onChange }: WorkFiltersProps) {
   const { userId } = useUserServices();
   const { data: ownTaskCount } = useOwnTaskCount(projectId);
   const { data: packageName } = useLinkedName('workPackageId', filter.workPackageId);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const [openSheet, setOpenSheet] = useState<'status' | 'due' | null>(null);
 
   return (
@@ -41,7 +46,7 @@ export function WorkFilters({ filter, onChange }: WorkFiltersProps) {
         {role !== 'viewer' && (
           <Chip
             role="checkbox"
-            icon="person-outline"
+            icon={hasIcons ? 'person-outline' : undefined}
             label={t('work.filter.mine')}
             count={ownTaskCount || undefined}
             selected={filter.assigneeId !== undefined}
@@ -51,13 +56,13 @@ export function WorkFilters({ filter, onChange }: WorkFiltersProps) {
           />
         )}
         <Chip
-          icon="funnel-outline"
+          icon={hasIcons ? 'funnel-outline' : undefined}
           label={filter.status ? t(`common.status.${filter.status}`) : t('work.filter.status')}
           selected={filter.status !== undefined}
           onPress={() => setOpenSheet('status')}
         />
         <Chip
-          icon="calendar-outline"
+          icon={hasIcons ? 'calendar-outline' : undefined}
           label={t(`work.filter.${filter.due ?? 'due'}`)}
           selected={filter.due !== undefined}
           onPress={() => setOpenSheet('due')}

@@ -16,6 +16,8 @@ export const activity: Translation<typeof english> = {
     depth: '{{depth}} tief',
     photosArriving_one: '{{count}} Foto ist noch nicht angekommen',
     photosArriving_other: '{{count}} Fotos sind noch nicht angekommen',
+    photosMissing_one: '{{count}} Foto fehlt: noch nicht gesendet oder gelöscht',
+    photosMissing_other: '{{count}} Fotos fehlen: noch nicht gesendet oder gelöscht',
     failed: 'Auf Ihrem Telefon gesichert, aber vom Server nicht angenommen.',
     showReason: 'Grund',
     approvedBy: 'Freigegeben von {{name}}',

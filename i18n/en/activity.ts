@@ -13,6 +13,8 @@ export const activity = {
     depth: '{{depth}} deep',
     photosArriving_one: '{{count}} photo has not arrived yet',
     photosArriving_other: '{{count}} photos have not arrived yet',
+    photosMissing_one: '{{count}} photo is missing: not sent yet, or deleted',
+    photosMissing_other: '{{count}} photos are missing: not sent yet, or deleted',
     failed: 'This is safe on your phone, but the server did not take it.',
     showReason: 'See why',
     approvedBy: 'Approved by {{name}}',
