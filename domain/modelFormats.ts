@@ -1,3 +1,5 @@
+import { GLB_MIME_TYPE } from './scan/glb';
+
 const MODEL_FORMATS = ['glb', 'usdz', 'ply'] as const;
 
 export type ModelFormat = (typeof MODEL_FORMATS)[number];
@@ -6,7 +8,7 @@ export type ModelFormat = (typeof MODEL_FORMATS)[number];
 export const MAX_MODEL_BYTES = 64 * 1024 * 1024;
 
 const MIME_TYPES: Record<ModelFormat, string> = {
-  glb: 'model/gltf-binary',
+  glb: GLB_MIME_TYPE,
   usdz: 'model/vnd.usdz+zip',
   ply: 'model/ply',
 };

@@ -11,6 +11,7 @@ import {
   measureTrenchDepth,
   pressButton,
   pullRows,
+  SECTION_TIMEOUT_MS,
   takePhotos,
   waitForProgress,
 } from './support/scan';
@@ -87,7 +88,8 @@ test('a scan survives a restart during capture', async ({ openPhone, team, proje
   const page = await openPhone(team.field);
   await openProject(page, project, 'scan');
   await pressButton(page, 'Start scanning');
-  await waitForProgress(page, 100);
+  // The end of the simulated walk, which lasts longer than the checkpoint interval.
+  await expect(page.getByText(/^8\.[7-9]\sm$/)).toBeVisible({ timeout: SECTION_TIMEOUT_MS });
 
   await restartApp(page);
 
