@@ -2,25 +2,24 @@ import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query
 import { useIsFocused } from 'expo-router';
 
 import type { TableName } from '@/db/types';
-import type { EvaluationContext } from '@/services/evaluation/runSteps';
+import { SlicedReader } from '@/services/evaluation/slicedReader';
 
-import { useDevice, useUserServices } from './useServices';
+import { useUserServices } from './useServices';
 
 interface EvaluationQueryOptions<Data> {
   queryKey: QueryKey;
   tables: readonly TableName[];
-  queryFn(context: EvaluationContext): Promise<Data>;
+  queryFn(reader: SlicedReader): Promise<Data>;
   enabled?: boolean;
 }
 
 /** A local query over the whole project. It rests while its screen is hidden behind another. */
 export function useEvaluationQuery<Data>(options: EvaluationQueryOptions<Data>) {
-  const device = useDevice();
-  const { userId, store } = useUserServices();
+  const { userId, db } = useUserServices();
   const isFocused = useIsFocused();
   return useQuery<Data>({
     queryKey: [...options.queryKey, userId],
-    queryFn: ({ signal }) => options.queryFn({ store, device, signal }),
+    queryFn: ({ signal }) => options.queryFn(new SlicedReader(db, signal)),
     meta: { tables: options.tables },
     enabled: isFocused && options.enabled !== false,
     placeholderData: keepPreviousData,

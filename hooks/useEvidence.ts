@@ -20,7 +20,7 @@ export function useProjectEvidence({ before, enabled }: { before?: string; enabl
   return useEvaluationQuery({
     queryKey: ['projectEvidence', project.id, project.evidenceIntervalM, before],
     tables: before ? [...EVIDENCE_TABLES, 'historyEntries'] : EVIDENCE_TABLES,
-    queryFn: (context) => loadProjectEvidence(context, project, before),
+    queryFn: (reader) => loadProjectEvidence(reader, project, before),
     enabled,
   });
 }

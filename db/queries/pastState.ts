@@ -6,9 +6,6 @@ import type { FeatureStatus, TaskStatus } from '@/domain/entities';
 import { features, fieldReports, historyEntries, rowPatches, serverRows, tasks } from '../schema';
 import type { Database } from '../types';
 
-/** The tables that the queries of this module read besides `tasks` and `features`. */
-export const PAST_STATE_TABLES = ['historyEntries', 'fieldReports'] as const;
-
 /**
  * The value that `column` had at the instant `before`, or its current value without one. That is
  * the value which the first later change replaced. Unsent changes have no history entry yet, so

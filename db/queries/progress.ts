@@ -77,7 +77,7 @@ function matchReportScope(projectId: string, workPackageId: string | undefined):
     select id from tasks where projectId = ${projectId} and workPackageId = ${workPackageId})`;
 }
 
-function matchCountedReports(projectId: string, filter: BuiltLengthFilter) {
+export function matchCountedReports(projectId: string, filter: BuiltLengthFilter) {
   const { featureId, workPackageId, before } = filter;
   return and(
     matchReportScope(projectId, workPackageId),

@@ -18,8 +18,7 @@ import { getPositionBounds } from '@/domain/geometry/bounds';
 import { MeasuredLine } from '@/domain/geometry/measuredLine';
 import type { Bounds, Position } from '@/domain/geometry/types';
 
-import { createSteps } from '../sync/slices';
-import { runSteps, type EvaluationContext } from './runSteps';
+import type { SlicedReader } from './slicedReader';
 
 export type EvidenceProject = Pick<Project, 'id' | 'evidenceIntervalM'>;
 
@@ -101,23 +100,19 @@ export function findRouteEvidence(
   };
 }
 
-/** Evaluates every route as it was at `before`, a hundred routes at a time. */
+/** Evaluates every route as it was at `before`. */
 export async function loadProjectEvidence(
-  context: EvaluationContext,
+  reader: SlicedReader,
   project: EvidenceProject,
   before?: string,
 ): Promise<ProjectEvidence> {
-  const { db } = context.store;
   const result: ProjectEvidence = { routes: [], requiredM: 0, documentedM: 0, gapCount: 0 };
-  const builtLengths = new Map<string, number>();
+  const lengthRows = await reader.runQuery((db) =>
+    listRouteBuiltLengths(db, project.id, { before }),
+  );
+  const builtLengths = new Map(lengthRows.map((row) => [row.featureId, row.builtLengthM]));
 
-  function readBuiltLengths() {
-    for (const { featureId, builtLengthM } of listRouteBuiltLengths(db, project.id, { before })) {
-      builtLengths.set(featureId, builtLengthM);
-    }
-  }
-
-  function addRoutes(routeIds: string[]) {
+  function addRoutes(db: Database, routeIds: string[]) {
     const routes = listRouteSummaries(db, routeIds, before);
     const positions = getEvidencePositions(db, routeIds, before);
     // Any other route has no gaps, so its geometry need not be read.
@@ -149,9 +144,14 @@ export async function loadProjectEvidence(
     }
   }
 
-  await runSteps(context, [
-    readBuiltLengths,
-    ...createSteps(listRouteIds(db, project.id), addRoutes),
-  ]);
+  await reader.runInBatches(await reader.runQuery((db) => listRouteIds(db, project.id)), addRoutes);
   return result;
+}
+
+/** The route that lacks the most evidence comes first. */
+export function sortByMissingLength(routes: RouteEvidence[]): RouteEvidence[] {
+  return [...routes].sort(
+    (first, second) =>
+      second.requiredM - second.documentedM - (first.requiredM - first.documentedM),
+  );
 }

@@ -15,10 +15,7 @@ export function createSteps<Row>(rows: Row[], storeRows: (rows: Row[]) => void):
 }
 
 /** Runs `steps` in order, as many per transaction as fit the budget, and lets the UI run between. */
-export async function runInSlices(
-  { store, device }: Pick<UserContext, 'store' | 'device'>,
-  steps: Step[],
-): Promise<void> {
+export async function runInSlices({ store, device }: UserContext, steps: Step[]): Promise<void> {
   let index = 0;
   while (index < steps.length) {
     // In the background there is no UI to serve, and Android suspends timers.

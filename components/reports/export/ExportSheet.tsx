@@ -1,0 +1,184 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Divider, ListRow, SectionHeading, Sheet, showErrorToast } from '@/components/ui';
+import type { ExportJob } from '@/db/types';
+import type { Period } from '@/domain/period';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useExportJobs } from '@/hooks/useExportJobs';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useDevice } from '@/hooks/useServices';
+import { describePeriod } from '@/i18n/describePeriod';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+import type { ExportedPdf } from '@/services/export/exportReport';
+
+import { ExportJobStatus } from './ExportJobStatus';
+import { ExportStatus } from './ExportStatus';
+import { PrintedCharts } from './PrintedCharts';
+import { useReportExport } from './useReportExport';
+
+const ZIP_KINDS = ['zip'] as const;
+
+function FinishedPdf({ pdf, onOpen }: { pdf: ExportedPdf; onOpen(documentId: string): void }) {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatter();
+  const { sharing } = useDevice();
+  const share = useMutation({
+    mutationFn: () => sharing.shareFile(pdf.file),
+    onError: showErrorToast,
+  });
+  const { documentId } = pdf;
+  const location = t(documentId ? 'exportJob.stored' : 'reports.export.notStored');
+  return (
+    <ExportStatus
+      state="ready"
+      title={pdf.file.name}
+      message={`${formatBytes(pdf.file.sizeBytes)} · ${location}`}
+    >
+      {documentId && (
+        <Button
+          className="flex-1"
+          icon="document-text-outline"
+          label={t('reports.export.openPdf')}
+          onPress={() => onOpen(documentId)}
+        />
+      )}
+      <Button
+        className="flex-1"
+        variant={documentId ? 'tinted' : 'filled'}
+        icon="share-outline"
+        label={t('common.share')}
+        loading={share.isPending}
+        onPress={share.mutate}
+      />
+    </ExportStatus>
+  );
+}
+
+/** Open while mounted. */
+export function ExportSheet({ period, onClose }: { period: Period; onClose(): void }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { projectId } = useCurrentProject();
+  const { mutation, percent, captureRequest, cancelExport } = useReportExport();
+  const latestJob = useExportJobs(projectId, ZIP_KINDS).data?.[0];
+  const isZipUnderway = latestJob?.state === 'queued' || latestJob?.state === 'running';
+
+  function openRoute(path: string) {
+    onClose();
+    router.push(`/projects/${projectId}/${path}`);
+  }
+
+  function renderJob(job: ExportJob) {
+    const jobPeriod = { start: job.periodStart, end: job.periodEnd ?? period.end };
+    return (
+      <View className="rounded-card bg-page p-3.5">
+        <SectionHeading title={t('reports.export.latestZip')} />
+        <ExportJobStatus
+          job={job}
+          title={t('reports.export.zipOf', { period: describePeriod(jobPeriod, formatter) })}
+          onRetry={() => mutation.mutate({ format: 'zip', period: jobPeriod })}
+        />
+      </View>
+    );
+  }
+
+  function renderContent() {
+    if (mutation.isPending) {
+      return (
+        <ExportStatus
+          state="working"
+          title={t('reports.export.working')}
+          message={t('reports.export.workingHint')}
+          percent={percent}
+        >
+          <Button
+            variant="neutral"
+            className="flex-1"
+            label={t('common.cancel')}
+            onPress={cancelExport}
+          />
+        </ExportStatus>
+      );
+    }
+    if (mutation.isError) {
+      return (
+        <ExportStatus
+          state="failed"
+          title={t('reports.export.failed')}
+          message={getErrorMessage(mutation.error)}
+        >
+          <Button
+            className="flex-1"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => mutation.mutate(mutation.variables)}
+          />
+        </ExportStatus>
+      );
+    }
+    if (mutation.data) {
+      return (
+        <FinishedPdf
+          pdf={mutation.data}
+          onOpen={(documentId) => openRoute(`files/${documentId}`)}
+        />
+      );
+    }
+    // A second tap would queue the same archive again.
+    const isZipRequested =
+      isZipUnderway && latestJob.periodStart === period.start && latestJob.periodEnd === period.end;
+    return (
+      <>
+        {latestJob && renderJob(latestJob)}
+        <View>
+          <ListRow
+            flush
+            icon="document-text-outline"
+            tone="danger"
+            title={t('reports.export.pdf')}
+            subtitle={t('reports.export.pdfHint')}
+            onPress={() => mutation.mutate({ format: 'pdf', period })}
+          />
+          <Divider />
+          {!isZipRequested && (
+            <>
+              <ListRow
+                flush
+                icon="archive-outline"
+                title={t('reports.export.zip')}
+                subtitle={t('reports.export.zipHint')}
+                onPress={() => mutation.mutate({ format: 'zip', period })}
+              />
+              <Divider />
+            </>
+          )}
+          <ListRow
+            flush
+            icon="map-outline"
+            tone="success"
+            title={t('reports.export.gis')}
+            subtitle={t('reports.export.gisHint')}
+            onPress={() => openRoute('gis-export')}
+          />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <>
+      {captureRequest && <PrintedCharts request={captureRequest} />}
+      <Sheet
+        visible
+        title={t('reports.export.title')}
+        subtitle={describePeriod(period, formatter)}
+        onClose={onClose}
+      >
+        {renderContent()}
+      </Sheet>
+    </>
+  );
+}

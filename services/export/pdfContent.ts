@@ -1,0 +1,64 @@
+import { listReportDetails, type ReportDetails } from '@/db/queries/fieldReports';
+import { listSelectedTasks, type SelectedTask } from '@/db/queries/figures';
+import { listUsers } from '@/db/queries/members';
+import { countPeriodReports, matchPeriodReports } from '@/db/queries/pdfReport';
+import type { Project } from '@/db/types';
+import { getCutoff, type Period } from '@/domain/period';
+
+import { loadProjectFigures, type ProjectFigures } from '../evaluation/projectFigures';
+import { loadProjectEvidence, type ProjectEvidence } from '../evaluation/routeEvidence';
+import type { SlicedReader } from '../evaluation/slicedReader';
+import { loadNetworkDrawing, type NetworkDrawing } from './networkDrawing';
+
+/** These bound the PDF's memory use; it names what they leave to the ZIP. */
+export const PDF_LIMITS = { tableRowCount: 200, reportCount: 150, photoCount: 90 };
+
+export interface ChartImage {
+  title: string;
+  note?: string;
+  dataUri: string;
+}
+
+export interface PdfData {
+  project: Project;
+  figures: ProjectFigures;
+  evidence: ProjectEvidence;
+  network: NetworkDrawing | null;
+  overdueTasks: SelectedTask[];
+  /** The period's latest reports, newest first. */
+  reports: ReportDetails[];
+  periodTotals: { reportCount: number; photoCount: number };
+  userNames: Map<string, string>;
+}
+
+export interface PdfContent extends PdfData {
+  authorName: string;
+  createdAt: Date;
+  charts: ChartImage[];
+  /** A data URI by document id, or null if the image is unavailable. Omitted photos are absent. */
+  photoImages: Map<string, string | null>;
+}
+
+export async function loadPdfData(
+  reader: SlicedReader,
+  project: Project,
+  period: Period,
+): Promise<PdfData> {
+  const cutoff = getCutoff(period.end);
+  const evidence = await loadProjectEvidence(reader, project, cutoff.before);
+  const users = await reader.runQuery(listUsers);
+  return {
+    project,
+    evidence,
+    figures: await loadProjectFigures(reader, project.id, period),
+    network: await loadNetworkDrawing(reader, project.id, evidence, cutoff.before),
+    overdueTasks: await reader.runQuery((db) =>
+      listSelectedTasks(db, project.id, cutoff, { isOverdue: true }, PDF_LIMITS.tableRowCount),
+    ),
+    reports: await reader.runQuery((db) =>
+      listReportDetails(db, matchPeriodReports(project.id, period), PDF_LIMITS.reportCount),
+    ),
+    periodTotals: await reader.runQuery((db) => countPeriodReports(db, project.id, period)),
+    userNames: new Map(users.map(({ id, displayName }) => [id, displayName])),
+  };
+}
