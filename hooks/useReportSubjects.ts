@@ -1,5 +1,10 @@
-import { findFeatureGeometry, listTaskChoices } from '@/db/queries/reportSubjects';
+import {
+  findFeatureGeometry,
+  findReportSubject,
+  listTaskChoices,
+} from '@/db/queries/reportSubjects';
 import type { Position } from '@/domain/geometry/types';
+import type { ReportTarget } from '@/domain/report';
 import { listReportDrafts } from '@/services/reports/reportDrafts';
 
 import { useLocalQuery } from './useLocalQuery';
@@ -20,6 +25,14 @@ export function useTaskChoices(projectId: string, origin: Position | null, searc
         others: listTaskChoices(db, projectId, { ...filter, isAssigned: false }),
       };
     },
+  });
+}
+
+export function useHasReportSubject(projectId: string, target: ReportTarget) {
+  return useLocalQuery({
+    queryKey: ['hasReportSubject', projectId, target],
+    tables: ['tasks', 'features', 'fieldReports'],
+    queryFn: (db) => findReportSubject(db, projectId, target) !== null,
   });
 }
 

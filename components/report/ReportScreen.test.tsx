@@ -255,6 +255,20 @@ it("reports a feature's status without asking for progress", async () => {
   expect(listReports()).toMatchObject([{ featureId, taskId: null, status: 'built' }]);
 });
 
+it('opens the form once its task arrives', async () => {
+  const context = await createScreenContext();
+  const { device, user, projectId } = context;
+  device.controls.setNetwork('none');
+  const taskId = device.ids.createUuid();
+  const workPackageId = user.writer.create('workPackage', projectId, { name: 'Civil works' });
+  await renderScreen(<ReportScreen taskId={taskId} />, context);
+  await screen.findByText('This no longer exists');
+
+  await act(() => user.writer.create('task', projectId, { workPackageId, title: 'Dig' }, taskId));
+
+  expect(await screen.findByLabelText('Note')).toBeOnTheScreen();
+});
+
 it('gives a viewer no form', async () => {
   await renderScreen(<ReportScreen />, await createScreenContext('viewer'));
 

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
-import { useState, type ComponentProps } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { getPermissions } from '@/domain/permissions';
 import type { ReportTarget } from '@/domain/report';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useHasReportSubject } from '@/hooks/useReportSubjects';
 import { useUserServices } from '@/hooks/useServices';
+import { useProjectSyncStatus } from '@/hooks/useSync';
 import { DraftSession } from '@/services/reports/draftSession';
 import { getReportDraftKey } from '@/services/reports/reportDrafts';
 
@@ -28,22 +30,44 @@ function ReportNotice(props: ComponentProps<typeof EmptyState>) {
   );
 }
 
-function TargetReport({ target }: { target: ReportTarget }) {
+/** A link can open the form before the sync has delivered its task or feature. */
+function MissingSubject({ target, onArrive }: { target: ReportTarget; onArrive(): void }) {
   const { t } = useTranslation();
-  const { projectId, role } = useCurrentProject();
-  const services = useUserServices();
-  const [session] = useState(() => DraftSession.open(services, projectId, target));
+  const { projectId } = useCurrentProject();
+  const { data: hasSubject } = useHasReportSubject(projectId, target);
+  const { firstSyncProgress } = useProjectSyncStatus(projectId);
 
-  if (!session) {
+  useEffect(() => {
+    if (hasSubject) onArrive();
+  }, [hasSubject, onArrive]);
+
+  if (firstSyncProgress !== null) {
     return (
       <ReportNotice
-        icon="help-circle-outline"
-        title={t('report.missingTitle')}
-        message={t('report.missingMessage')}
-        action={{ label: t('report.chooseTask'), onPress: () => setTarget({}) }}
+        icon="cloud-download-outline"
+        title={t('report.downloadingTitle')}
+        message={t('report.downloadingMessage')}
       />
     );
   }
+  return (
+    <ReportNotice
+      icon="help-circle-outline"
+      title={t('report.missingTitle')}
+      message={t('report.missingMessage')}
+      action={{ label: t('report.chooseTask'), onPress: () => setTarget({}) }}
+    />
+  );
+}
+
+function TargetReport({ target }: { target: ReportTarget }) {
+  const { projectId, role } = useCurrentProject();
+  const services = useUserServices();
+  const openSession = () => DraftSession.open(services, projectId, target);
+  const [session, setSession] = useState(openSession);
+
+  if (!session)
+    return <MissingSubject target={target} onArrive={() => setSession(openSession())} />;
   return (
     <ReportEditor
       session={session}

@@ -92,6 +92,8 @@ export const report: Translation<typeof english> = {
     noMatchTitle: 'Keine passende Aufgabe',
     noMatchMessage: 'Versuchen Sie einen anderen Aufgaben- oder Straßennamen.',
   },
+  downloadingTitle: 'Das Projekt wird noch geladen',
+  downloadingMessage: 'Die Meldung öffnet sich, sobald ihre Aufgabe auf dem Telefon ist.',
   missingTitle: 'Das gibt es nicht mehr',
   missingMessage: 'Die Aufgabe oder das Kartenelement wurde gelöscht. Wählen Sie etwas anderes.',
   chooseTask: 'Aufgabe wählen',

@@ -87,6 +87,8 @@ export const report = {
     noMatchTitle: 'No matching task',
     noMatchMessage: 'Try a different task or street name.',
   },
+  downloadingTitle: 'The project is still downloading',
+  downloadingMessage: 'The report opens as soon as its task is on this phone.',
   missingTitle: 'This no longer exists',
   missingMessage: 'The task or map item was deleted. Choose another one to report on.',
   chooseTask: 'Choose a task',
