@@ -45,4 +45,17 @@ export const errors: Translation<typeof english> = {
     'Dieses Foto kann Trenchline nicht verwenden. Wählen Sie eine JPEG-, PNG-, HEIC-, WebP- oder TIFF-Datei.',
   photo_too_large: 'Dieses Foto ist größer als 200 MB.',
   series_too_large: 'Diese Serie hat 2 GB erreicht. Speichern Sie sie und beginnen Sie eine neue.',
+  empty_file: 'Die Datei ist leer.',
+  shapefile_not_zipped: 'Ein Shapefile besteht aus mehreren Dateien. Packen Sie alle in ein ZIP.',
+  unknown_crs: 'Zu diesem Code gibt es kein Koordinatensystem.',
+  import_state_conflict: 'Jemand anderes hat diesen Import inzwischen fortgesetzt.',
+  no_features: 'Das Projekt hat noch keine Trassen, Flächen oder Objekte.',
+  outside_crs_area:
+    'Ein Teil des Projekts liegt außerhalb dieses Koordinatensystems. Wählen Sie ein anderes.',
+  too_many_columns: 'Für ein Shapefile sind es zu viele Attribute. Wählen Sie GeoPackage.',
+  pdf_missing: 'Der PDF-Bericht hat den Server nicht erreicht.',
+  time_limit_exceeded:
+    'Das hat auf dem Server zu lange gedauert. Versuchen Sie einen kleineren Teil.',
+  interrupted: 'Der Server wurde unterbrochen. Bitte versuchen Sie es erneut.',
+  internal_error: 'Der Server konnte das nicht abschließen. Bitte versuchen Sie es erneut.',
 };

@@ -41,4 +41,16 @@ export const errors = {
     'This is not a photo that Trenchline can use. Choose a JPEG, PNG, HEIC, WebP or TIFF file.',
   photo_too_large: 'This photo is larger than 200 MB.',
   series_too_large: 'This series has reached 2 GB. Save it and start another.',
+  empty_file: 'The file is empty.',
+  shapefile_not_zipped: 'A Shapefile consists of several files. Pack them all into one ZIP.',
+  unknown_crs: 'There is no coordinate system with this code.',
+  import_state_conflict: 'Someone else has continued this import in the meantime.',
+  no_features: 'The project has no routes, areas or objects yet.',
+  outside_crs_area:
+    'Part of the project lies outside this coordinate system’s area. Choose another.',
+  too_many_columns: 'There are too many attributes for a Shapefile. Choose GeoPackage.',
+  pdf_missing: 'The PDF report did not reach the server.',
+  time_limit_exceeded: 'This took too long on the server. Try a smaller part.',
+  interrupted: 'The server was interrupted. Please try again.',
+  internal_error: 'The server could not finish this. Please try again.',
 } as const;
