@@ -11,7 +11,7 @@ export function EmptyMapCard({ onDraw }: { onDraw(): void }) {
   const { projectId, role } = useCurrentProject();
   const isManager = role === 'manager';
   return (
-    <View className="mx-gutter mb-6 gap-3.5 rounded-card bg-card p-4" style={shadows.floating}>
+    <View className="mx-gutter mb-1 gap-3.5 rounded-card bg-card p-4" style={shadows.floating}>
       <View className="flex-row items-center gap-3">
         <IconTile icon="map-outline" size={48} />
         <View className="flex-1">

@@ -120,7 +120,6 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
   }
 
   const startRoute = () => editor.start('route');
-  const mapBottomInset = tabBarSpace - CAPTURE_BUTTON_RISE;
 
   return (
     <View
@@ -134,7 +133,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
         {...camera.viewProps}
         basemap={layers.basemap}
         shapes={shapes}
-        bottomInset={mapBottomInset}
+        bottomInset={tabBarSpace - CAPTURE_BUTTON_RISE}
         onPress={handleTap}
       />
       <StatusBarScrim />
@@ -164,7 +163,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
       <View
         pointerEvents="box-none"
         className="justify-end"
-        style={[StyleSheet.absoluteFill, isBrowsing && { paddingBottom: mapBottomInset }]}
+        style={[StyleSheet.absoluteFill, isBrowsing && { paddingBottom: tabBarSpace }]}
       >
         {layers.attribution ? <TileAttribution text={layers.attribution} /> : null}
         {isBrowsing && index.featureCount === 0 && <EmptyMapCard onDraw={startRoute} />}

@@ -21,6 +21,7 @@ function renderTownTile(tile: TileAddress, style: TownStyle): HTMLCanvasElement 
 /** Paints basemaps onto a canvas. `onTileLoad` asks for a repaint when an image has been decoded. */
 export function createBasemapPainter(files: FilesAdapter, onTileLoad: () => void) {
   const images = new Map<string, CanvasImageSource | null>();
+  let paintedType: Basemap['type'] | undefined;
   const gridImage = new Image();
   gridImage.onload = onTileLoad;
   gridImage.src = `data:image/png;base64,${GRID_TILE_BASE64}`;
@@ -72,7 +73,9 @@ export function createBasemapPainter(files: FilesAdapter, onTileLoad: () => void
   }
 
   return function paintBasemap(canvas: HTMLCanvasElement, viewport: Viewport, basemap: Basemap) {
-    if (images.size > MAX_CACHED_TILE_COUNT) images.clear();
+    // Tiles that were missing may have been downloaded since the basemap was last shown.
+    if (images.size > MAX_CACHED_TILE_COUNT || basemap.type !== paintedType) images.clear();
+    paintedType = basemap.type;
     canvas.width = viewport.size.width * devicePixelRatio;
     canvas.height = viewport.size.height * devicePixelRatio;
     const context = canvas.getContext('2d')!;
