@@ -8,7 +8,7 @@ import { useDevice } from '@/hooks/useServices';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
-  const { crashReporter } = useDevice();
+  const { crashReporter, safeArea } = useDevice();
 
   useEffect(() => {
     SplashScreen.hide();
@@ -21,20 +21,22 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          <Button label={t('navigation.backToProjects')} onPress={returnToProjects} />
-          <Button variant="tinted" label={t('common.retry')} onPress={retry} />
-        </>
-      }
-    >
-      <EmptyState
-        icon="construct-outline"
-        tone="warning"
-        title={t('navigation.crash.title')}
-        message={t('navigation.crash.message')}
-      />
-    </Screen>
+    <safeArea.Provider>
+      <Screen
+        footer={
+          <>
+            <Button label={t('navigation.backToProjects')} onPress={returnToProjects} />
+            <Button variant="tinted" label={t('common.retry')} onPress={retry} />
+          </>
+        }
+      >
+        <EmptyState
+          icon="construct-outline"
+          tone="warning"
+          title={t('navigation.crash.title')}
+          message={t('navigation.crash.message')}
+        />
+      </Screen>
+    </safeArea.Provider>
   );
 }

@@ -63,7 +63,7 @@ function SheetPanel({ title, subtitle, onClose, children, footer, scrollable = t
         focusable={false}
         onPress={() => onClose()}
         className="grow"
-        style={{ minHeight: insets.top + 16 }}
+        style={{ minHeight: insets.top + 16, outlineWidth: 0, outlineStyle: 'solid' }}
       />
       <Animated.View style={[styles.panel, { paddingBottom }, panelStyle]}>
         <View

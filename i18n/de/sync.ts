@@ -25,7 +25,7 @@ export const sync: Translation<typeof english> = {
     title: 'Wartet auf Versand',
     showAll: 'Alle {{count}} anzeigen',
     share: 'Ungesendete Daten teilen',
-    shareDescription: 'Eine Kopie als Datei, für Büro oder Support',
+    shareDescription: 'Eine Kopie für Büro oder Support',
     emptyMessage: 'Auf diesem Telefon wartet nichts.',
   },
   operation: {

@@ -22,7 +22,7 @@ export const sync = {
     title: 'Waiting to send',
     showAll: 'Show all {{count}}',
     share: 'Share unsent data',
-    shareDescription: 'A copy as a file, for your office or support',
+    shareDescription: 'A copy for your office or support',
     emptyMessage: 'Nothing is waiting on this phone.',
   },
   operation: {
