@@ -151,7 +151,6 @@ test('the whole job: plan a route and its task, report offline, see the report',
   await drawRoute(manager, [getOffsetPosition(-60, 20), getOffsetPosition(60, 20)], 'Birkenweg');
   await getButton(manager, 'Close').click();
 
-  await openWorkTab(manager);
   await getButton(manager, 'Project menu').click();
   await getButton(manager, /Members/).click();
   await getButton(manager, 'Invite a member').first().click();
@@ -160,10 +159,11 @@ test('the whole job: plan a route and its task, report offline, see the report',
   await expect(manager.getByText(team.field.displayName, { exact: true })).toBeVisible();
   await getButton(manager, 'Back').click();
 
+  await openWorkTab(manager);
   await createPackage(manager, 'Civil works');
   await openTaskForm(manager, 'Lay duct');
   await getButton(manager, /^On the map/).click();
-  await getButton(manager, /Birkenweg/).click();
+  await manager.getByRole('dialog').getByRole('button', { name: 'Birkenweg' }).click();
   await manager.getByLabel('Assignee').selectOption({ label: team.field.displayName });
   await getButton(manager, 'Create task').click();
 

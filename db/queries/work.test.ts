@@ -3,6 +3,7 @@ import { createRouteTask } from '@/dev/testing/reportFixtures';
 import type { TaskFilter } from '@/domain/tasks';
 import type { CreatePayload } from '@/services/writes/payloads';
 
+import { getProjectBuiltLength } from './progress';
 import { INITIAL_ROW_LIMIT, listPackageSummaries, listTaskGroups, listTasks } from './work';
 
 const TODAY = '2027-01-11';
@@ -26,6 +27,15 @@ async function setUpPackage(tasks: Omit<CreatePayload<'task'>, 'workPackageId'>[
 test('gives a package without tasks 0% progress', async () => {
   const { user, projectId } = await setUpPackage();
   expect(listPackageSummaries(user.db, projectId, TODAY)).toMatchObject([{ progress: 0 }]);
+});
+
+test("counts only a package's own reports as its built length", async () => {
+  const { user, projectId, workPackageId } = await setUpPackage();
+  const ownTask = createRouteTask(user, projectId, { workPackageId });
+  const otherTask = createRouteTask(user, projectId);
+  user.writer.create('fieldReport', projectId, { taskId: ownTask.taskId, builtLengthM: 40 });
+  user.writer.create('fieldReport', projectId, { taskId: otherTask.taskId, builtLengthM: 70 });
+  expect(getProjectBuiltLength(user.db, projectId, { workPackageId })).toBe(40);
 });
 
 test('sorts tasks by order and puts done tasks last', async () => {
