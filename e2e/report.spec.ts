@@ -76,12 +76,13 @@ test('acceptance 5: a report with two photos filed offline syncs and reaches the
   await expect(fieldPhone.getByRole('button', { name: 'Photo 2' })).toBeVisible();
   await pressButton(fieldPhone, 'Save report');
 
-  await expect(fieldPhone.getByText('Local', { exact: true })).toBeVisible();
+  const reportCard = fieldPhone.getByTestId('report-card');
+  await expect(reportCard.getByText('Local', { exact: true })).toBeVisible();
   await expect(managerPhone.getByText(NOTE)).toBeHidden();
 
   await setPhone(fieldPhone, { network: 'wifi' });
 
-  await expect(fieldPhone.getByText('Synced', { exact: true })).toBeVisible();
+  await expect(reportCard.getByText('Synced', { exact: true })).toBeVisible();
   await expect(managerPhone.getByText(NOTE)).toBeVisible();
   const { photoBytes } = await waitForReport(team.manager, project.id);
   expect(photoBytes).toEqual(photos.map(({ bytes }) => Buffer.from(bytes)));
