@@ -16,7 +16,7 @@ interface ChartCardProps {
 export function ChartCard({ title, scope, summary, children }: ChartCardProps) {
   return (
     <Card className="gap-2.5 p-4">
-      <View>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text role="heading" variant="headline">
           {title}
         </Text>

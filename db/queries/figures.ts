@@ -1,10 +1,10 @@
-import { and, asc, count, eq, exists, gte, isNull, min, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, exists, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
 
 import type { TaskStatus } from '@/domain/entities';
 import type { Cutoff } from '@/domain/period';
 
 import { features, fieldReports, tasks, users, workPackages } from '../schema';
-import type { Database } from '../types';
+import type { Database, WorkPackage } from '../types';
 import { hasFeatureExisted, selectTasksAsOf } from './pastState';
 import { getProgressColumns, isTaskOverdue, matchCountedReports, type Progress } from './progress';
 
@@ -51,30 +51,17 @@ export function listPackageTaskFigures(db: Database, projectId: string, cutoff: 
 }
 
 /** A package without a planned length of its own gets the length of its tasks' routes. */
-export function listPackagePlans(db: Database, projectId: string) {
-  const routes = db
-    .selectDistinct({
-      workPackageId: tasks.workPackageId,
-      id: features.id,
-      lengthM: features.lengthM,
-    })
-    .from(workPackages)
-    .innerJoin(tasks, and(eq(tasks.projectId, projectId), eq(tasks.workPackageId, workPackages.id)))
-    .innerJoin(features, eq(features.id, tasks.featureId))
-    .where(and(eq(workPackages.projectId, projectId), isNull(workPackages.plannedLengthM)))
-    .as('routes');
+export function getPlannedLength(db: Database, { id, projectId, plannedLengthM }: WorkPackage): number {
+  if (plannedLengthM !== null) return plannedLengthM;
+  const featureIds = db
+    .select({ featureId: tasks.featureId })
+    .from(tasks)
+    .where(and(eq(tasks.projectId, projectId), eq(tasks.workPackageId, id)));
   return db
-    .select({
-      id: workPackages.id,
-      name: workPackages.name,
-      plannedLengthM: sql<number>`coalesce(${workPackages.plannedLengthM}, total(${routes.lengthM}))`,
-    })
-    .from(workPackages)
-    .leftJoin(routes, eq(routes.workPackageId, workPackages.id))
-    .where(eq(workPackages.projectId, projectId))
-    .groupBy(workPackages.id)
-    .orderBy(workPackages.order, workPackages.name)
-    .all();
+    .select({ lengthM: sql<number>`total(${features.lengthM})` })
+    .from(features)
+    .where(inArray(features.id, featureIds))
+    .get()!.lengthM;
 }
 
 export function getRouteTotals(db: Database, projectId: string, { before }: Cutoff) {

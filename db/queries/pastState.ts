@@ -56,7 +56,7 @@ function hasExisted(
 export function selectTasksAsOf(db: Database, projectId: string, before: string | undefined) {
   const getValue = <Value>(column: SQLiteColumn) =>
     getPastValue<Value>(tasks, column, before).as(`${column.name}AsOf`);
-  return db
+  const query = db
     .select({
       id: tasks.id,
       title: tasks.title,
@@ -69,8 +69,9 @@ export function selectTasksAsOf(db: Database, projectId: string, before: string 
       dueDate: getValue<string | null>(tasks.dueDate),
     })
     .from(tasks)
-    .where(and(eq(tasks.projectId, projectId), hasExisted(tasks, fieldReports.taskId, before)))
-    .as('tasksAsOf');
+    .where(and(eq(tasks.projectId, projectId), hasExisted(tasks, fieldReports.taskId, before)));
+  // A limit stops SQLite from inlining the subquery and evaluating a past value once per use.
+  return (before ? query.limit(Number.MAX_SAFE_INTEGER) : query).as('tasksAsOf');
 }
 
 export function getFeatureStatusAsOf(before: string | undefined): SQL<FeatureStatus> {

@@ -70,7 +70,7 @@ export function listPackageProgress(
     .all();
 }
 
-export /** The tasks of a package imply the project; naming it too would make SQLite scan all its reports. */
+/** The tasks of a package imply the project; naming it too would make SQLite scan all its reports. */
 function matchReportScope(projectId: string, workPackageId: string | undefined): SQL {
   if (!workPackageId) return eq(fieldReports.projectId, projectId);
   return sql`${fieldReports.taskId} in (

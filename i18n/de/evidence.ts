@@ -23,7 +23,7 @@ export const evidence: Translation<typeof english> = {
   confirm: {
     title_one: 'Diese Trasse hat eine Lücke',
     title_other: 'Diese Trasse hat {{count}} Lücken',
-    message: 'Für {{length}} fehlt ein Foto oder Scan: {{stretches}}.',
+    message: 'Für {{length}} fehlt ein Foto oder Scan:\n{{stretches}}',
     confirm: 'Trotzdem als dokumentiert markieren',
   },
 };

@@ -60,7 +60,7 @@ export const reports: Translation<typeof english> = {
   },
   tasks: {
     asOf: 'Aufgaben, {{cutoff}}',
-    built: 'Aufgaben mit gemeldeter Länge · {{period}}',
+    built: 'Aufgaben mit gemeldeter Länge\n{{period}}',
     emptyTitle: 'Keine Aufgaben',
     emptyMessage: 'Im gewählten Zeitraum zählt keine Aufgabe zu dieser Zahl.',
   },
@@ -81,6 +81,7 @@ export const reports: Translation<typeof english> = {
     zipHint: 'Das PDF sowie Originalfotos, Scans, Dokumente und Tabellen.',
     gis: 'Kartendaten für GIS',
     gisHint: 'GeoPackage, Shapefile oder GeoJSON.',
+    incomplete: 'Das Projekt wird noch auf dieses Telefon geladen. Ein jetzt erstelltes PDF ist unvollständig.',
     working: 'PDF wird erstellt',
     workingHint: 'Bitte geöffnet lassen. Viele Fotos brauchen etwas Zeit.',
     failed: 'Das PDF wurde nicht erstellt',

@@ -20,7 +20,7 @@ export const evidence = {
   confirm: {
     title_one: 'This route has a gap',
     title_other: 'This route has {{count}} gaps',
-    message: 'There is no photo or scan for {{length}}: {{stretches}}.',
+    message: 'There is no photo or scan for {{length}}:\n{{stretches}}',
     confirm: 'Mark documented anyway',
   },
 } as const;

@@ -55,7 +55,7 @@ export const reports = {
   },
   tasks: {
     asOf: 'Tasks {{cutoff}}',
-    built: 'Tasks with a reported length · {{period}}',
+    built: 'Tasks with a reported length\n{{period}}',
     emptyTitle: 'No tasks',
     emptyMessage: 'No task counts towards this figure in the chosen period.',
   },
@@ -76,6 +76,7 @@ export const reports = {
     zipHint: 'The PDF plus original photos, scans, documents and tables.',
     gis: 'Map data for GIS',
     gisHint: 'GeoPackage, Shapefile or GeoJSON.',
+    incomplete: 'The project is still loading onto this phone. A PDF made now is incomplete.',
     working: 'Creating the PDF',
     workingHint: 'Keep this open. Many photos take a moment.',
     failed: 'The PDF was not created',

@@ -2,7 +2,7 @@ import {
   findFirstReportTime,
   getRouteTotals,
   getTaskFigures,
-  listPackagePlans,
+  getPlannedLength,
   listPackageTaskFigures,
   type TaskFigures,
 } from '@/db/queries/figures';
@@ -11,6 +11,7 @@ import {
   listPackageBuiltLengths,
   type Progress,
 } from '@/db/queries/progress';
+import { listWorkPackages } from '@/db/queries/work';
 import { getCutoff, getDayStart, sampleDays, shiftDay, type Period } from '@/domain/period';
 import { getLocalDate } from '@/domain/progress';
 
@@ -51,7 +52,6 @@ export async function loadProjectFigures(
   const cutoff = getCutoff(period.end);
   const taskFigures = await reader.runQuery((db) => getTaskFigures(db, projectId, cutoff));
   const routeTotals = await reader.runQuery((db) => getRouteTotals(db, projectId, cutoff));
-  const plans = await reader.runQuery((db) => listPackagePlans(db, projectId));
   const progressRows = await reader.runQuery((db) => listPackageTaskFigures(db, projectId, cutoff));
   const lengthRows = await reader.runQuery((db) => listPackageBuiltLengths(db, projectId, cutoff));
   const builtLengthM = await reader.runQuery((db) => getProjectBuiltLength(db, projectId, cutoff));
@@ -61,18 +61,19 @@ export async function loadProjectFigures(
 
   const progressById = new Map(progressRows.map((row) => [row.workPackageId, row]));
   const lengthsById = new Map(lengthRows.map((row) => [row.workPackageId, row.builtLengthM]));
-  return {
-    ...taskFigures,
-    ...routeTotals,
-    period,
-    builtLengthM,
-    periodBuiltLengthM: builtLengthM - initialLengthM,
-    packages: plans.map((plan) => ({
-      ...(progressById.get(plan.id) ?? NO_PROGRESS),
-      ...plan,
-      builtLengthM: lengthsById.get(plan.id) ?? 0,
-    })),
-  };
+  const packages: PackageFigures[] = [];
+  for (const workPackage of await reader.runQuery((db) => listWorkPackages(db, projectId))) {
+    const { id, name } = workPackage;
+    packages.push({
+      ...(progressById.get(id) ?? NO_PROGRESS),
+      id,
+      name,
+      builtLengthM: lengthsById.get(id) ?? 0,
+      plannedLengthM: await reader.runQuery((db) => getPlannedLength(db, workPackage)),
+    });
+  }
+  const periodBuiltLengthM = builtLengthM - initialLengthM;
+  return { ...taskFigures, ...routeTotals, period, packages, builtLengthM, periodBuiltLengthM };
 }
 
 /** Begins with the day before `period`, so that the line's rise is the length built in it. */

@@ -8,8 +8,8 @@ import { convertPositionToScreen, fitCamera, type Viewport } from '@/domain/map/
 import type { ProjectEvidence } from '../evaluation/routeEvidence';
 import type { SlicedReader } from '../evaluation/slicedReader';
 
-export const DRAWING_SIZE = { width: 1400, height: 680 };
-const INSETS = { top: 50, right: 50, bottom: 80, left: 50 };
+export const DRAWING_SIZE = { width: 1400, height: 640 };
+const INSETS = { top: 24, right: 80, bottom: 56, left: 40 };
 const MAX_FEATURE_COUNT = 10_000;
 const MAX_SCALE_BAR_WIDTH = 260;
 /** Closer vertices are dropped, so that a dense survey adds little to the document. */

@@ -29,6 +29,7 @@ export interface PdfData {
   reports: ReportDetails[];
   periodTotals: { reportCount: number; photoCount: number };
   userNames: Map<string, string>;
+  routeNames: Map<string, string>;
 }
 
 export interface PdfContent extends PdfData {
@@ -59,6 +60,7 @@ export async function loadPdfData(
       listReportDetails(db, matchPeriodReports(project.id, period), PDF_LIMITS.reportCount),
     ),
     periodTotals: await reader.runQuery((db) => countPeriodReports(db, project.id, period)),
+    routeNames: new Map(evidence.routes.map(({ id, name }) => [id, name])),
     userNames: new Map(users.map(({ id, displayName }) => [id, displayName])),
   };
 }

@@ -83,6 +83,7 @@ function renderReport(
         ${row.map((photo) => renderPhoto(photo, content, formatter))}
       </div>`,
   );
+  const routeName = report.taskId && content.routeNames.get(report.featureId ?? '');
   const origin = joinDetails([
     getUserName(content, report.authorId),
     formatter.formatDateTime(report.capturedAt),
@@ -91,7 +92,7 @@ function renderReport(
   return html`<article>
     <div class="unbroken">
       <div class="row">
-        <h3>${report.subjectName}</h3>
+        <h3>${joinDetails([report.subjectName, routeName ?? null])}</h3>
         ${renderStatus(report.reviewState)}
       </div>
       <small>${origin}</small>
@@ -122,7 +123,7 @@ function listOmissions({ reports, periodTotals, photoImages }: PdfContent): stri
 export function renderFieldReports(content: PdfContent, formatter: Formatter): Html {
   const { reports } = content;
   const omissions = listOmissions(content);
-  return html`<section class="${reports.length > 0 ? 'next-page' : 'unbroken'}">
+  return html`<section>
     <h2>${i18n.t('pdf.fieldReports')}</h2>
     ${reports.length === 0 && html`<p class="muted">${i18n.t('pdf.noReports')}</p>`}
     ${omissions.length > 0 && renderNotice(omissions.join(' '))}

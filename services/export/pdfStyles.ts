@@ -39,7 +39,7 @@ export const pdfStyles = html`<style>
     letter-spacing: -0.4pt;
   }
   h2 {
-    margin: 18pt 0 6pt;
+    margin: 15pt 0 6pt;
     font-size: 13pt;
     break-after: avoid;
   }
@@ -77,12 +77,6 @@ export const pdfStyles = html`<style>
   tr {
     break-inside: avoid;
   }
-  .next-page {
-    break-before: page;
-  }
-  .next-page > h2:first-child {
-    margin-top: 0;
-  }
   .figures {
     display: flex;
     margin-top: 12pt;
@@ -109,7 +103,7 @@ export const pdfStyles = html`<style>
     justify-content: space-between;
   }
   .charts figure {
-    width: 46%;
+    width: 44%;
   }
   .charts img {
     display: block;
@@ -163,6 +157,9 @@ export const pdfStyles = html`<style>
     font-variant-numeric: tabular-nums;
     white-space: nowrap;
   }
+  .number + :not(.number) {
+    padding-left: 12pt;
+  }
   .pill {
     display: inline-block;
     padding: 1pt 6pt;
@@ -177,6 +174,9 @@ export const pdfStyles = html`<style>
     border-radius: 6pt;
     background: var(--page);
     break-inside: avoid;
+  }
+  h2 + .notice {
+    break-after: avoid;
   }
   article {
     padding: 8pt 0;
@@ -199,7 +199,7 @@ export const pdfStyles = html`<style>
   .photos .missing {
     display: block;
     width: 100%;
-    height: 43mm;
+    height: 40mm;
     margin-bottom: 2pt;
     border-radius: 4pt;
     background: var(--page);

@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Divider, ListRow, SectionHeading, Sheet, showErrorToast } from '@/components/ui';
+import { Banner, Button, Divider, ListRow, SectionHeading, Sheet, showErrorToast } from '@/components/ui';
 import type { ExportJob } from '@/db/types';
 import type { Period } from '@/domain/period';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useExportJobs } from '@/hooks/useExportJobs';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDevice } from '@/hooks/useServices';
+import { useProjectSyncStatus } from '@/hooks/useSync';
 import { describePeriod } from '@/i18n/describePeriod';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import type { ExportedPdf } from '@/services/export/exportReport';
@@ -63,6 +64,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
   const formatter = useFormatter();
   const { projectId } = useCurrentProject();
   const { mutation, percent, captureRequest, cancelExport } = useReportExport();
+  const isIncomplete = useProjectSyncStatus(projectId).firstSyncProgress !== null;
   const latestJob = useExportJobs(projectId, ZIP_KINDS).data?.[0];
   const isZipUnderway = latestJob?.state === 'queued' || latestJob?.state === 'running';
 
@@ -132,6 +134,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
       isZipUnderway && latestJob.periodStart === period.start && latestJob.periodEnd === period.end;
     return (
       <>
+        {isIncomplete && <Banner message={t('reports.export.incomplete')} />}
         {latestJob && renderJob(latestJob)}
         <View>
           <ListRow

@@ -6,7 +6,7 @@ import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDevice, useUserServices } from '@/hooks/useServices';
 import { useCurrentUser } from '@/hooks/useSession';
-import { exportReport, type ReportFormat } from '@/services/export/exportReport';
+import { exportReport, type ReportFormat, type ReportRequest } from '@/services/export/exportReport';
 
 import type { CaptureRequest } from './PrintedCharts';
 
@@ -22,11 +22,14 @@ export function useReportExport() {
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
+  const captureCharts: ReportRequest['captureCharts'] = (figures, trend) =>
+    new Promise((resolve, reject) => setCaptureRequest({ figures, trend, resolve, reject }));
+
   const mutation = useMutation({
     mutationFn({ format, period }: { format: ReportFormat; period: Period }) {
       abortController.current = new AbortController();
       setPercent(0);
-      const releaseScreen = device.keepAwake.activate();
+      setCaptureRequest(null);
       return exportReport(device, services, {
         project,
         role,
@@ -36,19 +39,17 @@ export function useReportExport() {
         authorName: displayName,
         signal: abortController.current.signal,
         onProgress: setPercent,
-        captureCharts: (figures, trend) =>
-          new Promise((resolve, reject) => setCaptureRequest({ figures, trend, resolve, reject })),
-      }).finally(() => {
-        releaseScreen();
-        setCaptureRequest(null);
+        captureCharts,
       });
     },
   });
+  const { isPending } = mutation;
+  useEffect(() => (isPending ? device.keepAwake.activate() : undefined), [device, isPending]);
 
   function cancelExport() {
     abortController.current?.abort();
     mutation.reset();
   }
 
-  return { mutation, percent, captureRequest, cancelExport };
+  return { mutation, percent, cancelExport, captureRequest: isPending ? captureRequest : null };
 }

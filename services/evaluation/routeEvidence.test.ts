@@ -1,0 +1,139 @@
+import {
+  createReader,
+  createRowFactory,
+  getPastDay,
+  getPastTime,
+  getRoutePosition,
+} from '@/dev/testing/evaluationFixtures';
+import { createViewport } from '@/dev/testing/mapFeatures';
+import { createSignedInServices } from '@/dev/testing/services';
+import { MAX_GAP_OVERLAY_COUNT, selectVisibleGaps } from '@/domain/map/gapOverlays';
+import { getCutoff } from '@/domain/period';
+
+import { findRouteEvidence, loadProjectEvidence } from './routeEvidence';
+import { SlicedReader } from './slicedReader';
+
+async function setUpBuiltRoute(lengthM = 200) {
+  const { user, projectId, device } = await createSignedInServices();
+  device.controls.setNetwork('none');
+  const rows = createRowFactory(user.db, projectId, user.userId);
+  const project = { id: projectId, evidenceIntervalM: 50 };
+  const featureId = rows.insertRoute(lengthM, { status: 'built' });
+  const findEvidence = () => findRouteEvidence(user.db, project, featureId)!;
+  return {
+    ...rows,
+    db: user.db,
+    project,
+    featureId,
+    findEvidence,
+    listGaps: () =>
+      findEvidence().gaps.map(({ startM, endM }) => [Math.round(startM), Math.round(endM)]),
+    loadEvidence: (daysAgo = 0) =>
+      loadProjectEvidence(createReader(user.db), project, getCutoff(getPastDay(daysAgo)).before),
+  };
+}
+
+it('counts a photo linked to the route', async () => {
+  const { insertPhoto, featureId, listGaps } = await setUpBuiltRoute();
+  insertPhoto({ featureId, ...getRoutePosition(100) });
+
+  expect(listGaps()).toEqual([
+    [0, 75],
+    [125, 200],
+  ]);
+});
+
+it('counts a photo linked only to a task of the route', async () => {
+  const { insertPhoto, insertTask, insertPackage, featureId, listGaps } = await setUpBuiltRoute();
+  insertPhoto({ taskId: insertTask(insertPackage(), { featureId }), ...getRoutePosition(20) });
+
+  expect(listGaps()).toEqual([[45, 200]]);
+});
+
+it('counts a scan', async () => {
+  const { insertRow, insertPhoto, featureId, listGaps } = await setUpBuiltRoute();
+  const documentId = insertPhoto({ folder: 'scans', mime: 'model/gltf-binary' });
+  const scan = { documentId, featureId, format: 'glb', capturedAt: getPastTime(1) };
+  insertRow('scan', { ...scan, ...getRoutePosition(190) });
+
+  expect(listGaps()).toEqual([[0, 165]]);
+});
+
+it('does not count a photo of another route at the same position', async () => {
+  const { insertPhoto, insertRoute, listGaps } = await setUpBuiltRoute();
+  insertPhoto({ featureId: insertRoute(200), ...getRoutePosition(100) });
+
+  expect(listGaps()).toEqual([[0, 200]]);
+});
+
+it('reports a photo without a position as unusable', async () => {
+  const { insertPhoto, featureId, findEvidence } = await setUpBuiltRoute();
+  insertPhoto({ featureId });
+
+  expect(findEvidence()).toMatchObject({ unusableCount: 1, covered: [] });
+});
+
+it('adds up the documented length of all routes', async () => {
+  const { insertPhoto, insertRoute, insertReport, featureId, loadEvidence } =
+    await setUpBuiltRoute();
+  insertPhoto({ featureId, ...getRoutePosition(100) });
+  const startedId = insertRoute(500, { status: 'in_progress' });
+  insertReport(1, { featureId: startedId, builtLengthM: 100 });
+  insertPhoto({ featureId: startedId, ...getRoutePosition(25) });
+  insertRoute(900);
+
+  const { requiredM, documentedM } = await loadEvidence();
+
+  expect([Math.round(documentedM), Math.round(requiredM)]).toEqual([100, 300]);
+});
+
+it('leaves out photos taken after the last day', async () => {
+  const { insertPhoto, featureId, loadEvidence } = await setUpBuiltRoute();
+  insertPhoto({ featureId, capturedAt: getPastTime(2), ...getRoutePosition(100) });
+
+  expect((await loadEvidence(3)).documentedM).toBe(0);
+});
+
+it('uses the status that the route had on the last day', async () => {
+  const { insertHistoryEntry, featureId, loadEvidence } = await setUpBuiltRoute();
+  insertHistoryEntry('feature', featureId, 2, {
+    changes: { status: { from: 'in_progress', to: 'built' } },
+  });
+
+  expect(await loadEvidence(3)).toMatchObject({ gapCount: 0, routes: [{ status: 'in_progress' }] });
+});
+
+it('stops when it is aborted', async () => {
+  const { db, project } = await setUpBuiltRoute();
+
+  const loading = loadProjectEvidence(new SlicedReader(db, AbortSignal.abort()), project);
+
+  await expect(loading).rejects.toThrow('aborted');
+});
+
+describe('gaps on the map', () => {
+  /** 20 km with a photo every 100 m. */
+  async function listManyGaps() {
+    const { insertPhoto, featureId, findEvidence } = await setUpBuiltRoute(20_000);
+    for (let chainageM = 0; chainageM <= 20_000; chainageM += 100) {
+      insertPhoto({ featureId, ...getRoutePosition(chainageM) });
+    }
+    return findEvidence().gaps;
+  }
+
+  it('stay within their share of the overlays', async () => {
+    const gaps = await listManyGaps();
+
+    const visibleGaps = selectVisibleGaps(gaps, createViewport(9, gaps[100]!.positions[0]));
+
+    expect([gaps.length, visibleGaps.length]).toEqual([200, MAX_GAP_OVERLAY_COUNT]);
+  });
+
+  it('are those in view', async () => {
+    const gaps = await listManyGaps();
+
+    const visibleGaps = selectVisibleGaps(gaps, createViewport(20, gaps[150]!.positions[0]));
+
+    expect(visibleGaps).toEqual([gaps[150]]);
+  });
+});
