@@ -51,7 +51,10 @@ export function listPackageTaskFigures(db: Database, projectId: string, cutoff: 
 }
 
 /** A package without a planned length of its own gets the length of its tasks' routes. */
-export function getPlannedLength(db: Database, { id, projectId, plannedLengthM }: WorkPackage): number {
+export function getPlannedLength(
+  db: Database,
+  { id, projectId, plannedLengthM }: WorkPackage,
+): number {
   if (plannedLengthM !== null) return plannedLengthM;
   const featureIds = db
     .select({ featureId: tasks.featureId })

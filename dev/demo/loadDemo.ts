@@ -2,6 +2,7 @@ import accounts from '../accounts.json';
 import type { BackendAddress } from '../runner/backend';
 import { type AccountDetails, createInvitedAccount, createManagerAccount } from './accounts';
 import { createProject, createRow } from './apiClient';
+import { backdatePlans } from './backdatePlans';
 import { getDateInDays } from './context';
 import { fillFibreProject } from './fibreProject';
 import { fillHeatProject, fillWaterProject } from './smallProjects';
@@ -71,4 +72,5 @@ export async function loadDemo(backend: BackendAddress): Promise<void> {
     startDate: getDateInDays(60),
   });
   await fillHeatProject({ projectId: heatProjectId, ...team, crewLeader: manager });
+  await backdatePlans(backend.serverEnvironment.DATABASE_URL!);
 }

@@ -3,11 +3,15 @@ import { Client, escapeIdentifier } from 'pg';
 
 import { POSTGRES_URL } from './settings';
 
-export async function runAdminQuery(text: string, values: string[] = []): Promise<unknown[]> {
-  const url = new URL(POSTGRES_URL);
+export function createDatabaseClient(databaseUrl: string): Client {
+  const url = new URL(databaseUrl);
   // libpq defaults to the operating system's user; node-postgres needs $USER for that.
   url.username ||= process.env.PGUSER ?? os.userInfo().username;
-  const client = new Client({ connectionString: url.href, connectionTimeoutMillis: 5000 });
+  return new Client({ connectionString: url.href, connectionTimeoutMillis: 5000 });
+}
+
+export async function runAdminQuery(text: string, values: string[] = []): Promise<unknown[]> {
+  const client = createDatabaseClient(POSTGRES_URL);
   await client.connect();
   try {
     return (await client.query(text, values)).rows;

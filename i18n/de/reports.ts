@@ -81,7 +81,8 @@ export const reports: Translation<typeof english> = {
     zipHint: 'Das PDF sowie Originalfotos, Scans, Dokumente und Tabellen.',
     gis: 'Kartendaten für GIS',
     gisHint: 'GeoPackage, Shapefile oder GeoJSON.',
-    incomplete: 'Das Projekt wird noch auf dieses Telefon geladen. Ein jetzt erstelltes PDF ist unvollständig.',
+    incomplete:
+      'Das Projekt wird noch auf dieses Telefon geladen. Ein jetzt erstelltes PDF ist unvollständig.',
     working: 'PDF wird erstellt',
     workingHint: 'Bitte geöffnet lassen. Viele Fotos brauchen etwas Zeit.',
     failed: 'Das PDF wurde nicht erstellt',

@@ -3,7 +3,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Divider, ListRow, SectionHeading, Sheet, showErrorToast } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Divider,
+  ListRow,
+  SectionHeading,
+  Sheet,
+  showErrorToast,
+} from '@/components/ui';
 import type { ExportJob } from '@/db/types';
 import type { Period } from '@/domain/period';
 import { useCurrentProject } from '@/hooks/useCurrentProject';

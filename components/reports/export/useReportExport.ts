@@ -6,7 +6,11 @@ import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDevice, useUserServices } from '@/hooks/useServices';
 import { useCurrentUser } from '@/hooks/useSession';
-import { exportReport, type ReportFormat, type ReportRequest } from '@/services/export/exportReport';
+import {
+  exportReport,
+  type ReportFormat,
+  type ReportRequest,
+} from '@/services/export/exportReport';
 
 import type { CaptureRequest } from './PrintedCharts';
 
