@@ -1,0 +1,1 @@
+export { GisExportScreen as default } from '@/components/gis/GisExportScreen';

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, ListSkeleton, Screen, ScreenScroll, StackHeader } from '@/components/ui';
+import { useImport } from '@/hooks/useImports';
+import type { ImportDetail } from '@/services/api/generated';
+
+import { CrsStep, FailedStep, RunningStep } from './AnalysisSteps';
+import { OptionsStep } from './OptionsStep';
+import { PreviewStep } from './PreviewStep';
+import { AppliedStep, UndoneStep } from './ResultSteps';
+
+/** After a failed attempt the import is ready again, and has the options that were tried. */
+function ReadySteps({ detail }: { detail: ImportDetail }) {
+  const [isConfiguring, setIsConfiguring] = useState(detail.error !== null);
+  const [layerIds, setLayerIds] = useState(
+    detail.options?.layerIds ??
+      detail.layers.filter((layer) => !layer.isAnnotation).map(({ id }) => id),
+  );
+  const layers = detail.layers.filter(({ id }) => layerIds.includes(id));
+
+  return isConfiguring ? (
+    <OptionsStep detail={detail} layers={layers} onBack={() => setIsConfiguring(false)} />
+  ) : (
+    <PreviewStep
+      detail={detail}
+      layerIds={layerIds}
+      onLayerIdsChange={setLayerIds}
+      onContinue={() => setIsConfiguring(true)}
+    />
+  );
+}
+
+const STEP_BY_STATE = {
+  running: RunningStep,
+  needs_crs: CrsStep,
+  failed: FailedStep,
+  ready: ReadySteps,
+  applied: AppliedStep,
+  undone: UndoneStep,
+};
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  const { importId } = useLocalSearchParams<{ importId: string }>();
+  const { data: detail, error, refetch } = useImport(importId);
+
+  if (detail) {
+    const Step = STEP_BY_STATE[detail.state];
+    return <Step key={detail.crs} detail={detail} />;
+  }
+  return (
+    <Screen>
+      <StackHeader title={t('gis.title')} />
+      <ScreenScroll>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { openProject, restartApp, setPhone } from '../support/phone';
+import { ADDRESS_TABLE, CABINET_TABLE, choosePlan, createGeoJsonPlan } from '../support/plans';
+import { expect, test } from '../support/screenshots';
+
+test('plan import and GIS export', async ({ openPhone, team, project, saveScreenshot, t }) => {
+  const page = await openPhone(team.manager);
+  const pressButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).last().click();
+  const saveWhenShown = async (text: string, name: string) => {
+    await expect(page.getByText(text).last()).toBeVisible();
+    await saveScreenshot(page, name);
+  };
+  await openProject(page, project, 'import');
+  await saveWhenShown(t('gis.list.heading'), 'gis-start');
+
+  await choosePlan(page, t('gis.list.choose'), ADDRESS_TABLE);
+  await saveWhenShown(t('gis.failed.title'), 'gis-failed');
+  await pressButton(t('gis.failed.otherFile'));
+
+  await choosePlan(page, t('gis.list.choose'), CABINET_TABLE);
+  await saveWhenShown('EPSG:25832', 'gis-needs-crs');
+  await pressButton(t('common.back'));
+
+  await choosePlan(
+    page,
+    t('gis.list.choose'),
+    createGeoJsonPlan(['Eichenweg', 'Parkstraße', 'Lindenallee']),
+  );
+  await saveWhenShown(t('gis.running.analyse'), 'gis-running');
+  await expect(page.getByTestId('map-line').last()).toBeAttached();
+  await saveScreenshot(page, 'gis-preview');
+  await pressButton(t('gis.skipped.show'));
+  await saveWhenShown(t('gis.skipReason.no_geometry'), 'gis-skipped');
+  await pressButton(t('common.close'));
+
+  await pressButton(t('common.continue'));
+  await page.getByLabel(t('gis.options.idColumn')).selectOption('code');
+  await saveWhenShown(t('gis.result.unchangedCount'), 'gis-options');
+  await pressButton(t('gis.options.submit', { count: 3 }));
+  await saveWhenShown(t('gis.result.title'), 'gis-applied');
+  await pressButton(t('gis.undo.action'));
+  await saveWhenShown(t('gis.undo.title'), 'gis-undo');
+  await pressButton(t('common.cancel'));
+  await pressButton(t('common.back'));
+  await saveWhenShown(t('gis.state.applied'), 'gis-list');
+  await setPhone(page, { network: 'none' });
+  await saveWhenShown(t('gis.list.offline'), 'gis-offline');
+
+  await setPhone(page, { network: 'wifi' });
+  await restartApp(page, `/projects/${project.id}/gis-export`);
+  await pressButton(t('gis.export.submit'));
+  await saveWhenShown(t('exportJob.downloadAndShare'), 'gis-export');
+});
