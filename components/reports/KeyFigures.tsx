@@ -57,9 +57,9 @@ export function KeyFigures({ figures, onSelect }: KeyFiguresProps) {
           role="button"
           aria-label={`${label}: ${value}, ${scope}`}
           onPress={() => onSelect(label, selection)}
-          className="flex-1 active:opacity-60"
+          className="shrink grow active:opacity-60"
         >
-          <View className={`grow ${index > 0 ? 'border-l border-border pl-3' : ''}`}>
+          <View className={`grow pr-1 ${index > 0 ? 'border-l border-border pl-3' : ''}`}>
             <Text variant="caption" color="muted" numberOfLines={1}>
               {label}
             </Text>

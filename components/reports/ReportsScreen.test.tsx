@@ -30,7 +30,7 @@ async function pressButton(name: string | RegExp) {
 
 async function exportPdf() {
   await pressButton(t('reports.export.open'));
-  await pressButton(/^PDF report/);
+  await pressButton(/PDF report/);
 }
 
 it('applies the chosen period to the built length', async () => {

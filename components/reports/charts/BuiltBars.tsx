@@ -55,7 +55,7 @@ export function BuiltBars({ packages, width, onSelect }: BuiltBarsProps) {
         role="button"
         aria-label={t('reports.built.barLabel', { name, built, planned })}
         onPress={() => onSelect?.(workPackage)}
-        className="items-center px-0.5 active:opacity-60"
+        className="items-center px-1 active:opacity-60"
         style={{ width: columnWidth }}
       >
         <Svg width={BAR_WIDTH} height={MAX_BAR_HEIGHT}>
