@@ -1,4 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { act } from 'react';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -36,3 +37,6 @@ jest.mock('sonner-native', () => ({
 }));
 
 beforeEach(() => jest.clearAllMocks());
+
+// On a cold cache, Jest transforms React Native's lazily loaded modules during a query's wait.
+configure({ asyncUtilTimeout: 20_000 });
