@@ -1,9 +1,15 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { z } from 'zod';
 
 import * as api from '@/services/api/generated';
+import { zImportComparison, zImportDetail } from '@/services/api/generated/zod.gen';
+import { validateResponse } from '@/services/api/responses';
 
 import { useCurrentProject } from './useCurrentProject';
 import { useServices, useUserServices } from './useServices';
+
+export type ImportDetail = z.output<typeof zImportDetail>;
+export type ImportLayer = ImportDetail['layers'][number];
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -28,13 +34,13 @@ export function useImport(importId: string) {
   const request = useImportRequest(importId);
   return useQuery({
     queryKey: ['imports', request.path.project_id, importId],
-    queryFn: async () => (await api.getImport(request)).data,
+    queryFn: async () => validateResponse(zImportDetail, (await api.getImport(request)).data),
     refetchInterval: ({ state }) => (state.data?.state === 'running' ? POLL_INTERVAL_MS : false),
   });
 }
 
 /** Choosing another coordinate system moves the geometry, so `crs` is part of the key. */
-export function useImportPreview({ id, crs }: api.ImportDetail) {
+export function useImportPreview({ id, crs }: ImportDetail) {
   const request = useImportRequest(id);
   return useQuery({
     queryKey: ['importPreview', id, crs],
@@ -43,7 +49,7 @@ export function useImportPreview({ id, crs }: api.ImportDetail) {
   });
 }
 
-export function useSkippedRows({ id, crs }: api.ImportDetail) {
+export function useSkippedRows({ id, crs }: ImportDetail) {
   const request = useImportRequest(id);
   return useInfiniteQuery({
     queryKey: ['skippedRows', id, crs],
@@ -59,7 +65,10 @@ export function useImportComparison(importId: string, options: api.ImportOptions
   const request = useImportRequest(importId);
   return useQuery({
     queryKey: ['importComparison', importId, options],
-    queryFn: async () => (await api.compareImport({ ...request, body: options })).data,
+    queryFn: async () => {
+      const { data } = await api.compareImport({ ...request, body: options });
+      return validateResponse(zImportComparison, data);
+    },
     enabled: Boolean(options.idColumn),
     gcTime: 0,
   });

@@ -13,8 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useImportActions } from '@/hooks/useImports';
-import type { ImportDetail } from '@/services/api/generated';
+import { useImportActions, type ImportDetail } from '@/hooks/useImports';
 
 import { CrsPicker, CrsSheet, type SelectedCrs } from './CrsPicker';
 import { describeProblem } from './describeProblem';

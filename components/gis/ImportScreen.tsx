@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, ListSkeleton, Screen, ScreenScroll, StackHeader } from '@/components/ui';
-import { useImport } from '@/hooks/useImports';
-import type { ImportDetail } from '@/services/api/generated';
+import { useImport, type ImportDetail } from '@/hooks/useImports';
 
 import { CrsStep, FailedStep, RunningStep } from './AnalysisSteps';
 import { OptionsStep } from './OptionsStep';

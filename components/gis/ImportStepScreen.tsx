@@ -14,9 +14,9 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
-import { useImportActions } from '@/hooks/useImports';
+import { useImportActions, type ImportDetail } from '@/hooks/useImports';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import type { ImportDetail, ImportState } from '@/services/api/generated';
+import type { ImportState } from '@/services/api/generated';
 
 const STEPS = ['read', 'check', 'import'] as const;
 const DISCARDABLE_STATES: ImportState[] = ['needs_crs', 'ready', 'failed'];

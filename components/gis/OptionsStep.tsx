@@ -2,11 +2,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, SelectField, TextField } from '@/components/ui';
-import { useImportActions, useImportComparison } from '@/hooks/useImports';
+import {
+  useImportActions,
+  useImportComparison,
+  type ImportDetail,
+  type ImportLayer,
+} from '@/hooks/useImports';
 import { useWorkPackages } from '@/hooks/useWork';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import type { ImportColumn, ImportDetail, ImportLayer } from '@/services/api/generated';
+import type { ImportColumn } from '@/services/api/generated';
 
 import { ChangeFigures } from './ChangeFigures';
 import { describeProblem } from './describeProblem';

@@ -15,8 +15,8 @@ import {
 import { geometrySchema } from '@/domain/geometry/validation';
 import type { MapFeature } from '@/domain/map/featureIndex';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useImportPreview } from '@/hooks/useImports';
-import type { ImportDetail, ImportPreviewFeature } from '@/services/api/generated';
+import { useImportPreview, type ImportDetail } from '@/hooks/useImports';
+import type { ImportPreviewFeature } from '@/services/api/generated';
 
 import { getLayerBounds, sumLayers } from './importLayers';
 

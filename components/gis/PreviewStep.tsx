@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, ListSection, SwitchRow } from '@/components/ui';
-import type { ImportDetail } from '@/services/api/generated';
+import type { ImportDetail } from '@/hooks/useImports';
 
 import { useCrsChange } from './AnalysisSteps';
 import { CrsSheet } from './CrsPicker';

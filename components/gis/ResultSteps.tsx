@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, confirmAction, EmptyState, showErrorToast } from '@/components/ui';
-import { useImportActions } from '@/hooks/useImports';
+import { useImportActions, type ImportDetail } from '@/hooks/useImports';
 import { useUserServices } from '@/hooks/useServices';
 import { i18n } from '@/i18n';
-import type { ImportDetail, ImportUndoResult } from '@/services/api/generated';
+import type { ImportUndoResult } from '@/services/api/generated';
 
 import { ChangeFigures } from './ChangeFigures';
 import { describeProblem } from './describeProblem';

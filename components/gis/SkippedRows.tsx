@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Banner, Divider, ErrorState, ListRow, ListSkeleton, Sheet } from '@/components/ui';
-import { useSkippedRows } from '@/hooks/useImports';
-import type { ImportDetail, SkippedRow } from '@/services/api/generated';
+import { useSkippedRows, type ImportDetail } from '@/hooks/useImports';
+import type { SkippedRow } from '@/services/api/generated';
 
 const SHOWN_ATTRIBUTE_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import type { ImportLayer } from '@/services/api/generated';
+import type { ImportLayer } from '@/hooks/useImports';
 
 import { getLayerBounds, listColumns, listIdColumns } from './importLayers';
 

@@ -1,6 +1,7 @@
 import { getPositionBounds } from '@/domain/geometry/bounds';
 import type { Bounds, Position } from '@/domain/geometry/types';
-import type { ImportColumn, ImportLayer } from '@/services/api/generated';
+import type { ImportLayer } from '@/hooks/useImports';
+import type { ImportColumn } from '@/services/api/generated';
 
 type TotalName = 'featureCount' | 'routeCount' | 'areaCount' | 'objectCount' | 'totalLengthM';
 

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { i18n } from '@/i18n';
 import { createTextSchema } from '@/i18n/validation';
-import type { ImportDetail, ImportLayer, ImportOptions } from '@/services/api/generated';
+import type { ImportDetail, ImportLayer } from '@/hooks/useImports';
+import type { ImportOptions } from '@/services/api/generated';
 
 import { listColumns, listIdColumns } from './importLayers';
 

@@ -1,3 +1,4 @@
+import { getEnvironment } from '../support/environment';
 import { openProject, restartApp, setPhone } from '../support/phone';
 import { ADDRESS_TABLE, CABINET_TABLE, choosePlan, createGeoJsonPlan } from '../support/plans';
 import { expect, test } from '../support/screenshots';
@@ -21,12 +22,19 @@ test('plan import and GIS export', async ({ openPhone, team, project, saveScreen
   await saveWhenShown('EPSG:25832', 'gis-needs-crs');
   await pressButton(t('common.back'));
 
+  // A small file is read too quickly to photograph, so its state is held at "running".
+  await page.route(`${getEnvironment().apiUrl}/projects/*/imports/*`, async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), state: 'running', progress: 40 };
+    await route.fulfill({ response, json });
+  });
   await choosePlan(
     page,
     t('gis.list.choose'),
     createGeoJsonPlan(['Eichenweg', 'Parkstraße', 'Lindenallee']),
   );
   await saveWhenShown(t('gis.running.analyse'), 'gis-running');
+  await page.unrouteAll({ behavior: 'wait' });
   await expect(page.getByTestId('map-line').last()).toBeAttached();
   await saveScreenshot(page, 'gis-preview');
   await pressButton(t('gis.skipped.show'));

@@ -1,7 +1,7 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, model_validator
+from pydantic import Field, model_validator
 
 from trenchline.features.schemas import AttributeValue, Geometry
 from trenchline.imports import limits
@@ -12,12 +12,6 @@ from trenchline.schemas import Name, Schema, Text, Timestamp
 # West, south, east, north.
 BoundingBox = Annotated[list[float], Field(min_length=4, max_length=4)]
 ColumnName = Annotated[Text, Field(max_length=limits.MAX_ATTRIBUTE_CHARACTER_COUNT)]
-
-
-class ResponseSchema(Schema):
-    """A response always has its defaulted fields, so OpenAPI marks them as required."""
-
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
 
 
 class CoordinateSystem(Schema):
@@ -68,7 +62,7 @@ class ImportProblem(Schema):
     parameters: dict[str, str | int | float]
 
 
-class ImportTotals(ResponseSchema):
+class ImportTotals(Schema):
     row_count: int = 0
     feature_count: int = 0
     route_count: int = 0
@@ -95,7 +89,7 @@ class ImportLayer(ImportTotals):
 
 
 class ImportAnalysis(ImportTotals):
-    layers: list[ImportLayer] = Field(default_factory=list)
+    layers: list[ImportLayer] = Field(default=[])
     skipped_counts: dict[str, int] = Field(default_factory=dict, description="By SkipReason.")
     source_bounds: BoundingBox | None = Field(
         default=None, description="In the file's own units, while the state is needs_crs."
@@ -111,7 +105,7 @@ class ImportApplyResult(Schema):
     task_count: int
 
 
-class ImportComparison(ResponseSchema):
+class ImportComparison(Schema):
     """What applying would do. The counts are 0 if `error` is set."""
 
     created_count: int = 0
