@@ -9,6 +9,8 @@ export const errors: Translation<typeof english> = {
   file_damaged: 'Die Datei auf diesem Telefon fehlt oder ist beschädigt.',
   server_error: 'Der Server hat gerade ein Problem.',
   service_unavailable: 'Der Server ist gerade nicht verfügbar.',
+  project_busy:
+    'In dieses Projekt wird gerade ein Plan importiert. Versuchen Sie es in einigen Minuten erneut.',
   rate_limited: 'Zu viele Versuche. Warten Sie einige Minuten und versuchen Sie es dann erneut.',
   invalid_credentials: 'E-Mail oder Passwort ist nicht richtig.',
   wrong_password: 'Ihr aktuelles Passwort ist nicht richtig.',

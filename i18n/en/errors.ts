@@ -6,6 +6,7 @@ export const errors = {
   file_damaged: 'The file on this phone is missing or damaged.',
   server_error: 'The server has a problem right now.',
   service_unavailable: 'The server is not available right now.',
+  project_busy: 'A plan is being imported into this project. Try again in a few minutes.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   invalid_credentials: 'Email or password is not correct.',
   wrong_password: 'Your current password is not correct.',

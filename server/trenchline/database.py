@@ -3,6 +3,7 @@ from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
+from hashlib import blake2b
 from typing import Any
 from uuid import UUID
 
@@ -29,6 +30,8 @@ from trenchline.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 30
+# JIT compilation of the wide sync queries takes longer than running them.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 
 class Base(DeclarativeBase):
@@ -60,7 +63,7 @@ def get_engine() -> Engine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 
@@ -83,6 +86,11 @@ def run_after_commit(session: Session, key: object, callback: Callable[[], None]
     A later callback with an equal `key` replaces the earlier one.
     """
     session.info.setdefault("commit_callbacks", {})[key] = callback
+
+
+def get_advisory_lock_key(row_id: UUID) -> int:
+    """Fold the 128 bits of an id into the signed 64 bits of a PostgreSQL advisory lock."""
+    return int.from_bytes(blake2b(row_id.bytes, digest_size=8).digest(), signed=True)
 
 
 def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:

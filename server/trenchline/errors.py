@@ -82,6 +82,13 @@ class ServiceUnavailableError(ApiError):
     code = "service_unavailable"
 
 
+class ProjectBusyError(ServiceUnavailableError):
+    code = "project_busy"
+
+    def __init__(self, project_id: UUID) -> None:
+        super().__init__(f"An import is writing to project {project_id}. Retry later.")
+
+
 def _describe_detail(detail: Mapping[str, Any]) -> str:
     location = ".".join(str(part) for part in detail["loc"]) or "body"
     return f"{location[:MAX_LOCATION_LENGTH]}: {detail['msg']}"

@@ -11,12 +11,12 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from trenchline.database import open_transaction
+from trenchline.database import get_advisory_lock_key, open_transaction
 
 
 def try_lock_job(session: Session, job_id: UUID) -> bool:
     """Take the lock until the transaction of `session` ends, unless another holds it."""
-    key = func.hashtextextended(str(job_id), 0)
+    key = get_advisory_lock_key(job_id)
     return bool(session.scalar(select(func.pg_try_advisory_xact_lock(key))))
 
 

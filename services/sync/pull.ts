@@ -71,7 +71,7 @@ export async function pullRows(
       if (!state) return;
       const { data } = await getSyncPage({
         client,
-        path: { projectId },
+        path: { project_id: projectId },
         query: { since: state.cursor },
       });
       const page = validateResponse(pageSchema, data);
@@ -106,7 +106,7 @@ export async function pullHistory(
     if (!state || state.historySyncedCursor === state.cursor) return;
     const { data } = await getHistoryPage({
       client,
-      path: { projectId },
+      path: { project_id: projectId },
       query: { since: state.historyCursor },
     });
     const { cursor, hasMore, entries } = validateResponse(historyPageSchema, data);

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from contextlib import nullcontext
 from uuid import UUID
 
 import pytest
@@ -84,7 +85,7 @@ def test_project_without_features_fails(other_project_device: Device) -> None:
     assert create_finished_export(other_project_device)["errorCode"] == "no_features"
 
 
-def test_export_succeeds_on_retry_after_a_passing_error(manager_device: Device) -> None:
+def test_export_succeeds_on_retry_after_a_transient_error(manager_device: Device) -> None:
     with pytest.MonkeyPatch.context() as monkeypatch:
         replace_builder(monkeypatch, raise_disk_error)
         export = create_finished_export(manager_device)
@@ -92,7 +93,7 @@ def test_export_succeeds_on_retry_after_a_passing_error(manager_device: Device) 
     assert run_worker(manager_device, export)["state"] == "done"
 
 
-def test_lasting_error_fails_the_export(
+def test_persistent_error_fails_the_export(
     manager_device: Device, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     replace_builder(monkeypatch, raise_disk_error)
@@ -104,7 +105,7 @@ def test_lasting_error_fails_the_export(
     assert (export["state"], export["errorCode"]) == ("failed", "internal_error")
 
 
-def test_export_that_keeps_ending_its_worker_fails(
+def test_export_that_repeatedly_kills_its_worker_fails(
     manager_device: Device, monkeypatch: pytest.MonkeyPatch
 ) -> None:
     replace_builder(monkeypatch, exit_worker)
@@ -116,7 +117,7 @@ def test_export_that_keeps_ending_its_worker_fails(
     assert run_worker(manager_device, export)["errorCode"] == "interrupted"
 
 
-def test_export_held_by_another_worker_is_left_alone(manager_device: Device) -> None:
+def test_export_held_by_another_worker_is_skipped(manager_device: Device) -> None:
     export = manager_device.create("export")
 
     with hold_job_lock(UUID(export["id"])):
@@ -151,3 +152,22 @@ def test_export_deleted_while_running_leaves_no_document(
     runner.run_export(UUID(export["id"]))
 
     assert manager_device.pull_rows("document") == []
+
+
+def test_attempt_that_lost_its_job_lock_does_not_replace_the_next_attempt(
+    manager_device: Device, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(runner, "hold_job_lock", lambda _export_id: nullcontext(True))
+
+    def build(job: ExportJob) -> None:
+        if job.export.attempt_count == 1:
+            runner.run_export(job.export.id)
+            job.output_path.parent.mkdir()
+        job.output_path.write_text(f"attempt {job.export.attempt_count}")
+
+    replace_builder(monkeypatch, build)
+
+    export = create_finished_export(manager_device)
+
+    assert download_export(manager_device, export) == b"attempt 2"
+    assert len(manager_device.pull_rows("document")) == 1

@@ -3,14 +3,15 @@ from typing import Any
 from uuid import UUID
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import Session
 
 from tests.device import Device
 from tests.imports.factories import ImportClient, build_geojson, build_route, start_import
 from trenchline.clock import get_current_time
 from trenchline.database import open_transaction
 from trenchline.imports import runner
-from trenchline.imports.models import Import
+from trenchline.imports.models import Import, ImportStep
 from trenchline.job_locks import hold_job_lock
 
 
@@ -24,7 +25,7 @@ def update_import(plan_import: ImportClient, **values: Any) -> None:
         session.execute(update(Import).where(Import.id == UUID(plan_import.id)).values(**values))
 
 
-def test_import_held_by_another_worker_is_left_alone(running_import: ImportClient) -> None:
+def test_import_held_by_another_worker_is_skipped(running_import: ImportClient) -> None:
     with hold_job_lock(UUID(running_import.id)):
         assert running_import.run_worker()["state"] == "running"
 
@@ -82,3 +83,14 @@ def test_expiry_removes_only_unapplied_imports(
     runner.remove_expired_imports()
 
     assert [item["id"] for item in manager_device.get("imports").json()] == [applied_import.id]
+
+
+def test_import_resumes_after_a_lost_database_connection(running_import: ImportClient) -> None:
+    def terminate_connection(session: Session, *_arguments: object) -> None:
+        session.execute(select(func.pg_terminate_backend(func.pg_backend_pid())))
+
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setitem(runner._FUNCTION_BY_STEP, ImportStep.ANALYSE, terminate_connection)
+        running_import.run_worker()
+
+    assert running_import.run_worker()["state"] == "ready"

@@ -1,9 +1,11 @@
+import pytest
 from fastapi.testclient import TestClient
 
 from tests.accounts.factories import get_bearer_headers, post_magic_code
-from tests.device import Device
+from tests.device import Device, get_error
 from tests.factories import get_auth_headers
 from tests.mail.mailbox import Mailbox, extract_code
+from trenchline.accounts import rate_limits
 
 
 def test_invitation_link_signs_in_and_activates_membership(
@@ -47,3 +49,15 @@ def test_removing_member_cancels_unsent_invitation(
     manager_device.delete("membership", membership)
 
     assert mailbox.deliver_messages(membership["email"]) == []
+
+
+def test_invitation_beyond_rate_limit_is_rejected_in_every_project(
+    manager_device: Device, other_project_device: Device, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(rate_limits, "MAX_INVITATION_COUNT", 1)
+    manager_device.create("membership")
+
+    response = other_project_device.send(other_project_device.build_create("membership"))
+
+    assert get_error(response) == (429, "rate_limited")
+    assert len(other_project_device.pull_rows("membership")) == 1

@@ -3,6 +3,7 @@
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
@@ -13,6 +14,7 @@ from trenchline.accounts.models import RateLimitWindow
 from trenchline.clock import get_current_time
 
 WINDOW_DURATION = timedelta(minutes=15)
+MAX_INVITATION_COUNT = 200
 
 
 @dataclass(frozen=True)
@@ -46,8 +48,12 @@ def get_failed_password_change_limits(email: str) -> list[RateLimit]:
     return [RateLimit("failed_password_changes_per_email", email, 10)]
 
 
-def get_resend_limits(email: str) -> list[RateLimit]:
-    return [RateLimit("resent_invitations_per_email", email, 5)]
+def get_invitation_limits(inviter_id: UUID) -> list[RateLimit]:
+    return [RateLimit("invitations_per_inviter", str(inviter_id), MAX_INVITATION_COUNT)]
+
+
+def get_resend_limits(inviter_id: UUID, email: str) -> list[RateLimit]:
+    return [RateLimit("resent_invitations_per_email", email, 5), *get_invitation_limits(inviter_id)]
 
 
 def check_limits(session: Session, limits: list[RateLimit]) -> None:
@@ -60,7 +66,7 @@ def check_limits(session: Session, limits: list[RateLimit]) -> None:
 
 
 def consume_limits(session: Session, limits: list[RateLimit]) -> None:
-    """Count one event, and raise if it exceeds a limit. The rollback then uncounts it."""
+    """Count one event, and raise if it exceeds a limit."""
     for limit in limits:
         window = _increment_window(session, limit)
         if window.event_count > limit.max_event_count:

@@ -10,7 +10,7 @@ from trenchline.database import open_transaction
 from trenchline.documents.models import Folder
 from trenchline.exports.file_names import sanitize_name
 from trenchline.exports.models import Export, ExportState
-from trenchline.exports.service import lock_export
+from trenchline.exports.service import lock_attempt
 from trenchline.files.generated import create_document_for_file, store_generated_file
 from trenchline.memberships.models import Membership, Role
 from trenchline.projects.models import Project
@@ -24,7 +24,7 @@ def store_result(export: Export, output_path: Path, suffix: str) -> None:
         output_path, project_id=export.project_id, user_id=export.created_by, name=name
     )
     with open_transaction() as session:
-        locked = lock_export(session, export.id)
+        locked = lock_attempt(session, export)
         if locked is None:
             return
         project, export = locked

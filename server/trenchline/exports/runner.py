@@ -2,10 +2,9 @@
 
 import logging
 import shutil
-from collections.abc import Iterator
-from contextlib import contextmanager
 from functools import partial
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from uuid import UUID
 
 from celery.exceptions import SoftTimeLimitExceeded
@@ -17,7 +16,7 @@ from trenchline.exports.formats import FORMAT_BY_KIND
 from trenchline.exports.jobs import ExportJob
 from trenchline.exports.models import Export, ExportState
 from trenchline.exports.results import store_result
-from trenchline.exports.service import RUN_TASK_NAME, lock_export
+from trenchline.exports.service import RUN_TASK_NAME, lock_attempt, lock_export
 from trenchline.job_locks import hold_job_lock
 from trenchline.jobs import enqueue_after_commit
 from trenchline.settings import get_settings
@@ -36,9 +35,9 @@ def run_export(export_id: UUID) -> None:
     with hold_job_lock(export_id) as is_locked:
         if not is_locked:
             return
-        with _open_work_directory(export_id) as directory:
+        with _create_work_directory(export_id) as directory:
             if export := _begin_attempt(export_id):
-                _attempt_export(export, directory)
+                _attempt_export(export, Path(directory))
 
 
 def requeue_unfinished_exports() -> None:
@@ -57,26 +56,23 @@ def _attempt_export(export: Export, directory: Path) -> None:
         store_result(export, output_path, export_format.suffix)
     except ExportError as error:
         logger.info("Export %s failed: %s", export.id, error)
-        _store_failure(export.id, error.code)
+        _store_failure(export, error.code)
     except SoftTimeLimitExceeded:
-        _store_failure(export.id, ExportErrorCode.TIME_LIMIT_EXCEEDED)
+        _store_failure(export, ExportErrorCode.TIME_LIMIT_EXCEEDED)
     except Exception:
-        # The cause may pass, as a full disk or a database restart does; the scheduler retries.
+        # The cause may be transient, such as a full disk or a database restart.
         logger.exception("Attempt %d of export %s failed", export.attempt_count, export.id)
         if export.attempt_count >= MAX_ATTEMPT_COUNT:
-            _store_failure(export.id, ExportErrorCode.INTERNAL_ERROR)
+            _store_failure(export, ExportErrorCode.INTERNAL_ERROR)
 
 
-@contextmanager
-def _open_work_directory(export_id: UUID) -> Iterator[Path]:
-    """The path depends only on the id, so an attempt removes what a killed one left behind."""
-    directory = get_settings().files_directory / "exports" / export_id.hex
-    shutil.rmtree(directory, ignore_errors=True)
-    directory.mkdir(parents=True)
-    try:
-        yield directory
-    finally:
-        shutil.rmtree(directory)
+def _create_work_directory(export_id: UUID) -> TemporaryDirectory[str]:
+    """Create this attempt's directory, and remove those that killed attempts left behind."""
+    parent = get_settings().files_directory / "exports"
+    parent.mkdir(parents=True, exist_ok=True)
+    for abandoned_directory in parent.glob(f"{export_id.hex}*"):
+        shutil.rmtree(abandoned_directory, ignore_errors=True)
+    return TemporaryDirectory(prefix=export_id.hex, dir=parent)
 
 
 def _begin_attempt(export_id: UUID) -> Export | None:
@@ -101,14 +97,14 @@ def _store_progress(export: Export, progress: int) -> None:
         return
     export.progress = progress
     with open_transaction() as session:
-        if locked := lock_export(session, export.id):
+        if locked := lock_attempt(session, export):
             locked.export.progress = progress
             record_change(locked.project, locked.export)
 
 
-def _store_failure(export_id: UUID, error_code: ExportErrorCode) -> None:
+def _store_failure(export: Export, error_code: ExportErrorCode) -> None:
     with open_transaction() as session:
-        if locked := lock_export(session, export_id):
+        if locked := lock_attempt(session, export):
             locked.export.state = ExportState.FAILED
             locked.export.error_code = error_code
             record_change(locked.project, locked.export)

@@ -45,6 +45,17 @@ def create_export(changes: ChangeSet, values: Values) -> Export:
 def lock_export(session: Session, export_id: UUID) -> LockedExport | None:
     """Lock the export's project. Return None if the export or the project has been deleted."""
     project_id = session.scalar(select(Export.project_id).where(Export.id == export_id))
-    project = lock_project_if_exists(session, project_id) if project_id else None
+    if project_id is None:
+        return None
+    project = lock_project_if_exists(session, project_id, wait_for_import=True)
     export = session.get(Export, export_id)
     return LockedExport(project, export) if project and export else None
+
+
+def lock_attempt(session: Session, attempt: Export) -> LockedExport | None:
+    """Like `lock_export`, but also return None if a later attempt has started.
+
+    A database restart releases the job lock of a worker that is still running.
+    """
+    locked = lock_export(session, attempt.id)
+    return locked if locked and locked.export.attempt_count == attempt.attempt_count else None

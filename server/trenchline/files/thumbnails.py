@@ -36,7 +36,7 @@ def generate_thumbnail(file_id: UUID) -> None:
     is_written = _write_thumbnail(file_id)
 
     with open_transaction() as session:
-        if project := lock_project_if_exists(session, project_id):
+        if project := lock_project_if_exists(session, project_id, wait_for_import=True):
             file = session.get_one(File, file_id, with_for_update=True)
             file.thumbnail_state = ThumbnailState.READY if is_written else ThumbnailState.NONE
             update_documents(session, project, file)

@@ -27,7 +27,7 @@ from trenchline.imports.matching import Matches, get_part_value, match_parts
 from trenchline.imports.models import Import, ImportPart, ImportState
 from trenchline.imports.schemas import ImportApplyResult, ImportOptions
 from trenchline.sync.change_set import ChangeSet
-from trenchline.sync.changes import advance_cursor, lock_project
+from trenchline.sync.changes import advance_cursor, lock_project_for_import
 from trenchline.sync.columns import ProjectRow
 from trenchline.work.models import Task, TaskStatus, WorkPackage
 
@@ -41,7 +41,7 @@ def apply_import(
 ) -> ImportState:
     options = ImportOptions.model_validate(plan_import.options)
     changes = ChangeSet(
-        session, lock_project(session, plan_import.project_id), plan_import.requested_by
+        session, lock_project_for_import(session, plan_import.project_id), plan_import.requested_by
     )
     work_package_id = _resolve_work_package(changes, options)
     matches = match_parts(session, plan_import, options)

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from celery.exceptions import SoftTimeLimitExceeded
 from sqlalchemy import delete, select, update
+from sqlalchemy.exc import OperationalError
 
 from trenchline.clock import get_current_time
 from trenchline.database import open_transaction
@@ -50,6 +51,8 @@ def run_import(import_id: UUID) -> None:
             _store_failure(import_id, error)
         except SoftTimeLimitExceeded:
             _store_failure(import_id, _create_time_limit_error())
+        except OperationalError as error:
+            logger.warning("Leaving import %s to the scheduler: %s", import_id, error)
         except Exception as error:
             logger.exception("Import %s failed", import_id)
             _store_failure(

@@ -8,7 +8,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session, defer
 
 from trenchline.clock import get_current_time
-from trenchline.errors import ApiError, NotFoundError, PermissionDeniedError, ValidationFailedError
+from trenchline.errors import ApiError, NotFoundError, ValidationFailedError
 from trenchline.files.access import get_readable_file
 from trenchline.files.errors import UnknownFileError
 from trenchline.gis.crs import get_crs_code, require_crs
@@ -29,8 +29,7 @@ from trenchline.imports.schemas import (
 from trenchline.imports.undo import plan_undo
 from trenchline.job_locks import try_lock_job
 from trenchline.jobs import enqueue_after_commit
-from trenchline.memberships.access import require_membership
-from trenchline.memberships.models import Role
+from trenchline.memberships.access import require_manager
 
 MAX_LISTED_IMPORT_COUNT = 200
 # Without Redis or a worker nothing else would end the wait.
@@ -50,7 +49,7 @@ def build_detail(plan_import: Import) -> ImportDetail:
 
 
 def create_import(session: Session, project_id: UUID, user_id: UUID, body: ImportCreate) -> Import:
-    _require_manager(session, project_id, user_id)
+    require_manager(session, project_id, user_id)
     if body.id and session.get(Import, body.id):
         return get_import(session, project_id, body.id, user_id)
     file = get_readable_file(session, body.file_id, user_id)
@@ -72,7 +71,7 @@ def create_import(session: Session, project_id: UUID, user_id: UUID, body: Impor
 
 
 def list_imports(session: Session, project_id: UUID, user_id: UUID) -> Sequence[Import]:
-    _require_manager(session, project_id, user_id)
+    require_manager(session, project_id, user_id)
     plan_imports = session.scalars(
         select(Import)
         .where(Import.project_id == project_id)
@@ -86,7 +85,7 @@ def list_imports(session: Session, project_id: UUID, user_id: UUID) -> Sequence[
 
 
 def get_import(session: Session, project_id: UUID, import_id: UUID, user_id: UUID) -> Import:
-    _require_manager(session, project_id, user_id)
+    require_manager(session, project_id, user_id)
     plan_import = session.get(Import, import_id)
     if plan_import is None or plan_import.project_id != project_id:
         raise NotFoundError(f"Import {import_id} does not exist in project {project_id}.")
@@ -155,12 +154,6 @@ def request_undo(session: Session, plan_import: Import, user_id: UUID) -> None:
         return
     _require_state(plan_import, ImportState.APPLIED)
     _start_step(session, plan_import, ImportStep.UNDO, user_id)
-
-
-def _require_manager(session: Session, project_id: UUID, user_id: UUID) -> None:
-    role = require_membership(session, project_id, user_id).role
-    if role != Role.MANAGER:
-        raise PermissionDeniedError(f"Role {role} may not use imports.")
 
 
 def _lock_import(session: Session, plan_import: Import) -> None:

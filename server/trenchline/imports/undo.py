@@ -19,7 +19,7 @@ from trenchline.imports.schemas import ImportUndoResult
 from trenchline.reports.models import FieldReport
 from trenchline.scans.models import Scan
 from trenchline.sync.change_set import ChangeSet
-from trenchline.sync.changes import lock_project
+from trenchline.sync.changes import lock_project_for_import
 from trenchline.work.models import Comment, Task, TaskStatus, WorkPackage
 
 
@@ -81,7 +81,7 @@ def undo_import(
     session: Session, plan_import: Import, report_progress: ReportProgress
 ) -> ImportState:
     changes = ChangeSet(
-        session, lock_project(session, plan_import.project_id), plan_import.requested_by
+        session, lock_project_for_import(session, plan_import.project_id), plan_import.requested_by
     )
     undo_plan = plan_undo(session, plan_import)
     report_progress(20)

@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from trenchline.errors import MembershipRequiredError
-from trenchline.memberships.models import Membership, MembershipState
+from trenchline.errors import MembershipRequiredError, PermissionDeniedError
+from trenchline.memberships.models import Membership, MembershipState, Role
 
 
 def find_active_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership | None:
@@ -23,3 +23,9 @@ def require_membership(session: Session, project_id: UUID, user_id: UUID) -> Mem
     if membership is None:
         raise MembershipRequiredError(project_id)
     return membership
+
+
+def require_manager(session: Session, project_id: UUID, user_id: UUID) -> None:
+    role = require_membership(session, project_id, user_id).role
+    if role is not Role.MANAGER:
+        raise PermissionDeniedError(f"The request requires role manager; the caller has {role}.")

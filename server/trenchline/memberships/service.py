@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from trenchline.accounts import rate_limits
 from trenchline.accounts.service import get_or_create_user, get_user
 from trenchline.errors import ApiError
 from trenchline.mail.service import queue_invitation
@@ -28,6 +29,7 @@ def invite_member(changes: ChangeSet, values: Values) -> Membership:
     is_member = (Membership.project_id == changes.project.id) & (Membership.email == email)
     if session.scalar(select(exists().where(is_member))):
         raise AlreadyMemberError(f"payload.invitedEmail: {email} is already a member")
+    rate_limits.consume_limits(session, rate_limits.get_invitation_limits(changes.user_id))
 
     user = get_or_create_user(session, email)
     # The lock orders this against the first sign-in, which activates pending invitations.

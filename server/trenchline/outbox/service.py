@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 
 from trenchline.bulk_insert import insert_rows
 from trenchline.database import match_any, match_without_index, open_transaction
-from trenchline.errors import ApiError, MembershipRequiredError
+from trenchline.errors import ApiError, MembershipRequiredError, ProjectBusyError
 from trenchline.memberships.access import find_active_membership
 from trenchline.outbox.applier import ItemApplier
 from trenchline.outbox.errors import AlreadyExistsError
@@ -55,7 +55,10 @@ def apply_items(user_id: UUID, raw_items: Sequence[object]) -> list[ItemResult]:
 
     for _, group in groupby(items, key=lambda index: _get_transaction_key(items[index])):
         indexes = list(group)
-        group_results = _apply_with_retry(user_id, [items[index] for index in indexes])
+        try:
+            group_results = _apply_with_retry(user_id, [items[index] for index in indexes])
+        except ProjectBusyError as error:
+            group_results = [ItemResult.from_error(items[index].id, error) for index in indexes]
         results.update(zip(indexes, group_results, strict=True))
     return [results[index] for index in range(len(raw_items))]
 

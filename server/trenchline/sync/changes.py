@@ -8,10 +8,11 @@ takes a number of its own, so a page can end inside a large transaction.
 from typing import Protocol
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from trenchline.database import run_after_commit
-from trenchline.errors import MembershipRequiredError
+from trenchline.database import get_advisory_lock_key, run_after_commit
+from trenchline.errors import MembershipRequiredError, ProjectBusyError
 from trenchline.live.publisher import publish_project_change
 from trenchline.projects.models import Project
 
@@ -28,8 +29,22 @@ def lock_project(session: Session, project_id: UUID) -> Project:
     return project
 
 
-def lock_project_if_exists(session: Session, project_id: UUID) -> Project | None:
+def lock_project_for_import(session: Session, project_id: UUID) -> Project:
+    """Lock the project for a transaction that may take minutes."""
+    session.execute(select(func.pg_advisory_xact_lock(get_advisory_lock_key(project_id))))
+    return lock_project(session, project_id)
+
+
+def lock_project_if_exists(
+    session: Session, project_id: UUID, *, wait_for_import: bool = False
+) -> Project | None:
+    """Raise ProjectBusyError while an import holds the lock. Only a worker may wait for one.
+
+    Waiting requests would occupy the threads and connections that other projects need.
+    """
     session.flush()
+    if not wait_for_import:
+        _require_no_import(session, project_id)
     project = session.get(
         Project, project_id, with_for_update={"key_share": True}, populate_existing=True
     )
@@ -48,6 +63,12 @@ def advance_cursor(project: Project, row_count: int = 1) -> range:
 def record_change(project: Project, row: SequencedRow) -> None:
     """Include `row` in the next pull, leaving its version unchanged."""
     row.change_sequence = advance_cursor(project).start
+
+
+def _require_no_import(session: Session, project_id: UUID) -> None:
+    try_lock = func.pg_try_advisory_xact_lock_shared(get_advisory_lock_key(project_id))
+    if not session.scalar(select(try_lock)):
+        raise ProjectBusyError(project_id)
 
 
 def _publish_after_commit(session: Session, project: Project) -> None:

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Request, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from trenchline.authentication import CurrentUserId
 from trenchline.compression import create_json_response
@@ -14,27 +14,26 @@ MAX_PAGE_ROW_COUNT = 10_000
 
 router = APIRouter(tags=["sync"])
 
-ProjectId = Annotated[UUID, Path(alias="projectId")]
 Since = Annotated[int, Query(ge=0, description="The previous page's `cursor`.")]
 Limit = Annotated[int, Query(ge=1, le=MAX_PAGE_ROW_COUNT, description="Maximum rows per page.")]
 
 
-@router.get("/projects/{projectId}/sync", response_model=SyncPage)
+@router.get("/projects/{project_id}/sync", response_model=SyncPage)
 def get_sync_page(
     request: Request,
     user_id: CurrentUserId,
-    project_id: ProjectId,
+    project_id: UUID,
     since: Since = 0,
     limit: Limit = DEFAULT_PAGE_ROW_COUNT,
 ) -> Response:
     return create_json_response(request, read_sync_page(project_id, user_id, since, limit))
 
 
-@router.get("/projects/{projectId}/history", response_model=HistoryPage)
+@router.get("/projects/{project_id}/history", response_model=HistoryPage)
 def get_history_page(
     request: Request,
     user_id: CurrentUserId,
-    project_id: ProjectId,
+    project_id: UUID,
     since: Since = 0,
     limit: Limit = DEFAULT_PAGE_ROW_COUNT,
 ) -> Response:
