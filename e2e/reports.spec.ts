@@ -137,3 +137,13 @@ test('a route that lacks evidence opens on the map with its gap', async ({
 
   await expect(page.getByRole('region', { name: 'Birkenweg' })).toContainText(/Gap at 45–155\sm/);
 });
+
+test('a status in the chart opens its tasks in the Work tab', async ({ openPhone, team, project }) => {
+  const page = await openPhone(team.field);
+  await openProject(page, project, 'reports');
+
+  await pressButton(page, 'Done: 1');
+
+  await expect(page).toHaveURL(/\/work\?.*status=done/);
+  await expect(page.getByRole('button', { name: /Lay duct/ })).toBeVisible();
+});

@@ -6,7 +6,7 @@ export const pdf: Translation<typeof english> = {
   fileName: 'Bericht {{project}} {{days}}',
   created: 'Erstellt mit Trenchline von {{name}}, {{time}}',
   scope:
-    'Zahlen, Diagramme und Tabellen zeigen den Stand vom {{day}}, sofern sie nicht den Zeitraum nennen.',
+    'Zahlen, Diagramme und Tabellen zeigen den Stand vom {{day}}, sofern sie nicht den Zeitraum nennen. „Dokumentiert“ ist der Anteil der gebauten Länge mit Foto oder Scan.',
   builtInPeriod: 'Gebaut im Zeitraum',
   builtInTotal: 'Gebaut insgesamt',
   documented: 'Dokumentiert',

@@ -83,7 +83,9 @@ function renderReport(
         ${row.map((photo) => renderPhoto(photo, content, formatter))}
       </div>`,
   );
-  const routeName = report.taskId && content.routeNames.get(report.featureId ?? '');
+  const { subjectName, featureId } = report;
+  const routeName = content.routeNames.get(featureId ?? '') ?? '';
+  const title = joinDetails([subjectName, !subjectName.includes(routeName) && routeName]);
   const origin = joinDetails([
     getUserName(content, report.authorId),
     formatter.formatDateTime(report.capturedAt),
@@ -92,7 +94,7 @@ function renderReport(
   return html`<article>
     <div class="unbroken">
       <div class="row">
-        <h3>${joinDetails([report.subjectName, routeName ?? null])}</h3>
+        <h3>${title}</h3>
         ${renderStatus(report.reviewState)}
       </div>
       <small>${origin}</small>
