@@ -26,12 +26,17 @@ function getPublicHost(): string {
   return process.env.TRENCHLINE_DEV_HOST ?? networkAddress?.address ?? '127.0.0.1';
 }
 
-function startExpo(name: string, args: string[], environment: Record<string, string>) {
+function startExpo(
+  name: string,
+  projectRoot: string,
+  args: string[],
+  environment: Record<string, string>,
+) {
   return startProcess({
     name,
     command: process.execPath,
     args: [require.resolve('expo/bin/cli'), 'start', ...args],
-    cwd: ROOT_DIRECTORY,
+    cwd: projectRoot,
     // Offline mode skips Expo's account and version look-ups, which the app does not need.
     env: { ...process.env, BROWSER: 'none', EXPO_OFFLINE: '1', ...environment },
     writeLog: console.log,
@@ -77,13 +82,18 @@ async function startDevelopment() {
     corsOrigins: [`http://localhost:${PORTS.preview}`, `http://127.0.0.1:${PORTS.preview}`],
     writeLog: console.log,
   });
-  const metro = startExpo('phone', ['--dev-client', `--port=${PORTS.metro}`], {
+  const metro = startExpo('phone', ROOT_DIRECTORY, ['--dev-client', `--port=${PORTS.metro}`], {
     EXPO_PUBLIC_API_URL: `http://${publicHost}:${PORTS.api}`,
   });
-  const preview = startExpo('preview', ['dev', '--web', `--port=${PORTS.preview}`], {
-    EXPO_PUBLIC_API_URL: backend.apiUrl,
-    EXPO_PUBLIC_DEV_TOOLS_URL: backend.toolsUrl,
-  });
+  const preview = startExpo(
+    'preview',
+    path.join(ROOT_DIRECTORY, 'dev'),
+    ['--web', `--port=${PORTS.preview}`],
+    {
+      EXPO_PUBLIC_API_URL: backend.apiUrl,
+      EXPO_PUBLIC_DEV_TOOLS_URL: backend.toolsUrl,
+    },
+  );
   if (!hasDemo) {
     console.log('Loading the demo projects…');
     await loadDemo(backend);
