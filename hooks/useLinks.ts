@@ -14,12 +14,16 @@ export function useLinkOptions(projectId: string, searchText: string) {
   });
 }
 
-/** "Task · Feature", or null when nothing is linked. */
-export function useLinkLabel({ featureId, taskId }: Link): string | null {
-  const { data } = useLocalQuery({
+export function useLinkTargets({ featureId, taskId }: Link) {
+  return useLocalQuery({
     queryKey: ['linkTargets', featureId, taskId],
     tables: ['features', 'tasks'],
     queryFn: (db) => getLinkTargets(db, { featureId, taskId }),
   });
+}
+
+/** "Task · Feature", or null when nothing is linked. */
+export function useLinkLabel(link: Link): string | null {
+  const { data } = useLinkTargets(link);
   return [data?.task?.title, data?.feature?.name].filter(Boolean).join(' · ') || null;
 }

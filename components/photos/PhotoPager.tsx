@@ -17,6 +17,8 @@ import type { Size } from './zoom';
 export interface PhotoPagerProps {
   photos: Document[];
   initialIndex: number;
+  /** Defaults to the photo's position among `photos`. */
+  title?: string;
   onClose(): void;
   /** Further header buttons for the photo on screen. */
   renderActions?(photo: Document): ReactNode;
@@ -44,7 +46,8 @@ function ShareButton({ photo }: { photo: Document }) {
 }
 
 /** The photo viewer as a full screen. Renders nothing without photos. */
-export function PhotoPager({ photos, initialIndex, onClose, renderActions }: PhotoPagerProps) {
+export function PhotoPager(props: PhotoPagerProps) {
+  const { photos, initialIndex, title, onClose, renderActions } = props;
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const list = useRef<FlatList<Document>>(null);
@@ -81,7 +84,7 @@ export function PhotoPager({ photos, initialIndex, onClose, renderActions }: Pho
       <StackHeader
         dark
         leading="close"
-        title={t('photos.position', { number: index + 1, total: photos.length })}
+        title={title ?? t('photos.position', { number: index + 1, total: photos.length })}
         onBack={onClose}
         actions={
           <>

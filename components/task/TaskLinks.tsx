@@ -8,6 +8,7 @@ import { ListRow, ListSection } from '@/components/ui';
 import { statusTones } from '@/constants/statusTones';
 import type { TaskDetails } from '@/db/queries/taskDetails';
 import type { Feature } from '@/db/types';
+import { isRasterImage } from '@/domain/documents/fileKind';
 import { useFormatter } from '@/hooks/useFormatter';
 
 export function FeatureLink({ feature }: { feature: Feature }) {
@@ -35,7 +36,7 @@ function AttachmentRow({ document, scanId }: TaskDetails['attachments'][number])
       icon={scanId ? 'cube-outline' : 'document-text-outline'}
       tone={scanId ? 'scan' : 'primary'}
       leading={
-        document.mime.startsWith('image/') ? (
+        isRasterImage(document.mime) ? (
           <View className="h-10 w-10 overflow-hidden rounded-control">
             <PhotoThumbnail document={document} />
           </View>

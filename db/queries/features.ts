@@ -117,7 +117,11 @@ export function listFeatureTasks(db: Database, featureId: string) {
 }
 
 /** Matches rows linked to the feature itself or to one of its tasks. */
-function matchLinked(db: Database, table: typeof documents | typeof scans, featureId: string) {
+export function matchLinked(
+  db: Database,
+  table: typeof documents | typeof scans,
+  featureId: string,
+) {
   const taskIds = db.select({ id: tasks.id }).from(tasks).where(eq(tasks.featureId, featureId));
   return or(eq(table.featureId, featureId), inArray(table.taskId, taskIds));
 }

@@ -2,6 +2,7 @@ export { activity } from './activity';
 export { auth } from './auth';
 export { camera } from './camera';
 export { common } from './common';
+export { documents } from './documents';
 export { download } from './download';
 export { errors } from './errors';
 export { evidence } from './evidence';

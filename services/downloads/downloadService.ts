@@ -6,6 +6,7 @@ import { findLocalPath, listMissingPinnedDocuments } from '@/db/queries/localFil
 import { localFiles, pinnedFiles } from '@/db/schema';
 import type { Document } from '@/db/types';
 import { DiskFullError } from '@/device/files/errors';
+import { isRasterImage } from '@/domain/documents/fileKind';
 import { requiresWifi } from '@/domain/transfers';
 
 import { ChunkSize } from '../api/chunkSize';
@@ -71,7 +72,7 @@ export class DownloadService {
   async getThumbnail(document: ThumbnailSource): Promise<string | null> {
     const { fileRef } = document;
     const localPath = findLocalPath(this.context.store.db, fileRef);
-    if (localPath && document.mime.startsWith('image/')) return localPath;
+    if (localPath && isRasterImage(document.mime)) return localPath;
     if (!document.hasThumbnail) return null;
     const result =
       this.thumbnails.get(fileRef) ??

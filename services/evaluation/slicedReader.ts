@@ -12,13 +12,17 @@ export class SlicedReader {
     private readonly signal: AbortSignal,
   ) {}
 
-  /** Yields first if the current slice is used up. Rejects once `signal` is aborted. */
-  async runQuery<Result>(query: (db: Database) => Result): Promise<Result> {
+  /** Yields if the current slice is used up. Rejects once `signal` is aborted. */
+  async yieldIfDue(): Promise<void> {
     if (Date.now() > this.deadline) {
       await new Promise((resolve) => setTimeout(resolve));
       this.deadline = Date.now() + SLICE_BUDGET_MS;
     }
     this.throwIfAborted();
+  }
+
+  async runQuery<Result>(query: (db: Database) => Result): Promise<Result> {
+    await this.yieldIfDue();
     return query(this.db);
   }
 

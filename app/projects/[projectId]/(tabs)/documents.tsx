@@ -1,0 +1,5 @@
+import { DocumentsScreen } from '@/components/documents/DocumentsScreen';
+
+export default function DocumentsRoute() {
+  return <DocumentsScreen />;
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
+import { TabHeader } from '@/components/navigation/TabHeader';
+import { IconButton, Screen, SectionHeading, Text } from '@/components/ui';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useDocumentOverview } from '@/hooks/useDocuments';
+
+import { AddFilesSheets, AddingNotice } from './AddFilesSheets';
+import { DocumentList } from './DocumentList';
+import { DocumentSearch } from './DocumentSearch';
+import { FolderTiles } from './FolderTiles';
+import { ListPlaceholder } from './ListPlaceholder';
+import { useAddFiles } from './useAddFiles';
+
+export function DocumentsScreen() {
+  const { t } = useTranslation();
+  const { projectId } = useCurrentProject();
+  const paddingBottom = useTabBarSpace();
+  const overview = useDocumentOverview(projectId);
+  const adding = useAddFiles({ projectId });
+  const recent = overview.data?.recent ?? [];
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('documents.title')}
+        actions={
+          adding.isAllowed && (
+            <IconButton
+              icon="cloud-upload-outline"
+              label={t('documents.add.title')}
+              disabled={adding.isPending}
+              onPress={adding.open}
+            />
+          )
+        }
+      />
+      <AddingNotice adding={adding} />
+      <DocumentSearch paddingBottom={paddingBottom}>
+        <DocumentList
+          entries={recent}
+          paddingBottom={paddingBottom}
+          header={
+            <View className="gap-5">
+              <FolderTiles counts={overview.data?.counts} />
+              <SectionHeading title={t('documents.recent')} />
+            </View>
+          }
+          emptyState={
+            <ListPlaceholder query={overview}>
+              <Text variant="callout" color="muted" className="px-1">
+                {t(adding.isAllowed ? 'documents.empty.recent' : 'documents.empty.readOnly')}
+              </Text>
+            </ListPlaceholder>
+          }
+        />
+      </DocumentSearch>
+      <AddFilesSheets adding={adding} />
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+
+import type { DocumentEntry } from '@/db/queries/documents';
+
+export function openDocument({ document, scanId }: DocumentEntry): void {
+  const path = scanId ? `scans/${scanId}` : `files/${document.id}`;
+  router.push(`/projects/${document.projectId}/${path}`);
+}
