@@ -69,13 +69,9 @@ export function PreviewShell({ appUrl }: { appUrl: string }) {
   const [size, setSize] = useState(PHONE_SIZES.Regular);
   return (
     <main className="shell">
-      <iframe
-        className="shell-phone"
-        title="Trenchline"
-        src={appUrl}
-        style={size}
-        onLoad={mirrorRoute}
-      />
+      <div className="shell-phone">
+        <iframe title="Trenchline" src={appUrl} style={size} onLoad={mirrorRoute} />
+      </div>
       <aside>
         <h1>Trenchline preview</h1>
         <p>The phone app, with its hardware simulated. Test logins are in dev/accounts.json.</p>

@@ -62,10 +62,16 @@ textarea:focus {
 
 .shell-phone {
   flex: none;
-  box-sizing: content-box;
-  border: 10px solid #14202e;
+  padding: 10px;
   border-radius: 46px;
+  background: #14202e;
+}
+
+.shell-phone iframe {
+  display: block;
+  border: 0;
   background: #f5f7fa;
+  clip-path: inset(0 round 36px);
 }
 
 .shell aside {
