@@ -72,6 +72,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
+        "restores",
+        sa.Column("restored_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("restored_at", name=op.f("pk_restores")),
+    )
+    op.create_table(
         "tombstones",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),

@@ -1,6 +1,8 @@
 from click.testing import CliRunner
+from fastapi.testclient import TestClient
 
 from tests.device import Device
+from tests.factories import get_auth_headers
 from trenchline.cli import cli
 
 
@@ -22,3 +24,12 @@ def test_change_after_resync_is_pulled_incrementally(manager_device: Device) -> 
     work_package = manager_device.create("workPackage")
 
     assert manager_device.pull(since=cursor)["changes"]["workPackages"] == [work_package]
+
+
+def test_resync_changes_last_restore(client: TestClient, manager_device: Device) -> None:
+    headers = get_auth_headers(manager_device.user)
+    previous_restore = client.get("/last-restore", headers=headers).json()
+
+    CliRunner().invoke(cli, ["resync-devices"], catch_exceptions=False)
+
+    assert client.get("/last-restore", headers=headers).json() != previous_restore

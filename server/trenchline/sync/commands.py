@@ -5,6 +5,7 @@ from trenchline.clock import get_current_time
 from trenchline.database import open_transaction
 from trenchline.models import metadata
 from trenchline.projects.models import Project
+from trenchline.sync.models import Restore
 
 
 @click.command("resync-devices")
@@ -14,9 +15,11 @@ def resync_devices() -> None:
     A restore moves the change counters back. A device whose cursor is from after the backup
     would skip new changes that reuse the numbers it has already seen.
     """
+    restored_at = get_current_time()
     # Unlike a constant, the time also exceeds the offset of an earlier restore.
-    offset = int(get_current_time().timestamp() * 1000)
+    offset = int(restored_at.timestamp() * 1000)
     with open_transaction() as session:
+        session.add(Restore(restored_at=restored_at))
         session.execute(
             update(Project).values(
                 cursor=Project.cursor + offset, history_cursor=Project.history_cursor + offset

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import BigInteger
@@ -18,3 +19,11 @@ class Tombstone(Base):
     project_id: Mapped[UUID] = mapped_column(primary_key=True)
     entity: Mapped[Entity] = mapped_column(primary_key=True)
     change_sequence: Mapped[int] = mapped_column(BigInteger)
+
+
+class Restore(Base):
+    """A run of `resync-devices`. It tells devices that acknowledged rows may be missing."""
+
+    __tablename__ = "restores"
+
+    restored_at: Mapped[datetime] = mapped_column(primary_key=True)

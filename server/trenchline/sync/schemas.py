@@ -10,7 +10,7 @@ from trenchline.memberships.schemas import MembershipRow, UserRow
 from trenchline.projects.schemas import ProjectRow
 from trenchline.reports.schemas import FieldReportRow
 from trenchline.scans.schemas import MeasurementRow, ScanRow
-from trenchline.schemas import Schema
+from trenchline.schemas import Schema, Timestamp
 from trenchline.sync.entities import Entity
 from trenchline.work.schemas import CommentRow, TaskRow, WorkPackageRow
 
@@ -58,3 +58,7 @@ class SyncPage(Schema):
     has_more: bool
     changes: SyncChanges
     removed: list[RemovedRow]
+
+
+class LastRestore(Schema):
+    restored_at: Timestamp | None = Field(description="Null if the database was never restored.")
