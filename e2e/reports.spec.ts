@@ -79,8 +79,8 @@ test('acceptance 10: an exported PDF appears in Documents/Reports and opens', as
 
   await pressButton(page, 'Close');
   await page.getByRole('tab', { name: 'Documents' }).click();
-  await page.getByRole('button', { name: /Reports.*1 file/ }).click();
-  await pressButton(page, /Report Fibre Südstadt .*\.pdf/);
+  await page.getByRole('button', { name: /^Reports 1 file/ }).click();
+  await pressButton(page, /^Report Fibre Südstadt .*\.pdf/);
   await expect(page.getByTestId('pdf-page').first()).toBeVisible();
 });
 
@@ -138,7 +138,11 @@ test('a route that lacks evidence opens on the map with its gap', async ({
   await expect(page.getByRole('region', { name: 'Birkenweg' })).toContainText(/Gap at 45–155\sm/);
 });
 
-test('a status in the chart opens its tasks in the Work tab', async ({ openPhone, team, project }) => {
+test('a status in the chart opens its tasks in the Work tab', async ({
+  openPhone,
+  team,
+  project,
+}) => {
   const page = await openPhone(team.field);
   await openProject(page, project, 'reports');
 

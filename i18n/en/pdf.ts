@@ -2,7 +2,8 @@ export const pdf = {
   title: 'Progress report',
   fileName: 'Report {{project}} {{days}}',
   created: 'Created with Trenchline by {{name}}, {{time}}',
-  scope: 'Figures, charts and tables are as of {{day}}, unless they name the period. “Documented” is the share of the built length that has a photo or scan.',
+  scope:
+    'Figures, charts and tables are as of {{day}}, unless they name the period. “Documented” is the share of the built length that has a photo or scan.',
   builtInPeriod: 'Built in the period',
   builtInTotal: 'Built in total',
   documented: 'Documented',
