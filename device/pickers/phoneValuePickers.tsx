@@ -1,6 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { formatISO, parseISO } from 'date-fns';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type {
@@ -12,22 +13,39 @@ import type {
 
 const IS_IOS = Platform.OS === 'ios';
 
-function PhoneDatePicker(props: DatePickerProps) {
+function getNativeDateProps(props: DatePickerProps) {
   // parseISO reads a calendar date as local midnight; new Date() would read it as UTC.
+  return {
+    mode: 'date' as const,
+    value: parseISO(props.value),
+    minimumDate: props.minimumDate ? parseISO(props.minimumDate) : undefined,
+    maximumDate: props.maximumDate ? parseISO(props.maximumDate) : undefined,
+    onValueChange: (_event: unknown, date: Date) =>
+      props.onChange(formatISO(date, { representation: 'date' })),
+    onDismiss: props.onDismiss,
+  };
+}
+
+function InlineDatePicker(props: DatePickerProps) {
   return (
     <DateTimePicker
-      mode="date"
-      display={IS_IOS ? 'inline' : 'default'}
+      {...getNativeDateProps(props)}
+      display="inline"
       themeVariant="light"
       locale={props.locale}
       accessibilityLabel={props.accessibilityLabel}
-      value={parseISO(props.value)}
-      minimumDate={props.minimumDate ? parseISO(props.minimumDate) : undefined}
-      maximumDate={props.maximumDate ? parseISO(props.maximumDate) : undefined}
-      onValueChange={(_event, date) => props.onChange(formatISO(date, { representation: 'date' }))}
-      onDismiss={props.onDismiss}
     />
   );
+}
+
+/** Opens once. The library's component resets the dialog's selection whenever a callback changes. */
+function DialogDatePicker(props: DatePickerProps) {
+  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(getNativeDateProps(props)));
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
 }
 
 function PhoneOptionPicker({ value, options, accessibilityLabel, onChange }: OptionPickerProps) {
@@ -45,10 +63,9 @@ function PhoneOptionPicker({ value, options, accessibilityLabel, onChange }: Opt
   );
 }
 
-export const phoneDatePicker: DatePickerAdapter = {
-  presentation: IS_IOS ? 'inline' : 'dialog',
-  View: PhoneDatePicker,
-};
+export const phoneDatePicker: DatePickerAdapter = IS_IOS
+  ? { presentation: 'inline', View: InlineDatePicker }
+  : { presentation: 'dialog', View: DialogDatePicker };
 
 export const phoneOptionPicker: OptionPickerAdapter = {
   presentation: IS_IOS ? 'wheel' : 'dropdown',
