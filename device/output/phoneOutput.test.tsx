@@ -1,14 +1,23 @@
 import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
 
 import { phoneFiles } from '../files/phoneFiles';
-import { phonePrinter } from './phoneOutput';
+import { phonePrinter, phoneSharing } from './phoneOutput';
 
-jest.mock('expo-file-system', () => ({}));
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: jest.fn(),
+  File: jest.fn((_directory, name) => ({ uri: `file:///cache/shared/${name}` })),
+}));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
-jest.mock('../files/phoneFiles', () => ({ phoneFiles: { importFile: jest.fn() } }));
+jest.mock('../files/phoneFiles', () => ({
+  detectDiskFull: jest.fn(),
+  getStoredFile: () => ({ size: 1 }),
+  phoneFiles: { importFile: jest.fn() },
+}));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -28,4 +37,10 @@ it('rejects when printing never finishes', async () => {
   jest.runAllTimers();
 
   await expect(printing).rejects.toThrow('timeoutMs');
+});
+
+it('shares a file under a name that is valid in a URI', async () => {
+  await phoneSharing.shareFile({ path: 'a.pdf', name: 'Plan[2]/B.pdf', mime: 'application/pdf' });
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/Plan_2__B.pdf', expect.anything());
 });

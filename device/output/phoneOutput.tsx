@@ -17,6 +17,8 @@ const A4_SIZE_POINTS = { width: 595, height: 842 };
 // 14 mm. iOS ignores the margins of a CSS @page rule; Android ignores this option.
 const IOS_MARGINS_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
 const PRINT_TIMEOUT_MS = 120_000;
+// expo-file-system leaves brackets and carets unescaped, and Android's URI parser rejects them.
+const UNSAFE_NAME_CHARACTERS = /[/\\:*?"<>|#%[\]^]/g;
 
 export const phoneSharing: SharingAdapter = {
   async shareFile({ path, name, mime }) {
@@ -24,7 +26,7 @@ export const phoneSharing: SharingAdapter = {
     const directory = new Directory(Paths.cache, 'shared');
     if (directory.exists) directory.delete();
     const source = getStoredFile(path);
-    const copy = new File(directory, name.replace(/[/\\:*?"<>|#%]/g, '_'));
+    const copy = new File(directory, name.replace(UNSAFE_NAME_CHARACTERS, '_'));
     await detectDiskFull(path, source.size, () => {
       directory.create();
       return source.copy(copy);
