@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppModal } from '@/components/ui';
 
@@ -11,10 +10,7 @@ export function PhotoViewer(props: PhotoPagerProps) {
   if (props.photos.length === 0) return null;
   return (
     <AppModal label={t('photos.viewer')} onClose={props.onClose}>
-      {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        <PhotoPager {...props} />
-      </GestureHandlerRootView>
+      <PhotoPager {...props} />
     </AppModal>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmHost } from './ConfirmHost';
 import { resolveConfirmation, useOverlayStore } from './overlayStore';
+import { ToastHost } from './Toasts';
 
 interface AppModalProps {
   /** The accessible name. */
@@ -25,7 +27,11 @@ export function AppModal({ label, onClose, children }: AppModalProps) {
       aria-label={label}
       onRequestClose={handleRequestClose}
     >
-      <ConfirmHost>{children}</ConfirmHost>
+      {/* On Android a modal is a window of its own, above the root's gestures and toasts. */}
+      <GestureHandlerRootView>
+        <ConfirmHost>{children}</ConfirmHost>
+        {Platform.OS === 'android' && <ToastHost />}
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -94,7 +94,11 @@ export function FeaturePanel(props: FeaturePanelProps) {
         <SheetHandle />
         <FeatureHeading {...props} />
       </View>
-      <ScrollView className="grow-0" contentContainerClassName="gap-4 px-gutter">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="grow-0"
+        contentContainerClassName="gap-4 px-gutter"
+      >
         <FeatureSummary
           details={details}
           isExpanded={isExpanded}
