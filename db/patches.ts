@@ -42,6 +42,7 @@ function applyPatch(row: Fields | null, patch: Patch): Fields | null {
 function writeRow(store: Store, { entity, entityId }: RowKey, row: Fields | null): void {
   if (row) upsertEntityRows(store.db, entity, [row]);
   else deleteEntityRows(store.db, entity, [entityId]);
+  store.logRowChanges(entity, [entityId]);
   store.markChanged(ENTITY_TABLE_NAMES[entity]);
 }
 
@@ -165,12 +166,10 @@ export function storePulledRows(
   entity: EntityName,
   rows: (Fields & { id: string })[],
 ): void {
-  const patchedIds = findPatchedIds(
-    store.db,
-    entity,
-    rows.map((row) => row.id),
-  );
+  const ids = rows.map((row) => row.id);
+  const patchedIds = findPatchedIds(store.db, entity, ids);
   upsertEntityRows(store.db, entity, rows);
+  store.logRowChanges(entity, ids);
   if (patchedIds.size === 0) return;
   for (const row of rows.filter(({ id }) => patchedIds.has(id))) {
     setServerRow(store.db, { entity, entityId: row.id }, row);
@@ -180,6 +179,7 @@ export function storePulledRows(
 
 export function storePulledDeletions(store: Store, entity: EntityName, ids: string[]): void {
   deleteEntityRows(store.db, entity, ids);
+  store.logRowChanges(entity, ids);
   for (const entityId of findPatchedIds(store.db, entity, ids)) {
     setServerRow(store.db, { entity, entityId }, null);
   }

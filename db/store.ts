@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { DiskFullError } from '@/device/files/errors';
+import type { EntityName } from '@/domain/entities';
 
 import type { Database, TableName } from './types';
 
@@ -14,6 +15,8 @@ function isStorageFull(error: unknown): boolean {
 
 /** One user's database, with nestable transactions and change notifications by table. */
 export class Store {
+  /** The id of each feature written or deleted since opening, so the map rereads only those. */
+  readonly featureChangeLog: string[] = [];
   private readonly listeners = new Set<ChangeListener>();
   private changedTables = new Set<TableName>();
   private isInTransaction = false;
@@ -42,6 +45,10 @@ export class Store {
   markChanged(...tables: TableName[]): void {
     tables.forEach((table) => this.changedTables.add(table));
     if (!this.isInTransaction) this.notifyListeners();
+  }
+
+  logRowChanges(entity: EntityName, ids: string[]): void {
+    if (entity === 'feature') ids.forEach((id) => this.featureChangeLog.push(id));
   }
 
   subscribe(listener: ChangeListener): () => void {

@@ -12,8 +12,8 @@ export interface IndexSnapshot {
 }
 
 export function useFeatureIndex(projectId: string) {
-  const { db } = useUserServices();
-  const loader = useMemo(() => new FeatureIndexLoader(db, projectId), [db, projectId]);
+  const { store } = useUserServices();
+  const loader = useMemo(() => new FeatureIndexLoader(store, projectId), [store, projectId]);
   const { data, error, refetch } = useQuery({
     // Each caller has its own loader, so it needs its own query.
     queryKey: ['featureIndex', projectId, useId()],

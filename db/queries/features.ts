@@ -24,8 +24,6 @@ export type FeatureListItem = Pick<
   'id' | 'name' | 'kind' | 'objectType' | 'status' | 'lengthM' | 'areaM2'
 >;
 
-const STAMP_GROUP_SIZE = 128;
-
 const listColumns = {
   id: features.id,
   name: features.name,
@@ -39,29 +37,20 @@ export function findFeature(db: Database, featureId: string): Feature | null {
   return db.select().from(features).where(eq(features.id, featureId)).get() ?? null;
 }
 
-/**
- * JSON arrays of stamps, one array per group of neighbouring rows. A stamp is a feature's id, a
- * space, and values that change whenever the feature looks different on the map.
- */
-export function listFeatureStampGroups(db: Database, projectId: string): string[] {
-  const { id, version, updatedAt, status, name, objectType, minLon, maxLat, lengthM, areaM2 } =
-    features;
-  const shapeChecksum = sql`${minLon} + ${maxLat} + coalesce(${lengthM}, ${areaM2}, 0)`;
-  const stamp = sql`concat_ws(' ', ${id}, ${version}, ${updatedAt}, ${status}, ${name}, ${objectType}, ${shapeChecksum})`;
-  return db
-    .select({ stamps: sql<string>`json_group_array(${stamp})` })
+export function listFeatureIds(db: Database, projectId: string): string[] {
+  const row = db
+    .select({ ids: sql<string>`json_group_array(${features.id})` })
     .from(features)
     .where(eq(features.projectId, projectId))
-    .groupBy(sql.raw(`rowid / ${STAMP_GROUP_SIZE}`))
-    .all()
-    .map((group) => group.stamps);
+    .get();
+  return JSON.parse(row?.ids ?? '[]');
 }
 
-export function listMapFeatures(db: Database, featureIds: string[]): MapFeature[] {
+export function listMapFeatures(db: Database, projectId: string, ids: string[]): MapFeature[] {
   return db
     .select({ ...listColumns, geometry: features.geometry })
     .from(features)
-    .where(inArray(features.id, featureIds))
+    .where(and(inArray(features.id, ids), eq(features.projectId, projectId)))
     .all();
 }
 

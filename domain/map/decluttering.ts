@@ -14,6 +14,7 @@ export interface ObjectOverlay {
 export interface LengthLabel {
   feature: MapFeature;
   position: Position;
+  lengthM: number;
 }
 
 const ICON_SPACING = 34;
@@ -78,13 +79,14 @@ export function placeLengthLabels(
     const { segmentIndex, length } = findMiddleSegment(path);
     const point = interpolatePoint(path[segmentIndex]!, path[segmentIndex + 1]!, 0.5);
     if (
+      feature.lengthM !== null &&
       length * worldSize >= MIN_LABELLED_LENGTH &&
       isClearOf(labelPoints, point, LABEL_SPACING / worldSize) &&
       isClearOf(occupiedPoints, point, ICON_SPACING / worldSize)
     ) {
       labelPoints.push(point);
       const position = getMidpoint(outline[segmentIndex]!, outline[segmentIndex + 1]!);
-      labels.push({ feature, position });
+      labels.push({ feature, position, lengthM: feature.lengthM });
     }
   }
   return labels;

@@ -61,6 +61,8 @@ export class FeatureIndex {
   private readonly entriesById = new Map<string, IndexedFeature>();
   private packedEntries: IndexedFeature[] = [];
   private unpackedEntries: IndexedFeature[] = [];
+  /** Contains every feature; it does not shrink when one is removed. */
+  private readonly extent = createEmptyBox();
   private tree: Flatbush | null = null;
   /** Longitudes are unwrapped around this one, so a project on the antimeridian is contiguous. */
   private referenceLongitude: number | null = null;
@@ -81,6 +83,8 @@ export class FeatureIndex {
     const path = outline.map((position) => this.projectPosition(position));
     const entry: IndexedFeature = { feature, outline, path, isRemoved: false, ...createEmptyBox() };
     path.forEach((point) => extendBox(entry, point[0], point[1]));
+    extendBox(this.extent, entry.minX, entry.minY);
+    extendBox(this.extent, entry.maxX, entry.maxY);
     this.entriesById.set(feature.id, entry);
     this.unpackedEntries.push(entry);
   }
@@ -106,21 +110,35 @@ export class FeatureIndex {
     this.tree = tree;
   }
 
-  /** The features whose boxes come within `halfWidth` by `halfHeight` screen points of `center`. */
-  searchAround(
-    center: Position,
-    zoom: number,
-    halfWidth: number,
-    halfHeight = halfWidth,
-  ): IndexedFeature[] {
+  /** The box that reaches `halfWidth` by `halfHeight` screen points from `center`. */
+  getBoxAround(center: Position, zoom: number, halfWidth: number, halfHeight: number): Box {
     const [x, y] = this.projectPosition(center);
     const worldSize = getWorldSize(zoom);
-    const box = {
+    return {
       minX: x - halfWidth / worldSize,
       minY: y - halfHeight / worldSize,
       maxX: x + halfWidth / worldSize,
       maxY: y + halfHeight / worldSize,
     };
+  }
+
+  /** True if the part of `box` that can hold features lies inside `outerBox`. */
+  isBoxCovered(box: Box, outerBox: Box): boolean {
+    const { extent } = this;
+    return (
+      Math.max(box.minX, extent.minX) >= outerBox.minX &&
+      Math.max(box.minY, extent.minY) >= outerBox.minY &&
+      Math.min(box.maxX, extent.maxX) <= outerBox.maxX &&
+      Math.min(box.maxY, extent.maxY) <= outerBox.maxY
+    );
+  }
+
+  /** The features whose boxes come within `distance` screen points of `center`. */
+  searchAround(center: Position, zoom: number, distance: number): IndexedFeature[] {
+    return this.searchBox(this.getBoxAround(center, zoom, distance, distance));
+  }
+
+  searchBox(box: Box): IndexedFeature[] {
     const packedIndexes = this.tree?.search(box.minX, box.minY, box.maxX, box.maxY) ?? [];
     return packedIndexes
       .map((packedIndex) => this.packedEntries[packedIndex]!)

@@ -98,7 +98,7 @@ function traceComponent(root: GraphNode): MergedLine {
     const next = node.neighbors.pop();
     if (next) {
       next.neighbors.splice(next.neighbors.indexOf(node), 1);
-      next.startingRoutes.splice(0).forEach((route) => routes.push(route));
+      while (next.startingRoutes.length > 0) routes.push(next.startingRoutes.pop()!);
       stack.push(next);
       coveringLength = positions.push(next.position);
     } else {

@@ -121,11 +121,16 @@ describe('selectOverlays', () => {
 
   it('labels only a route that is long enough on screen', () => {
     const features = [
-      createMapFeature('Street', createLine([-40, 40], [40, 40])),
-      createMapFeature('Drop', createLine([0, -40], [8, -40])),
+      createMapFeature('Street', createLine([-40, 40], [40, 40]), { lengthM: 80 }),
+      createMapFeature('Drop', createLine([0, -40], [8, -40]), { lengthM: 8 }),
     ];
     const { labels } = selectAll(features, createViewport(18));
     expect(labels.map((label) => label.feature.name)).toEqual(['Street']);
+  });
+
+  it('does not label a route whose length is unknown', () => {
+    const features = [createMapFeature('Preview', createLine([-40, 40], [40, 40]))];
+    expect(selectAll(features, createViewport(18)).labels).toEqual([]);
   });
 
   it('thins out the vertices of a detailed route when zoomed out', () => {

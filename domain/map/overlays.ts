@@ -8,7 +8,7 @@ import {
   type LengthLabel,
   type ObjectOverlay,
 } from './decluttering';
-import type { FeatureIndex, IndexedFeature, MapFeature } from './featureIndex';
+import type { Box, FeatureIndex, IndexedFeature, MapFeature } from './featureIndex';
 import { mergeRoutes, type MergedLine } from './networkOverview';
 import { simplifyOutline } from './simplification';
 
@@ -45,6 +45,21 @@ const LABEL_SHARE = 0.04;
 const VIEWPORT_MARGIN = 0.2;
 /** When not all areas fit, those smaller than this many screen points are all clustered. */
 const MIN_CROWDED_AREA_SIZE = 24;
+
+/** The world box of the view, enlarged on each side by `margin` times its size. */
+export function getViewBox(
+  index: FeatureIndex,
+  { camera, size }: Viewport,
+  margin = VIEWPORT_MARGIN,
+): Box {
+  const scale = 0.5 + margin;
+  return index.getBoxAround(camera.center, camera.zoom, size.width * scale, size.height * scale);
+}
+
+/** Half levels keep cells and simplified outlines unchanged when a pan alters the zoom slightly. */
+export function getDetailZoom({ camera }: Viewport): number {
+  return Math.round(camera.zoom * 2) / 2;
+}
 
 function selectAreas(entries: IndexedFeature[], zoom: number, maxCount: number) {
   const getBoxArea = (entry: IndexedFeature) =>
@@ -135,18 +150,16 @@ function selectMarkers(entries: IndexedFeature[], zoom: number, maxCount: number
  */
 export function selectOverlays(
   index: FeatureIndex,
-  { camera, size }: Viewport,
+  viewport: Viewport,
   maxCount: number,
   isVisible: FeaturePredicate = () => true,
 ): Overlays {
-  const halfScale = 0.5 + VIEWPORT_MARGIN;
   const entries = index
-    .searchAround(camera.center, camera.zoom, size.width * halfScale, size.height * halfScale)
+    .searchBox(getViewBox(index, viewport))
     .filter((entry) => isVisible(entry.feature));
   const filterByKind = (kind: MapFeature['kind']) =>
     entries.filter((entry) => entry.feature.kind === kind);
-  // Half levels keep cells and simplified outlines unchanged when a pan alters the zoom slightly.
-  const zoom = Math.round(camera.zoom * 2) / 2;
+  const zoom = getDetailZoom(viewport);
   const maxMarkerCount = Math.floor(maxCount * MARKER_SHARE);
   const maxLabelCount = Math.floor(maxCount * LABEL_SHARE);
 

@@ -5,9 +5,10 @@ import { TOWN_CENTER } from '@/dev/town/streetGrid';
 import { FeatureIndexLoader } from './featureIndexLoader';
 
 async function createLoadedIndex(featureCount: number) {
-  const { user, device, projectId } = await createSignedInServices();
+  const context = await createSignedInServices();
+  const { user, device, projectId } = context;
   device.controls.setNetwork('none');
-  const { db, writer } = user;
+  const { store, writer } = user;
   const featureIds = writer.transaction(() =>
     Array.from({ length: featureCount }, (_, index) =>
       writer.create('feature', projectId, {
@@ -17,12 +18,12 @@ async function createLoadedIndex(featureCount: number) {
       }),
     ),
   );
-  const loader = new FeatureIndexLoader(db, projectId);
+  const loader = new FeatureIndexLoader(store, projectId);
   const refreshIndex = () => loader.refresh();
   await refreshIndex();
   const listIndexed = () =>
     loader.index.searchAround(TOWN_CENTER, 5, 100).map((entry) => entry.feature);
-  return { writer, projectId, featureId: featureIds[0]!, refreshIndex, listIndexed };
+  return { ...context, writer, featureId: featureIds[0]!, refreshIndex, listIndexed };
 }
 
 describe('FeatureIndexLoader', () => {
@@ -45,6 +46,31 @@ describe('FeatureIndexLoader', () => {
     writer.remove('feature', featureId);
     await refreshIndex();
     expect(listIndexed()).toHaveLength(249);
+  });
+
+  it('ignores a feature of another project', async () => {
+    const { writer, refreshIndex, listIndexed } = await createLoadedIndex(1);
+    const otherProjectId = writer.createProject({
+      name: 'Other project',
+      sector: 'water',
+      startDate: '2027-01-04',
+    });
+    const geometry = createPoint(0, 0);
+    writer.create('feature', otherProjectId, { kind: 'object', name: 'Valve', geometry });
+    await refreshIndex();
+    expect(listIndexed()).toMatchObject([{ name: 'Pole 0' }]);
+  });
+
+  it('drops a feature that a colleague deleted', async () => {
+    const { user, device, server, colleague, featureId, refreshIndex, listIndexed } =
+      await createLoadedIndex(1);
+    device.controls.setNetwork('wifi');
+    await user.sync.syncNow();
+    await refreshIndex();
+    server.rows.remove(colleague, featureId);
+    await user.sync.syncNow();
+    await refreshIndex();
+    expect(listIndexed()).toEqual([]);
   });
 
   it('picks up the status that a report sets', async () => {

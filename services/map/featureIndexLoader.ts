@@ -1,5 +1,5 @@
-import { listFeatureStampGroups, listMapFeatures } from '@/db/queries/features';
-import type { Database } from '@/db/types';
+import { listFeatureIds, listMapFeatures } from '@/db/queries/features';
+import type { Store } from '@/db/store';
 import { FeatureIndex } from '@/domain/map/featureIndex';
 
 /** Features read and indexed between two turns of the event loop. */
@@ -9,26 +9,15 @@ function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-function parseStamps(groups: string[], excludedGroups: string[]): Set<string> {
-  const excluded = new Set(excludedGroups);
-  const changedGroups = groups.filter((group) => !excluded.has(group));
-  return new Set(changedGroups.flatMap((group) => JSON.parse(group) as string[]));
-}
-
-function getIds(stamps: Set<string>, excludedStamps: Set<string>): string[] {
-  return [...stamps]
-    .filter((stamp) => !excludedStamps.has(stamp))
-    .map((stamp) => stamp.slice(0, stamp.indexOf(' ')));
-}
-
 /** Keeps a `FeatureIndex` equal to the database, reading only the features that changed. */
 export class FeatureIndexLoader {
   readonly index = new FeatureIndex();
-  private appliedGroups: string[] = [];
+  /** The part of the store's change log that `index` includes; null before the first load. */
+  private appliedLogLength: number | null = null;
   private lastRefresh = Promise.resolve();
 
   constructor(
-    private readonly db: Database,
+    private readonly store: Store,
     private readonly projectId: string,
   ) {}
 
@@ -40,17 +29,20 @@ export class FeatureIndexLoader {
   }
 
   private async applyChanges(): Promise<void> {
-    const stampGroups = listFeatureStampGroups(this.db, this.projectId);
-    const oldStamps = parseStamps(this.appliedGroups, stampGroups);
-    const newStamps = parseStamps(stampGroups, this.appliedGroups);
-    getIds(oldStamps, newStamps).forEach((id) => this.index.removeFeature(id));
-    const changedIds = getIds(newStamps, oldStamps);
+    const { db, featureChangeLog } = this.store;
+    const logLength = featureChangeLog.length;
+    const changedIds =
+      this.appliedLogLength === null
+        ? listFeatureIds(db, this.projectId)
+        : featureChangeLog.slice(this.appliedLogLength);
     for (let start = 0; start < changedIds.length; start += SLICE_SIZE) {
       if (changedIds.length > SLICE_SIZE) await yieldToEventLoop();
-      const features = listMapFeatures(this.db, changedIds.slice(start, start + SLICE_SIZE));
+      const ids = changedIds.slice(start, start + SLICE_SIZE);
+      const features = listMapFeatures(db, this.projectId, ids);
+      ids.forEach((id) => this.index.removeFeature(id));
       features.forEach((feature) => this.index.setFeature(feature));
     }
     this.index.packIfNeeded();
-    this.appliedGroups = stampGroups;
+    this.appliedLogLength = logLength;
   }
 }

@@ -69,8 +69,8 @@ export function createFeatureShapes(
     zIndex: Z_INDEX.object,
     content: <ClusterBadge count={entries.length} />,
   }));
-  const labelMarkers = overlays.labels.map(({ feature, position }): MapMarker => {
-    const text = formatter.formatCompactLength(feature.lengthM ?? 0);
+  const labelMarkers = overlays.labels.map(({ feature, position, lengthM }): MapMarker => {
+    const text = formatter.formatCompactLength(lengthM);
     const content = <LengthBadge text={text} />;
     return { id: `label:${feature.id}:${text}`, position, zIndex: Z_INDEX.label, content };
   });

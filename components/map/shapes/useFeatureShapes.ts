@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { BASEMAP_OVERLAY_COUNT, type MapShapes } from '@/device/map/types';
 import type { Viewport } from '@/domain/map/camera';
-import { MAX_OVERLAY_COUNT, selectOverlays, type FeaturePredicate } from '@/domain/map/overlays';
+import { MAX_OVERLAY_COUNT, type FeaturePredicate } from '@/domain/map/overlays';
+import { OverlaySelector } from '@/domain/map/overlaySelector';
 import type { IndexSnapshot } from '@/hooks/useFeatureIndex';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -30,10 +31,11 @@ export function useFeatureShapes(
   const formatter = useFormatter();
   const usedCount = countShapes(foreground) + BASEMAP_OVERLAY_COUNT;
   const maxCount = MAX_OVERLAY_COUNT - Math.ceil(usedCount / RESERVATION_STEP) * RESERVATION_STEP;
-  const overlays = useMemo(
-    () => selectOverlays(snapshot.index, viewport, maxCount, isVisible),
-    [snapshot, viewport, maxCount, isVisible],
+  const selector = useMemo(
+    () => new OverlaySelector(snapshot.index, maxCount, isVisible),
+    [snapshot, maxCount, isVisible],
   );
+  const overlays = selector.getOverlays(viewport);
   const featureShapes = useMemo(() => {
     const labels = hasLabels ? overlays.labels : [];
     return createFeatureShapes({ ...overlays, labels }, formatter, isOnImagery);
