@@ -6,8 +6,7 @@ import { z } from 'zod';
 import { Banner, Button, PasswordField, TextField } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { useCurrentUser } from '@/hooks/useSession';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 
 import { displayNameSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from './accountSchemas';
 import { AuthLayout } from './AuthLayout';
@@ -22,14 +21,10 @@ export function WelcomeScreen() {
   const form = useZodForm(welcomeSchema, { displayName: user.displayName, newPassword: '' });
   const { errors, isSubmitting } = form.formState;
 
-  const submit = form.handleSubmit(async ({ displayName, newPassword }) => {
-    try {
-      await auth.updateProfile({ displayName });
-      await auth.changePassword({ newPassword });
-      router.dismissTo('/');
-    } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
-    }
+  const submit = createSubmitHandler(form, async ({ displayName, newPassword }) => {
+    await auth.updateProfile({ displayName });
+    await auth.changePassword({ newPassword });
+    router.dismissTo('/');
   });
 
   return (

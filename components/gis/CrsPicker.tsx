@@ -36,6 +36,12 @@ const codeSchema = z.object({
     .regex(/^(EPSG:?\s*)?\d{4,6}$/i, { error: () => i18n.t('gis.crs.codeFormat') }),
 });
 
+/** EPSG's own area names are long and only in English. */
+function describeSystem({ code }: CoordinateSystem): string {
+  const region = i18n.t(`gis.crs.region.${code?.replace('EPSG:', '')}`, { defaultValue: '' });
+  return [region, code].filter(Boolean).join(' · ');
+}
+
 /** Common systems by name, and a field for any other EPSG code. */
 export function CrsPicker({ onSelect }: CrsPickerProps) {
   const { t } = useTranslation();
@@ -56,6 +62,25 @@ export function CrsPicker({ onSelect }: CrsPickerProps) {
 
   return (
     <View className="gap-4">
+      {systems.isPending && <ListSkeleton />}
+      {systems.error && (
+        <Banner
+          message={getErrorMessage(systems.error)}
+          action={{ label: t('common.retry'), onPress: systems.refetch }}
+        />
+      )}
+      {systems.data && (
+        <ListSection title={t('gis.crs.common')}>
+          {systems.data.map((system) => (
+            <ListRow
+              key={system.code}
+              title={system.name}
+              subtitle={describeSystem(system)}
+              onPress={() => selectSystem(system)}
+            />
+          ))}
+        </ListSection>
+      )}
       <View className="gap-2.5">
         <TextField
           control={form.control}
@@ -72,25 +97,6 @@ export function CrsPicker({ onSelect }: CrsPickerProps) {
           onPress={submitCode}
         />
       </View>
-      {systems.isPending && <ListSkeleton />}
-      {systems.error && (
-        <Banner
-          message={getErrorMessage(systems.error)}
-          action={{ label: t('common.retry'), onPress: systems.refetch }}
-        />
-      )}
-      {systems.data && (
-        <ListSection title={t('gis.crs.common')}>
-          {systems.data.map((system) => (
-            <ListRow
-              key={system.code}
-              title={system.name}
-              subtitle={system.code ?? undefined}
-              onPress={() => selectSystem(system)}
-            />
-          ))}
-        </ListSection>
-      )}
     </View>
   );
 }

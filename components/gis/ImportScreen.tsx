@@ -2,7 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ManagersOnlyScreen } from '@/components/navigation/ManagersOnlyScreen';
 import { ErrorState, ListSkeleton, Screen, ScreenScroll, StackHeader } from '@/components/ui';
+import { getPermissions } from '@/domain/permissions';
+import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useImport, type ImportDetail } from '@/hooks/useImports';
 
 import { CrsStep, FailedStep, RunningStep } from './AnalysisSteps';
@@ -43,8 +46,10 @@ const STEP_BY_STATE = {
 export function ImportScreen() {
   const { t } = useTranslation();
   const { importId } = useLocalSearchParams<{ importId: string }>();
+  const { role } = useCurrentProject();
   const { data: detail, error, refetch } = useImport(importId);
 
+  if (!getPermissions(role).canManage) return <ManagersOnlyScreen title={t('gis.title')} />;
   if (detail) {
     const Step = STEP_BY_STATE[detail.state];
     return <Step key={detail.crs} detail={detail} />;

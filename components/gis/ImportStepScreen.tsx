@@ -7,7 +7,6 @@ import {
   confirmAction,
   IconButton,
   goBack,
-  ProgressBar,
   Screen,
   ScreenScroll,
   showErrorToast,
@@ -36,11 +35,8 @@ function StepIndicator({ step }: { step: (typeof STEPS)[number] }) {
     <View className="flex-row gap-1.5">
       {STEPS.map((name, index) => (
         <View key={name} className="flex-1 gap-1.5">
-          <ProgressBar
-            height={4}
-            tone="primary"
-            percent={index <= STEPS.indexOf(step) ? 100 : 0}
-            label={t(`gis.step.${name}`)}
+          <View
+            className={`h-1 rounded-full ${index <= STEPS.indexOf(step) ? 'bg-primary' : 'bg-border'}`}
           />
           <Text
             variant="caption"

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Card, SelectField, TextField } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import {
   useImportActions,
   useImportComparison,
@@ -49,6 +50,7 @@ export function OptionsStep({ detail, layers, onBack }: OptionsStepProps) {
   const idOptions = listIdColumns(layers).map(convertToOption);
   const problem = comparison.data?.error ?? detail.error;
   const requestError = apply.error ?? comparison.error;
+  useAndroidBack(true, onBack);
 
   return (
     <ImportStepScreen

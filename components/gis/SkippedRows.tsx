@@ -8,6 +8,8 @@ import { useSkippedRows, type ImportDetail } from '@/hooks/useImports';
 import type { SkippedRow } from '@/services/api/generated';
 
 const SHOWN_ATTRIBUTE_COUNT = 3;
+/** A virtualised list needs its height in advance. This fits a row with a two-line subtitle. */
+const ROW_HEIGHT = 80;
 
 function SkippedRowItem({ row }: { row: SkippedRow }) {
   const { t } = useTranslation();
@@ -23,10 +25,11 @@ function SkippedRowItem({ row }: { row: SkippedRow }) {
 }
 
 function SkippedRowList({ detail }: { detail: ImportDetail }) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useSkippedRows(detail);
+  const contentHeight = error ? Infinity : detail.skippedCount * ROW_HEIGHT * fontScale;
   return (
-    <View style={{ height: height / 2 }}>
+    <View style={{ height: Math.min(contentHeight, height / 2) }}>
       <FlashList
         data={data?.pages.flatMap((page) => page.rows)}
         renderItem={({ item }) => <SkippedRowItem row={item} />}

@@ -37,7 +37,7 @@ export function EmptyMapCard({ onDraw }: { onDraw(): void }) {
             variant="tinted"
             icon="download-outline"
             label={t('map.empty.import')}
-            onPress={() => router.push(`/projects/${projectId}/import`)}
+            onPress={() => router.navigate(`/projects/${projectId}/import`)}
             className="shrink grow"
           />
         </View>

@@ -69,7 +69,9 @@ describe('the feature sheet', () => {
     const { projectId, routeId } = await openMap('field');
     await tapMap(0, 5);
     await pressButton('Report');
-    expect(router.push).toHaveBeenCalledWith(`/projects/${projectId}/report?featureId=${routeId}`);
+    expect(router.navigate).toHaveBeenCalledWith(
+      `/projects/${projectId}/report?featureId=${routeId}`,
+    );
   });
 
   it('gives a viewer nothing to change', async () => {

@@ -11,6 +11,7 @@ import type { Position } from '@/domain/geometry/types';
 import { MAX_ZOOM, STREET_ZOOM, type Size } from '@/domain/map/camera';
 import { getVertexPositions } from '@/domain/map/drawing';
 import { findFeatureAt, findMarkerAt } from '@/domain/map/hitTesting';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDrawing } from '@/hooks/useDrawing';
 import type { IndexSnapshot } from '@/hooks/useFeatureIndex';
@@ -28,7 +29,6 @@ import { createLocationShapes, createSelectionShapes } from './shapes/featureSha
 import { mergeShapes } from './shapes/mapShapes';
 import { useFeatureShapes } from './shapes/useFeatureShapes';
 import { StatusBarScrim } from './StatusBarScrim';
-import { useAndroidBack } from './useAndroidBack';
 import { useFeatureSelection } from './useFeatureSelection';
 import { useInitialFocus } from './useInitialFocus';
 import { useMapCamera } from './useMapCamera';

@@ -7,8 +7,7 @@ import { ROLES } from '@/domain/entities';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUserServices } from '@/hooks/useServices';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 import { emailSchema } from '@/i18n/validation';
 
 import { getMemberEmail } from './memberName';
@@ -21,42 +20,38 @@ export function InviteSheet({ members, onClose }: { members: Member[]; onClose()
   const { writer } = useUserServices();
   const { projectId } = useCurrentProject();
   const isOffline = useIsOffline();
-  const { control, handleSubmit, setError } = useZodForm(invitationSchema, {
+  const form = useZodForm(invitationSchema, {
     invitedEmail: '',
     role: 'field',
   });
 
-  const submit = handleSubmit((invitation) => {
+  const submit = createSubmitHandler(form, (invitation) => {
     if (members.some((member) => getMemberEmail(member) === invitation.invitedEmail)) {
-      setError('invitedEmail', { message: t('errors.already_member') });
+      form.setError('invitedEmail', { message: t('errors.already_member') });
       return;
     }
-    try {
-      writer.create('membership', projectId, invitation);
-      showToast(t(isOffline ? 'members.invitedOffline' : 'members.invited'));
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+    writer.create('membership', projectId, invitation);
+    showToast(t(isOffline ? 'members.invitedOffline' : 'members.invited'));
+    onClose();
   });
 
   return (
     <FormSheet
-      control={control}
+      control={form.control}
       title={t('members.inviteTitle')}
       submitLabel={t('members.sendInvitation')}
       onSubmit={submit}
       onClose={onClose}
     >
       <EmailField
-        control={control}
+        control={form.control}
         name="invitedEmail"
         label={t('auth.email')}
         placeholder={t('auth.emailPlaceholder')}
         hint={t('members.inviteHint')}
         autoComplete="off"
       />
-      <RoleField control={control} name="role" />
+      <RoleField control={form.control} name="role" />
     </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { FirstLoadState } from '@/components/projects/FirstLoadState';
 import {
   EmptyState,
   ErrorState,
@@ -18,7 +19,8 @@ import { STACK_SCREEN_OPTIONS } from './screenOptions';
 function MissingProjectState({ isLoading }: { isLoading: boolean }) {
   const { t } = useTranslation();
   const { hasLoadedProjects } = useSyncStatus();
-  if (isLoading || !hasLoadedProjects) return <ListSkeleton />;
+  if (isLoading) return <ListSkeleton />;
+  if (!hasLoadedProjects) return <FirstLoadState />;
   return (
     <EmptyState
       icon="lock-closed-outline"

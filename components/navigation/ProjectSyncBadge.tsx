@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { Pill, type PillProps } from '@/components/ui';
+import { Icon, Pill, type PillProps } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useProjectSyncStatus } from '@/hooks/useSync';
 
@@ -31,18 +31,28 @@ export function useProjectSyncPill(projectId: string): PillProps {
   };
 }
 
+interface ProjectSyncBadgeProps {
+  projectId: string;
+  /** Shows only the icon while everything is synced. */
+  isCompact?: boolean;
+}
+
 /** Opens Sync & settings. */
-export function ProjectSyncBadge({ projectId }: { projectId: string }) {
+export function ProjectSyncBadge({ projectId, isCompact = false }: ProjectSyncBadgeProps) {
   const { t } = useTranslation();
   const pill = useProjectSyncPill(projectId);
   return (
     <Pressable
       role="button"
       aria-label={t('sync.badge.label', { status: pill.label })}
-      onPress={() => router.push('/settings')}
-      className="min-h-11 justify-center active:opacity-70"
+      onPress={() => router.navigate('/settings')}
+      className="min-h-11 min-w-11 items-center justify-center active:opacity-70"
     >
-      <Pill {...pill} />
+      {isCompact && pill.tone === BADGE_STYLES.synced.tone ? (
+        <Icon name={BADGE_STYLES.synced.icon} size={22} color={pill.tone} />
+      ) : (
+        <Pill {...pill} />
+      )}
     </Pressable>
   );
 }

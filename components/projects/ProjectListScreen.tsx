@@ -8,12 +8,12 @@ import { EmptyState, ErrorState, Screen, ScreenScroll } from '@/components/ui';
 import { GUTTER } from '@/constants/theme';
 import type { ProjectSummary } from '@/db/queries/projects';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useProjectSummaries } from '@/hooks/useProjects';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSync';
 
+import { FirstLoadState } from './FirstLoadState';
 import { ProjectCard, ProjectListSkeleton } from './ProjectCard';
 import { filterProjects, NO_FILTER, ProjectFilters } from './ProjectFilters';
 import { openNewProject, ProjectListNotices, ProjectListTopBar } from './ProjectListHeader';
@@ -21,14 +21,10 @@ import { openNewProject, ProjectListNotices, ProjectListTopBar } from './Project
 function NoProjectsState() {
   const { t } = useTranslation();
   const { canCreateProjects, email } = useCurrentUser();
-  const { hasLoadedProjects, lastErrorCode } = useSyncStatus();
+  const { hasLoadedProjects } = useSyncStatus();
   const { refreshing, onRefresh } = useManualSync();
-  const isOffline = useIsOffline();
 
-  if (!hasLoadedProjects) {
-    if (refreshing || (!lastErrorCode && !isOffline)) return <ProjectListSkeleton />;
-    return <ErrorState error={lastErrorCode ?? 'unreachable'} onRetry={onRefresh} />;
-  }
+  if (!hasLoadedProjects) return <FirstLoadState />;
   if (canCreateProjects) {
     return (
       <EmptyState

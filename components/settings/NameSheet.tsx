@@ -5,8 +5,7 @@ import { displayNameSchema } from '@/components/auth/accountSchemas';
 import { FormSheet, showToast, TextField } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { useCurrentUser } from '@/hooks/useSession';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 
 const nameSchema = z.object({ displayName: displayNameSchema });
 
@@ -14,28 +13,24 @@ export function NameSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { auth } = useServices();
   const { displayName } = useCurrentUser();
-  const { control, handleSubmit, setError } = useZodForm(nameSchema, { displayName });
+  const form = useZodForm(nameSchema, { displayName });
 
-  const submit = handleSubmit(async (values) => {
-    try {
-      await auth.updateProfile(values);
-      showToast(t('settings.nameSaved'));
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submit = createSubmitHandler(form, async (values) => {
+    await auth.updateProfile(values);
+    showToast(t('settings.nameSaved'));
+    onClose();
   });
 
   return (
     <FormSheet
-      control={control}
+      control={form.control}
       title={t('settings.changeName')}
       submitLabel={t('common.save')}
       onSubmit={submit}
       onClose={onClose}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="displayName"
         label={t('auth.name')}
         hint={t('auth.nameHint')}

@@ -20,6 +20,7 @@ const STATUS_STYLES = {
   synced: { icon: 'checkmark-circle', tone: 'success' },
   syncing: { icon: 'sync', tone: 'primary' },
   offline: { icon: 'cloud-offline', tone: 'neutral' },
+  failed: { icon: 'alert-circle', tone: 'warning' },
   pending: { icon: 'cloud-upload', tone: 'warning' },
 } as const;
 
@@ -33,7 +34,8 @@ function SyncStatusCard({ pendingCount }: { pendingCount: number }) {
   function getStatus() {
     if (isOffline) return 'offline';
     if (isSyncing) return 'syncing';
-    return pendingCount > 0 ? 'pending' : 'synced';
+    if (pendingCount > 0) return 'pending';
+    return lastErrorCode ? 'failed' : 'synced';
   }
   const status = getStatus();
 

@@ -58,7 +58,7 @@ export const map: Translation<typeof english> = {
     myTasks: 'Nur meine Aufgaben',
     myTasksHint: 'Elemente, zu denen Sie eine unerledigte Aufgabe haben',
     overviewHint:
-      'In der Übersicht sind Trassen mit gemischtem Status blassblau, und Zahlen zählen Elemente.',
+      'In der Übersicht sind Trassen mit gemischtem Status blassblau, und dicht liegende Elemente erscheinen als Zahl.',
   },
   list: {
     title: 'Elemente',
@@ -97,7 +97,7 @@ export const map: Translation<typeof english> = {
     useMyPosition: 'Meine Position übernehmen',
     walking: 'Aufzeichnung läuft, ±{{accuracy}}. App geöffnet lassen.',
     walkingWaiting: 'Position wird gesucht …',
-    walkingInaccurate: 'Schwaches GPS. Ab ±{{limit}} geht es weiter.',
+    walkingInaccurate: 'Schwaches GPS. Warten auf ±{{limit}} oder besser.',
     discardTitle: 'Zeichnung verwerfen?',
     discardMessage: 'Die gesetzten Punkte sind noch nicht gespeichert.',
     keepDrawing: 'Weiterzeichnen',

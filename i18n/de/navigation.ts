@@ -5,7 +5,7 @@ export const navigation: Translation<typeof english> = {
   tabs: {
     map: 'Karte',
     work: 'Arbeit',
-    documents: 'Dateien',
+    documents: 'Dokumente',
     reports: 'Berichte',
   },
   backToProjects: 'Zurück zu den Projekten',
@@ -14,7 +14,7 @@ export const navigation: Translation<typeof english> = {
     report: 'Meldung',
     reportDescription: 'Fortschritt, Fotos und Position zu einer Aufgabe',
     photo: 'Foto',
-    photoDescription: 'Wird in den Dateien des Projekts abgelegt',
+    photoDescription: 'Wird in Dokumente unter Fotos abgelegt',
     scan: '3D-Scan',
     scanDescription: 'Den Graben vor dem Verfüllen aufnehmen',
   },

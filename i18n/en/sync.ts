@@ -14,6 +14,7 @@ export const sync = {
     syncing: 'Syncing…',
     offline: 'You are offline',
     pending: 'Your work is safe on this phone',
+    failed: 'Not up to date',
     lastSync: 'Last sync {{time}}',
     neverSynced: 'Not synced yet',
   },

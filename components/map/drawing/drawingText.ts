@@ -24,6 +24,7 @@ export function getDrawingFigure(
   if (drawing.kind === 'object') {
     return i18n.t(drawing.featureId ? 'map.feature.position' : 'map.drawing.newObject');
   }
+  if (problem && problem !== 'too_few_points') return '–';
   const geometry = problem ? null : buildGeometry(drawing);
   const measures = geometry && measureGeometry(geometry);
   return drawing.kind === 'route'

@@ -7,8 +7,7 @@ import { FEATURE_STATUSES, type FeatureKind } from '@/domain/entities';
 import { getObjectTypes } from '@/domain/objectTypes';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import type { FeatureFields } from '@/hooks/useDrawing';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 
 import { getFeatureIcon, getFeatureTypeName } from '../featureAppearance';
 import { nameSchema } from './nameSchema';
@@ -32,20 +31,16 @@ export function FeatureFormSheet({ kind, feature, onSubmit, onClose }: FeatureFo
   const { t } = useTranslation();
   const sectorTypes = getObjectTypes(useCurrentProject().project.sector);
   const defaultType = kind === 'object' ? (sectorTypes[0] ?? null) : null;
-  const { control, handleSubmit, setError } = useZodForm(featureFormSchema, {
+  const form = useZodForm(featureFormSchema, {
     name: feature?.name ?? '',
     objectType: feature ? feature.objectType : defaultType,
     status: feature?.status ?? 'planned',
   });
   const confirmDocumented = useConfirmDocumented();
-  const submitForm = handleSubmit(async (fields) => {
-    try {
-      if (feature && fields.status === 'documented' && !(await confirmDocumented(feature.id)))
-        return;
-      onSubmit(fields);
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submitForm = createSubmitHandler(form, async (fields) => {
+    const needsConfirmation = feature && fields.status === 'documented';
+    if (needsConfirmation && !(await confirmDocumented(feature.id))) return;
+    onSubmit(fields);
   });
   const objectTypes = new Set<string>([
     ...sectorTypes,
@@ -54,14 +49,14 @@ export function FeatureFormSheet({ kind, feature, onSubmit, onClose }: FeatureFo
 
   return (
     <FormSheet
-      control={control}
+      control={form.control}
       title={feature ? t('map.form.editTitle') : t(`map.form.title.${kind}`)}
       submitLabel={t('common.save')}
       onSubmit={submitForm}
       onClose={onClose}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="name"
         label={t('map.form.name')}
         placeholder={t(`map.form.placeholder.${kind}`)}
@@ -70,7 +65,7 @@ export function FeatureFormSheet({ kind, feature, onSubmit, onClose }: FeatureFo
       />
       {kind === 'object' && (
         <ChipField
-          control={control}
+          control={form.control}
           name="objectType"
           label={t('map.form.type')}
           options={[...objectTypes].map((objectType) => ({
@@ -82,7 +77,7 @@ export function FeatureFormSheet({ kind, feature, onSubmit, onClose }: FeatureFo
       )}
       {feature && (
         <ChipField
-          control={control}
+          control={form.control}
           name="status"
           label={t('map.form.status')}
           options={FEATURE_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}

@@ -122,14 +122,14 @@ export function FeaturePanel(props: FeaturePanelProps) {
           <Button
             icon="create-outline"
             label={t('map.feature.report')}
-            onPress={() => router.push(`/projects/${projectId}/report?featureId=${id}`)}
+            onPress={() => router.navigate(`/projects/${projectId}/report?featureId=${id}`)}
             className="flex-1"
           />
           <Button
             variant="tinted"
             icon="scan-outline"
             label={t('map.feature.scan')}
-            onPress={() => router.push(`/projects/${projectId}/scan?featureId=${id}`)}
+            onPress={() => router.navigate(`/projects/${projectId}/scan?featureId=${id}`)}
             className="flex-1"
           />
         </View>

@@ -58,7 +58,7 @@ function TaskSection({ details: { feature, tasks } }: { details: FeatureDetails 
           title={task.title}
           subtitle={formatPercent(task.progress)}
           trailing={<StatusPill status={task.status} />}
-          onPress={() => router.push(`${projectPath}/tasks/${task.id}`)}
+          onPress={() => router.navigate(`${projectPath}/tasks/${task.id}`)}
         />
       ))}
       {canManage && (
@@ -66,7 +66,7 @@ function TaskSection({ details: { feature, tasks } }: { details: FeatureDetails 
           flush
           icon="add"
           title={t('map.feature.addTask')}
-          onPress={() => router.push(`${projectPath}/task-form?featureId=${feature.id}`)}
+          onPress={() => router.navigate(`${projectPath}/task-form?featureId=${feature.id}`)}
         />
       )}
     </Section>
@@ -106,7 +106,7 @@ export function FeatureSections({ details }: { details: FeatureDetails }) {
               tone="scan"
               title={scan.name}
               subtitle={formatDayAndTime(scan.capturedAt)}
-              onPress={() => router.push(`/projects/${feature.projectId}/scans/${scan.id}`)}
+              onPress={() => router.navigate(`/projects/${feature.projectId}/scans/${scan.id}`)}
             />
           ))}
         </Section>

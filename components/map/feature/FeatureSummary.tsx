@@ -64,7 +64,7 @@ function TasksRow({ details: { feature, tasks }, onExpand }: FeatureSummaryProps
       <ListRow flush icon="checkbox-outline" tone="neutral" title={t('map.feature.noTasks')} />
     );
   }
-  const openTask = () => router.push(`/projects/${feature.projectId}/tasks/${firstTask.id}`);
+  const openTask = () => router.navigate(`/projects/${feature.projectId}/tasks/${firstTask.id}`);
   return (
     <ListRow
       flush
@@ -104,7 +104,9 @@ function FilesRow({ details: { feature, scans, documentCounts } }: { details: Fe
       tone="scan"
       title={counts.filter(Boolean).join(', ')}
       subtitle={t('map.feature.latest', { time: formatDayAndTime(latestAt) })}
-      onPress={() => router.push(`/projects/${feature.projectId}/files?featureId=${feature.id}`)}
+      onPress={() =>
+        router.navigate(`/projects/${feature.projectId}/files?featureId=${feature.id}`)
+      }
     />
   );
 }

@@ -9,6 +9,7 @@ import { getBoundsRing } from '@/domain/geometry/bounds';
 import { getVisibleBounds, type Size } from '@/domain/map/camera';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useFeatureIndex, type IndexSnapshot } from '@/hooks/useFeatureIndex';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNetworkType } from '@/hooks/useNetworkType';
 import { useDevice, useUserServices } from '@/hooks/useServices';
@@ -24,7 +25,6 @@ import { MapPanel } from '../MapPanel';
 import { MeasuredView } from '../MeasuredView';
 import { mergeShapes } from '../shapes/mapShapes';
 import { useFeatureShapes } from '../shapes/useFeatureShapes';
-import { useAndroidBack } from '../useAndroidBack';
 import { useMapCamera } from '../useMapCamera';
 
 const PANEL_HEIGHT = 210;

@@ -42,7 +42,7 @@ export function UnitActions({ unit, onClose }: { unit: Unit; onClose(): void }) 
 
   function saveUnit(status: UnitStatus) {
     const submitForm = handleSubmit(({ name }) => {
-      writer.update('unit', unit.id, canManage ? { name, status } : { status }, unit);
+      writer.update('unit', unit.id, isDirty ? { name, status } : { status }, unit);
       haptics.notifySuccess();
       onClose();
     });
