@@ -45,7 +45,11 @@ function ModelScreen({ document, format }: { document: Document; format: ModelFo
   const paddingBottom = useBottomPadding();
   const shareDocument = useShareDocument(document);
   return (
-    <DarkScreen title={document.name} actions={<HeaderActions dark document={document} />}>
+    <DarkScreen
+      hasTwoActions
+      title={document.name}
+      actions={<HeaderActions dark document={document} />}
+    >
       <View className="flex-1" style={{ paddingBottom }}>
         <DownloadGate document={document}>
           {(path) => (
@@ -81,7 +85,11 @@ function FileScreen({ document }: { document: Document }) {
 
   return (
     <Screen>
-      <StackHeader title={document.name} actions={<HeaderActions document={document} />} />
+      <StackHeader
+        hasTwoActions
+        title={document.name}
+        actions={<HeaderActions document={document} />}
+      />
       <DownloadGate document={document}>{renderFile}</DownloadGate>
     </Screen>
   );

@@ -86,6 +86,7 @@ export function PhotoPager(props: PhotoPagerProps) {
         leading="close"
         title={title ?? t('photos.position', { number: index + 1, total: photos.length })}
         onBack={onClose}
+        hasTwoActions={renderActions !== undefined}
         actions={
           <>
             <ShareButton photo={photo} />

@@ -62,6 +62,8 @@ interface StackHeaderProps {
   leading?: 'back' | 'close';
   onBack?(): void;
   actions?: ReactNode;
+  /** Shortens a long title further, so that it clears both buttons. */
+  hasTwoActions?: boolean;
   dark?: boolean;
 }
 
@@ -70,6 +72,7 @@ export function StackHeader({
   leading = 'back',
   onBack = goBack,
   actions,
+  hasTwoActions = false,
   dark = false,
 }: StackHeaderProps) {
   const { t } = useTranslation();
@@ -90,7 +93,7 @@ export function StackHeader({
         variant="headline"
         color={color}
         numberOfLines={1}
-        className="max-w-[60%]"
+        className={hasTwoActions ? 'max-w-[48%]' : 'max-w-[60%]'}
       >
         {title}
       </Text>

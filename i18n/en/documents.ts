@@ -73,7 +73,7 @@ export const documents = {
     release: 'Stop keeping offline',
     kept: 'kept offline',
     keepPlans: 'Keep all plans offline',
-    keepPlansDescription: 'New ones too. Large files wait for Wi-Fi.',
+    keepPlansDescription: 'Includes plans that are added later. Large ones wait for Wi-Fi.',
     withPlans: 'Kept offline with all plans.',
   },
   edit: {
