@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 import { validateBytes } from 'gltf-validator';
 
 import { createRow } from '@/dev/demo/apiClient';
+import { createTrenchScan } from '@/dev/demo/scans';
 import { i18n } from '@/i18n';
 
 import { expect, test } from './support/fixtures';
 import { openProject, restartApp, setPhone } from './support/phone';
 import {
-  createTrenchScan,
   measureTrenchDepth,
   pressButton,
   pullRows,
@@ -105,7 +105,7 @@ test('a colleague downloads a saved scan and adds a measurement', async ({
   team,
   project,
 }) => {
-  const scanId = await createTrenchScan(team.field, project.id);
+  const scanId = await createTrenchScan(team.field, project.id, { name: 'Lindenallee' });
   const page = await openPhone(team.manager);
   await openProject(page, project, `scans/${scanId}`);
 

@@ -27,7 +27,7 @@ function SubjectLink({ report }: { report: FieldReport }) {
   const hasSubject = taskId !== null || featureId !== null;
 
   function openSubject(): void {
-    if (taskId) router.push(`/projects/${projectId}/tasks/${taskId}`);
+    if (taskId) router.navigate(`/projects/${projectId}/tasks/${taskId}`);
     else router.dismissTo(`/projects/${projectId}/map?featureId=${featureId}`);
   }
 
@@ -134,7 +134,10 @@ export function ReportCard({ details, showsSubject, actions, className = '' }: R
         <Banner
           tone="danger"
           message={t('activity.report.failed')}
-          action={{ label: t('activity.report.showReason'), onPress: () => router.push('/unsent') }}
+          action={{
+            label: t('activity.report.showReason'),
+            onPress: () => router.navigate('/unsent'),
+          }}
         />
       )}
       <ReviewResult details={details} />

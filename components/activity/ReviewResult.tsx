@@ -19,7 +19,7 @@ export function CorrectionButton({ report }: { report: FieldReport }) {
       icon="create-outline"
       label={t('activity.report.correct')}
       onPress={() =>
-        router.push(`/projects/${report.projectId}/report?correctsReportId=${report.id}`)
+        router.navigate(`/projects/${report.projectId}/report?correctsReportId=${report.id}`)
       }
     />
   );

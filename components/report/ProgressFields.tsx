@@ -2,13 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipGroup, NumberField } from '@/components/ui';
+import { NumberField } from '@/components/ui';
 import { listReportStatuses, type ReportStatus, type ReportSubject } from '@/domain/report';
 import { getStatusForProgress } from '@/domain/tasks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { parseDecimal } from '@/i18n/decimal';
 
 import { ProgressSteps } from './ProgressSteps';
+import { SegmentedControl } from './SegmentedControl';
 import type { ReportForm } from './useReportForm';
 
 interface FieldsProps {
@@ -79,7 +80,7 @@ export function ProgressFields({ form, subject, canManage }: FieldsProps & { can
   if (statuses.length === 0) return null;
   return (
     <View className="gap-3">
-      <ChipGroup
+      <SegmentedControl
         label={t('report.status')}
         options={statuses.map((value) => ({ value, label: t(`common.status.${value}`) }))}
         value={status}

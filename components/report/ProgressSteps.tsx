@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useDevice } from '@/hooks/useServices';
+
+import { SegmentedControl } from './SegmentedControl';
 
 const STEPS = [0, 25, 50, 75, 100];
 
@@ -12,34 +11,14 @@ interface ProgressStepsProps {
   onChange(value: number): void;
 }
 
-export function ProgressSteps({ value, onChange }: ProgressStepsProps) {
+export function ProgressSteps(props: ProgressStepsProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  const { haptics } = useDevice();
   return (
-    <View role="radiogroup" aria-label={t('report.progressSteps')} className="flex-row gap-1.5">
-      {STEPS.map((step) => (
-        <Pressable
-          key={step}
-          role="radio"
-          aria-checked={step === value}
-          onPress={() => {
-            haptics.notifySelection();
-            onChange(step);
-          }}
-          className={`min-h-12 flex-1 items-center justify-center rounded-control active:opacity-70 ${step === value ? 'bg-ink' : 'bg-border/60'}`}
-        >
-          <Text
-            variant="callout"
-            weight="semibold"
-            color={step === value ? 'white' : 'ink'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {formatPercent(step)}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+    <SegmentedControl
+      label={t('report.progressSteps')}
+      options={STEPS.map((step) => ({ value: step, label: formatPercent(step) }))}
+      {...props}
+    />
   );
 }

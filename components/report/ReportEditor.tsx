@@ -30,9 +30,9 @@ import { hasDraftContent, type DraftSession } from '@/services/reports/draftSess
 
 import { AsBuiltFields } from './AsBuiltFields';
 import { confirmBuiltLength, confirmDiscardDraft, confirmMarkDone } from './confirmReport';
-import { PhotoGrid } from './PhotoGrid';
 import { PositionRow } from './PositionRow';
 import { ProgressFields } from './ProgressFields';
+import { ReportPhotos } from './ReportPhotos';
 import { useLibraryImport } from './useLibraryImport';
 import { useReportForm } from './useReportForm';
 
@@ -100,6 +100,11 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
     if (await confirmDiscardDraft()) await session.discard().then(closeForm, showErrorToast);
   }
 
+  function describeSubject(): string | undefined {
+    if (!subject.feature) return undefined;
+    return subject.taskId ? subject.feature.name : t(`common.featureKind.${subject.feature.kind}`);
+  }
+
   return (
     <FormScreen
       title={t(subject.correctedReport ? 'report.correctionTitle' : 'report.title')}
@@ -147,17 +152,13 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
         <ListRow
           icon={subject.taskId ? 'checkbox-outline' : 'map-outline'}
           title={subject.name}
-          subtitle={
-            subject.taskId
-              ? subject.feature?.name
-              : (subject.feature && t(`common.featureKind.${subject.feature.kind}`)) || undefined
-          }
+          subtitle={describeSubject()}
           onPress={subject.correctedReport || writeError ? undefined : onChangeSubject}
         />
       </Card>
       <ProgressFields form={form} subject={subject} canManage={canManage} />
+      <ReportPhotos session={session} libraryImport={libraryImport} />
       <EvidenceHint featureId={subject.feature?.id} photos={photos} position={position.fix} />
-      <PhotoGrid session={session} libraryImport={libraryImport} />
       <TextField
         multiline
         control={form.control}

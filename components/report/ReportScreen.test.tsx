@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { documents, fieldReports, tasks } from '@/db/schema';
+import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import { createPhotoSource, createRouteTask, ROUTE_START } from '@/dev/testing/reportFixtures';
 import { i18n } from '@/i18n';
@@ -30,14 +31,6 @@ async function setUpTask() {
       );
     },
   };
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function fillField(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 function waitUntilClosed() {
@@ -253,6 +246,17 @@ it("reports a feature's status without asking for progress", async () => {
   await saveReport();
 
   expect(listReports()).toMatchObject([{ featureId, taskId: null, status: 'built' }]);
+});
+
+it('saves the report if its task is deleted while the form is open', async () => {
+  const { openForm, listReports, user, taskId } = await setUpTask();
+  await openForm();
+  await fillField('Note', 'Sand bed laid.');
+  await act(() => user.writer.remove('task', taskId));
+
+  await saveReport();
+
+  expect(listReports()).toMatchObject([{ subjectName: 'Lay duct', note: 'Sand bed laid.' }]);
 });
 
 it('opens the form once its task arrives', async () => {

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, goBack, Screen, StackHeader } from '@/components/ui';
 import { getPermissions } from '@/domain/permissions';
 import type { ReportTarget } from '@/domain/report';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useHasReportSubject } from '@/hooks/useReportSubjects';
 import { useUserServices } from '@/hooks/useServices';
-import { useProjectSyncStatus } from '@/hooks/useSync';
 import { DraftSession } from '@/services/reports/draftSession';
 import { getReportDraftKey } from '@/services/reports/reportDrafts';
 
@@ -35,13 +35,13 @@ function MissingSubject({ target, onArrive }: { target: ReportTarget; onArrive()
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
   const { data: hasSubject } = useHasReportSubject(projectId, target);
-  const { firstSyncProgress } = useProjectSyncStatus(projectId);
+  const isFirstSync = useIsFirstSync();
 
   useEffect(() => {
     if (hasSubject) onArrive();
   }, [hasSubject, onArrive]);
 
-  if (firstSyncProgress !== null) {
+  if (isFirstSync) {
     return (
       <ReportNotice
         icon="cloud-download-outline"
@@ -66,8 +66,9 @@ function TargetReport({ target }: { target: ReportTarget }) {
   const openSession = () => DraftSession.open(services, projectId, target);
   const [session, setSession] = useState(openSession);
 
-  if (!session)
+  if (!session) {
     return <MissingSubject target={target} onArrive={() => setSession(openSession())} />;
+  }
   return (
     <ReportEditor
       session={session}
@@ -88,6 +89,7 @@ export function ReportScreen({ taskId, featureId, correctsReportId }: ReportTarg
         icon="eye-outline"
         title={t('report.readOnlyTitle')}
         message={t('report.readOnlyMessage')}
+        action={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}
       />
     );
   }

@@ -19,6 +19,7 @@ import type { TaskChoice } from '@/db/queries/reportSubjects';
 import type { Position } from '@/domain/geometry/types';
 import type { ReportTarget } from '@/domain/report';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { usePosition } from '@/hooks/usePosition';
 import { TASK_CHOICE_LIMIT, useReportDrafts, useTaskChoices } from '@/hooks/useReportSubjects';
 
@@ -37,10 +38,13 @@ function useOrigin(): Position | null {
   return origin;
 }
 
-function TaskSection(
-  props: { title: string; tasks: TaskChoice[] } & Pick<TaskChooserProps, 'onChoose'>,
-) {
-  const { title, tasks, onChoose } = props;
+interface TaskSectionProps {
+  title: string;
+  tasks: TaskChoice[];
+  onChoose(target: ReportTarget): void;
+}
+
+function TaskSection({ title, tasks, onChoose }: TaskSectionProps) {
   const { t } = useTranslation();
   const { formatCompactLength } = useFormatter();
   if (tasks.length === 0) return null;
@@ -73,6 +77,7 @@ export function TaskChooser({ projectId, onChoose }: TaskChooserProps) {
   const search = useDeferredValue(searchText.trim());
   const { data: drafts = [] } = useReportDrafts(projectId);
   const choices = useTaskChoices(projectId, origin, search);
+  const isFirstSync = useIsFirstSync();
 
   function renderTasks() {
     if (choices.isError) return <ErrorState error={choices.error} onRetry={choices.refetch} />;
@@ -87,6 +92,7 @@ export function TaskChooser({ projectId, onChoose }: TaskChooserProps) {
         </>
       );
     }
+    if (isFirstSync) return <ListSkeleton />;
     return search ? (
       <EmptyState
         icon="search"

@@ -10,7 +10,7 @@ import {
 } from '@/domain/report';
 import { i18n } from '@/i18n';
 import type { Formatter } from '@/i18n/format';
-import { createDecimalSchema } from '@/i18n/validation';
+import { createDecimalSchema, createTextSchema } from '@/i18n/validation';
 import type { ReportInput } from '@/services/reports/reportDrafts';
 
 export const reportSchema: z.ZodType<ReportValues, ReportInput> = z.object({
@@ -26,7 +26,7 @@ export const reportSchema: z.ZodType<ReportValues, ReportInput> = z.object({
   ),
   layingMethod: z.enum(LAYING_METHODS).nullable(),
   surface: z.enum(SURFACES).nullable(),
-  note: z.string().trim().max(MAX_NOTE_LENGTH),
+  note: createTextSchema({ maxLength: MAX_NOTE_LENGTH }),
 });
 
 /** A correction starts from the returned report; status and progress from the task as it is now. */

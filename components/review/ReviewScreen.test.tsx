@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 import { findRow } from '@/db/rows';
+import { fillField, pressButton } from '@/dev/testing/interactions';
 import { renderScreen } from '@/dev/testing/renderScreen';
-import { createTaskContext, fillField, pressButton } from '@/dev/testing/taskScreens';
+import { createTaskContext } from '@/dev/testing/taskScreens';
 
 import { ReviewScreen } from './ReviewScreen';
 
@@ -20,6 +22,16 @@ test('approves a report', async () => {
   await pressButton('Approve');
   await screen.findByText('Nothing to review');
   expect(findReport()?.reviewState).toBe('approved');
+});
+
+test('takes an approval back with Undo', async () => {
+  const { findReport } = await openReviewList();
+  await pressButton('Approve');
+  await screen.findByText('Nothing to review');
+  const undo = jest.mocked(toast.success).mock.lastCall?.[1]?.action as { onClick(): void };
+  await act(() => undo.onClick());
+  expect(await screen.findByText('Dug')).toBeOnTheScreen();
+  expect(findReport()?.reviewState).toBe('pending');
 });
 
 test('returns a report with its reason', async () => {

@@ -13,7 +13,7 @@ import { ScanNotice } from './ScanNotice';
 
 type DepthCaptureGateProps = Omit<ComponentProps<typeof DepthCaptureStep>, 'onUnavailable'>;
 
-/** Shows the capture step once support and permission are there, and the way on otherwise. */
+/** Renders the capture step if depth is supported and the camera permitted, otherwise a notice. */
 export function DepthCaptureGate(props: DepthCaptureGateProps) {
   const { t } = useTranslation();
   const { depthCapture } = useDevice();

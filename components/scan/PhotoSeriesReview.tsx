@@ -1,33 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  Card,
-  confirmAction,
-  Screen,
-  SectionHeading,
-  Sheet,
-  StackHeader,
-} from '@/components/ui';
-import { useDevice } from '@/hooks/useServices';
+import { Banner, Button, Card, Screen, SectionHeading, StackHeader } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import type { StoredPhoto } from '@/services/photos/storePhoto';
 import {
   getSeriesBytes,
   MIN_SERIES_PHOTO_COUNT,
-  movePhoto,
   savePhotoSeries,
 } from '@/services/scans/photoSeries';
 import type { ScanContext, SeriesDraft } from '@/services/scans/scanDraft';
 
-import { PhotoGrid } from './PhotoGrid';
+import { DraftPhoto } from './DraftPhoto';
 import { ScanFields } from './ScanFields';
 import { ScanFigures } from './ScanFigures';
+import { SeriesGrid } from './SeriesGrid';
+import { SeriesPhotoSheet } from './SeriesPhotoSheet';
 import { useScanForm } from './useScanForm';
 
 interface PhotoSeriesReviewProps {
@@ -39,85 +29,8 @@ interface PhotoSeriesReviewProps {
   onSaved(draft: SeriesDraft): void;
 }
 
-function DraftPhoto({ photo, fit }: { photo: StoredPhoto; fit: 'cover' | 'contain' }) {
-  const { files } = useDevice();
-  const { path, fileId } = photo.file;
-  return (
-    <Image
-      source={files.getUri(path)}
-      recyclingKey={fileId}
-      contentFit={fit}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
-
-type PhotoEditorProps = PhotoSeriesReviewProps & { photo: StoredPhoto; onClose(): void };
-
-/** Stays open while the photo is moved, so that it can travel several places. */
-function PhotoEditor({ context, draft, photo, onChange, onRetake, onClose }: PhotoEditorProps) {
-  const { t } = useTranslation();
-  const { crashReporter } = useDevice();
-  const { photos } = draft;
-  const index = photos.indexOf(photo);
-
-  function createMoveProps(offset: number) {
-    return {
-      variant: 'neutral',
-      className: 'flex-1',
-      disabled: photos[index + offset] === undefined,
-      onPress: () => onChange({ ...draft, photos: movePhoto(photos, index, index + offset) }),
-    } as const;
-  }
-
-  async function removePhoto() {
-    const isConfirmed = await confirmAction({
-      title: t('scan.series.removeTitle'),
-      message: t('scan.series.removeMessage'),
-      confirmLabel: t('common.remove'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    onChange({ ...draft, photos: photos.filter((other) => other !== photo) });
-    context.fileStore.discardFile(photo.file).catch(crashReporter.captureError);
-  }
-
-  return (
-    <Sheet
-      visible
-      title={t('scan.series.photo', { number: index + 1, count: photos.length })}
-      onClose={onClose}
-      footer={
-        <>
-          <View className="flex-row gap-2.5">
-            <Button icon="arrow-back" label={t('scan.series.earlier')} {...createMoveProps(-1)} />
-            <Button icon="arrow-forward" label={t('scan.series.later')} {...createMoveProps(1)} />
-          </View>
-          <View className="flex-row gap-2.5">
-            <Button
-              className="flex-1"
-              variant="dangerTinted"
-              label={t('common.remove')}
-              onPress={removePhoto}
-            />
-            <Button
-              className="flex-1"
-              label={t('scan.series.retake')}
-              onPress={() => onRetake(index)}
-            />
-          </View>
-        </>
-      }
-    >
-      <View className="aspect-[4/3] overflow-hidden rounded-card bg-night">
-        <DraftPhoto photo={photo} fit="contain" />
-      </View>
-    </Sheet>
-  );
-}
-
 export function PhotoSeriesReview(props: PhotoSeriesReviewProps) {
-  const { context, draft, onChange, onAdd, onSaved } = props;
+  const { context, draft, onChange, onAdd, onRetake, onSaved } = props;
   const { t } = useTranslation();
   const form = useScanForm(draft);
   const [selectedPhoto, setSelectedPhoto] = useState<StoredPhoto | undefined>();
@@ -154,7 +67,7 @@ export function PhotoSeriesReview(props: PhotoSeriesReviewProps) {
       }
     >
       <StackHeader leading="close" title={t('scan.series.title')} />
-      <PhotoGrid
+      <SeriesGrid
         photos={draft.photos}
         getKey={(photo) => photo.file.fileId}
         renderPhoto={(photo) => <DraftPhoto photo={photo} fit="cover" />}
@@ -178,7 +91,13 @@ export function PhotoSeriesReview(props: PhotoSeriesReviewProps) {
         }
       />
       {selectedPhoto && draft.photos.includes(selectedPhoto) && (
-        <PhotoEditor {...props} photo={selectedPhoto} onClose={() => setSelectedPhoto(undefined)} />
+        <SeriesPhotoSheet
+          draft={draft}
+          onChange={onChange}
+          onRetake={onRetake}
+          photo={selectedPhoto}
+          onClose={() => setSelectedPhoto(undefined)}
+        />
       )}
     </Screen>
   );

@@ -1,23 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import {
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  Screen,
-  ScreenScroll,
-  showErrorToast,
-  StackHeader,
-} from '@/components/ui';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
+import { goBack, showErrorToast } from '@/components/ui';
 import type { ScanDetails } from '@/db/queries/scans';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useScanDetails } from '@/hooks/useScans';
 import { useDevice, useUserServices } from '@/hooks/useServices';
 
 import { DarkScreen } from './DarkScreen';
 import { SavedModelView } from './SavedModelView';
 import { ScanMenu } from './ScanMenu';
+import { ScanNotice } from './ScanNotice';
 import { ScanSummary } from './ScanSummary';
 import { SeriesGallery } from './SeriesGallery';
 
@@ -48,25 +43,22 @@ function SavedModel({ details }: { details: ScanDetails }) {
 export function SavedScanScreen({ scanId }: { scanId: string }) {
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
-  const { data: details, isPending, error, refetch } = useScanDetails(projectId, scanId);
+  const query = useScanDetails(projectId, scanId);
+  const isFirstSync = useIsFirstSync();
+  const details = query.data;
 
   if (details?.scan.format === 'photoset') return <SeriesGallery details={details} />;
   if (details) return <SavedModel details={details} />;
+  if (details === undefined || isFirstSync) {
+    return <PendingScreen title={t('scan.title')} query={query} />;
+  }
   return (
-    <Screen>
-      <StackHeader title={t('scan.title')} />
-      <ScreenScroll>
-        {isPending && <ListSkeleton />}
-        {error && <ErrorState error={error} onRetry={refetch} />}
-        {details === null && (
-          <EmptyState
-            icon="cube-outline"
-            tone="neutral"
-            title={t('scan.detail.missingTitle')}
-            message={t('scan.detail.missingMessage')}
-          />
-        )}
-      </ScreenScroll>
-    </Screen>
+    <ScanNotice
+      icon="cube-outline"
+      tone="neutral"
+      title={t('scan.detail.missingTitle')}
+      message={t('scan.detail.missingMessage')}
+      primaryAction={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}
+    />
   );
 }

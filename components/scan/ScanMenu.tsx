@@ -1,16 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   ActionSheet,
-  Banner,
-  Button,
   confirmAction,
-  confirmDiscard,
+  FormSheet,
   goBack,
   IconButton,
-  Sheet,
   showErrorToast,
   showToast,
 } from '@/components/ui';
@@ -22,39 +18,33 @@ import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { getScanName, updateScanDetails } from '@/services/scans/savedScan';
 
 import { ScanFields } from './ScanFields';
-import { useScanForm, type ScanFormValues } from './useScanForm';
+import { useScanForm } from './useScanForm';
 
 function ScanEditSheet({ original, onClose }: { original: ScanDetails; onClose(): void }) {
   const { t } = useTranslation();
   const services = useUserServices();
   const { projectId, featureId, taskId } = original.scan;
   const form = useScanForm({ name: getScanName(original), link: { featureId, taskId } });
-  const { isDirty } = form.formState;
-  const save = useMutation({
-    mutationFn: async (values: ScanFormValues) => updateScanDetails(services, original, values),
-    onSuccess: onClose,
+
+  const submitForm = form.handleSubmit((values) => {
+    try {
+      updateScanDetails(services, original, values);
+      onClose();
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
   });
 
-  async function requestClose() {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      visible
+    <FormSheet
+      control={form.control}
       title={t('scan.detail.edit')}
-      onClose={requestClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          loading={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values))}
-        />
-      }
+      submitLabel={t('common.save')}
+      onSubmit={submitForm}
+      onClose={onClose}
     >
       <ScanFields projectId={projectId} form={form} />
-      {save.error && <Banner tone="danger" message={getErrorMessage(save.error)} />}
-    </Sheet>
+    </FormSheet>
   );
 }
 

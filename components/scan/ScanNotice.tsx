@@ -8,7 +8,7 @@ type ScanNoticeProps = Omit<ComponentProps<typeof EmptyState>, 'action'> & {
   secondaryAction?: ButtonProps;
 };
 
-/** A step of the scan flow that only explains something and offers the ways on. */
+/** A step of the scan flow that shows a message and up to two actions. */
 export function ScanNotice({ primaryAction, secondaryAction, ...notice }: ScanNoticeProps) {
   const { t } = useTranslation();
   return (

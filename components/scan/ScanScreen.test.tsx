@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { documents, scans } from '@/db/schema';
+import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import { createRouteTask } from '@/dev/testing/reportFixtures';
 import { i18n } from '@/i18n';
@@ -10,10 +11,6 @@ import { readCheckpoint } from '@/services/scans/modelScan';
 import { ScanScreen } from './ScanScreen';
 
 const CAPTURE_TIMEOUT = { timeout: 30_000 };
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }, CAPTURE_TIMEOUT));
-}
 
 async function startScanning() {
   await pressButton(i18n.t('scan.capture.start'));
@@ -89,7 +86,7 @@ it('does not save a scan without a name', async () => {
   await renderScreen(<ScanScreen />, context);
   await startScanning();
   await pressButton(i18n.t('scan.capture.stop'));
-  await fireEvent.changeText(await screen.findByLabelText(i18n.t('scan.name')), '  ');
+  await fillField(i18n.t('scan.name'), '  ');
 
   await pressButton(i18n.t('scan.preview.save'));
 

@@ -6,8 +6,8 @@ import type { ScanDetails } from '@/db/queries/scans';
 import { useUpload } from '@/hooks/useFiles';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLinkLabel } from '@/hooks/useLinks';
-import { useUserNames } from '@/hooks/useMembers';
 import { useUserServices } from '@/hooks/useServices';
+import { useUserName } from '@/hooks/useUserName';
 import { getScanName } from '@/services/scans/savedScan';
 
 import { ScanFigures } from './ScanFigures';
@@ -18,7 +18,7 @@ export function ScanSummary({ details }: { details: ScanDetails }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const { uploads } = useUserServices();
-  const authorName = useUserNames().get(cover.uploadedBy) ?? t('common.unknownUser');
+  const authorName = useUserName(cover.uploadedBy);
   const linkLabel = useLinkLabel(scan);
   const upload = useUpload(cover.fileRef);
 

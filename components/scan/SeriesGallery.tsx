@@ -6,9 +6,9 @@ import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Card, Screen, SectionHeading, StackHeader } from '@/components/ui';
 import type { ScanDetails } from '@/db/queries/scans';
 
-import { PhotoGrid } from './PhotoGrid';
 import { ScanMenu } from './ScanMenu';
 import { ScanSummary } from './ScanSummary';
+import { SeriesGrid } from './SeriesGrid';
 
 export function SeriesGallery({ details }: { details: ScanDetails }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function SeriesGallery({ details }: { details: ScanDetails }) {
   return (
     <Screen>
       <StackHeader title={t('scan.series.title')} actions={<ScanMenu details={details} />} />
-      <PhotoGrid
+      <SeriesGrid
         photos={documents}
         getKey={(document) => document.id}
         renderPhoto={(document) => <PhotoThumbnail document={document} />}

@@ -80,7 +80,7 @@ export function TaskFooter({ task, canContribute, onCommentAdded }: TaskFooterPr
           <Button
             icon="create-outline"
             label={t('task.report')}
-            onPress={() => router.push(`/projects/${task.projectId}/report?taskId=${task.id}`)}
+            onPress={() => router.navigate(`/projects/${task.projectId}/report?taskId=${task.id}`)}
           />
         )}
       </View>

@@ -32,11 +32,13 @@ import { resolveStatus } from './useTaskUpdate';
 interface TaskFormProps {
   /** Null for a new task. */
   task: Task | null;
+  /** A colleague deleted `task` while the form was open; saving creates it again. */
+  isDeleted: boolean;
   workPackages: WorkPackage[];
   initialLinks: { workPackageId?: string; featureId?: string };
 }
 
-export function TaskForm({ task, workPackages, initialLinks }: TaskFormProps) {
+export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFormProps) {
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
   const { db, writer } = useUserServices();
@@ -69,11 +71,18 @@ export function TaskForm({ task, workPackages, initialLinks }: TaskFormProps) {
     const order = isAppended
       ? getNextTaskOrder(db, projectId, values.workPackageId)
       : original.order;
-    if (original) writer.update('task', original.id, { ...values, order }, original);
+    if (original && !isDeleted) writer.update('task', original.id, { ...values, order }, original);
     else writer.create('task', projectId, { ...values, order });
   }
 
   const submitForm = handleSubmit(async (values) => {
+    if (!workPackages.some(({ id }) => id === values.workPackageId)) {
+      return setError(
+        'workPackageId',
+        { message: t('task.form.packageDeleted') },
+        { shouldFocus: true },
+      );
+    }
     try {
       saveTask(await applyProgressRules(values));
       showToast(t(original ? 'task.form.saved' : 'task.form.created'));
@@ -89,6 +98,7 @@ export function TaskForm({ task, workPackages, initialLinks }: TaskFormProps) {
       title={t(original ? 'task.edit' : 'work.newTask')}
       footer={
         <>
+          {isDeleted && <Banner message={t('task.form.taskDeleted')} />}
           {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
           <Button
             label={t(original ? 'common.save' : 'task.form.create')}

@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { listTasks } from '@/db/queries/work';
+import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
-import { createTaskContext, fillField, pressButton } from '@/dev/testing/taskScreens';
+import { createTaskContext } from '@/dev/testing/taskScreens';
 
 import { TaskFormScreen } from './TaskFormScreen';
 
@@ -30,6 +31,27 @@ test("keeps a colleague's change that arrives while the form is open", async () 
   await act(() => user.sync.syncNow());
   await saveForm('Save');
   expect(findTask()).toMatchObject({ title: 'Lay duct bundle', status: 'blocked' });
+});
+
+test('creates the task again if a colleague deletes it while the form is open', async () => {
+  const context = await createTaskContext('manager');
+  const { server, colleague, taskId, projectId, user } = context;
+  await renderScreen(<TaskFormScreen taskId={taskId} />, context);
+  await fillField('Title', 'Lay duct bundle');
+  server.rows.remove(colleague, taskId);
+  await act(() => user.sync.syncNow());
+  await screen.findByText(/Saving creates it again/);
+  await saveForm('Save');
+  const tasks = listTasks(user.db, projectId, { filter: {}, today: '' }, 10);
+  expect(tasks.map(({ title }) => title)).toEqual(['Lay duct bundle']);
+});
+
+test('refuses a work package that no longer exists', async () => {
+  const context = await createTaskContext('manager');
+  await renderScreen(<TaskFormScreen workPackageId={context.device.ids.createUuid()} />, context);
+  await fillField('Title', 'Backfill');
+  await pressButton('Create task');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/work package was deleted/);
 });
 
 test('refuses a weight above 10', async () => {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { useTaskDetails } from '@/hooks/useWork';
 
-import { PendingScreen } from './PendingScreen';
 import { PlanningGate } from './PlanningGate';
 import { TaskForm } from './TaskForm';
 import { TaskMissingScreen } from './TaskMissingScreen';
@@ -27,7 +27,12 @@ export function TaskFormScreen({ taskId, ...initialLinks }: TaskFormScreenProps)
   return (
     <PlanningGate title={title}>
       {(workPackages) => (
-        <TaskForm task={task} workPackages={workPackages} initialLinks={initialLinks} />
+        <TaskForm
+          task={task}
+          isDeleted={task !== null && query.data === null}
+          workPackages={workPackages}
+          initialLinks={initialLinks}
+        />
       )}
     </PlanningGate>
   );

@@ -44,7 +44,7 @@ function AttachmentRow({ document, scanId }: TaskDetails['attachments'][number])
       }
       title={document.name}
       subtitle={`${formatShortDate(document.createdAt)} · ${formatBytes(document.sizeBytes)}`}
-      onPress={() => router.push(`/projects/${document.projectId}/${path}`)}
+      onPress={() => router.navigate(`/projects/${document.projectId}/${path}`)}
     />
   );
 }
@@ -62,7 +62,7 @@ export function Attachments({ details }: { details: TaskDetails }) {
         <ListRow
           icon="folder-outline"
           title={t('task.allAttachments', { count: attachmentCount })}
-          onPress={() => router.push(`/projects/${task.projectId}/files?taskId=${task.id}`)}
+          onPress={() => router.navigate(`/projects/${task.projectId}/files?taskId=${task.id}`)}
         />
       )}
     </ListSection>

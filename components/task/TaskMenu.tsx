@@ -19,7 +19,7 @@ export function TaskMenu({ task, canManage }: { task: Task; canManage: boolean }
   const [isOpen, setIsOpen] = useState(false);
 
   function openRoute(name: string): void {
-    router.push(`/projects/${task.projectId}/${name}?taskId=${task.id}`);
+    router.navigate(`/projects/${task.projectId}/${name}?taskId=${task.id}`);
   }
 
   async function deleteTask(): Promise<void> {

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { comments } from '@/db/schema';
 import type { Task } from '@/db/types';
+import { fillField, pressButton } from '@/dev/testing/interactions';
+import { createRemoteDocument } from '@/dev/testing/remoteDocuments';
 import { renderScreen } from '@/dev/testing/renderScreen';
-import { createTaskContext, fillField, pressButton } from '@/dev/testing/taskScreens';
+import { createTaskContext } from '@/dev/testing/taskScreens';
 import type { Role } from '@/domain/entities';
 
 import { TaskScreen } from './TaskScreen';
@@ -67,6 +70,23 @@ test('offers a field user neither editing nor deleting', async () => {
   await pressButton('Task options');
   expect(screen.getByText('Attach a file')).toBeOnTheScreen();
   expect(screen.queryByText(/Edit task|Delete task/)).toBeNull();
+});
+
+test('deletes the task after a confirmation', async () => {
+  const { findTask } = await openTask('manager');
+  await pressButton('Task options');
+  await pressButton(/Delete task/);
+  await pressButton('Delete');
+  await waitFor(() => expect(router.back).toHaveBeenCalled());
+  expect(findTask()).toBeUndefined();
+});
+
+test('opens an attachment', async () => {
+  const context = await openTask('viewer');
+  const { projectId, taskId } = context;
+  const { id } = await act(() => createRemoteDocument(context, { name: 'Permit.pdf', taskId }));
+  await pressButton(/Permit.pdf/);
+  expect(router.navigate).toHaveBeenCalledWith(`/projects/${projectId}/files/${id}`);
 });
 
 test('keeps an unsent comment after leaving the task', async () => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ActivityEntry } from '@/components/activity/ActivityEntry';
 import { ReportCard } from '@/components/activity/ReportCard';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { ReturnSheet } from '@/components/review/ReturnSheet';
 import { ReviewActions } from '@/components/review/ReviewActions';
 import { ErrorState, Screen, StackHeader } from '@/components/ui';
@@ -18,7 +19,6 @@ import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useTaskDetails } from '@/hooks/useWork';
 
-import { PendingScreen } from './PendingScreen';
 import { TaskFooter } from './TaskFooter';
 import { TaskMenu } from './TaskMenu';
 import { TaskMissingScreen } from './TaskMissingScreen';

@@ -22,7 +22,7 @@ export function TaskRow({ task, today, assigneeName }: TaskRowProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/projects/${task.projectId}/tasks/${task.id}`)}
+      onPress={() => router.navigate(`/projects/${task.projectId}/tasks/${task.id}`)}
       className="min-h-[60px] flex-row items-center gap-2 py-2.5 active:opacity-60"
     >
       <View className="flex-1 gap-0.5">

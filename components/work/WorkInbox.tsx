@@ -27,7 +27,7 @@ export function WorkInbox() {
             icon="document-text-outline"
             tone="warning"
             title={t('review.pendingCount', { count: pendingCount })}
-            onPress={() => router.push(`/projects/${projectId}/review`)}
+            onPress={() => router.navigate(`/projects/${projectId}/review`)}
           />
         </Card>
       )}
@@ -37,7 +37,7 @@ export function WorkInbox() {
           <DraftSection
             drafts={drafts}
             onOpen={(target) =>
-              router.push({ pathname: `/projects/${projectId}/report`, params: { ...target } })
+              router.navigate({ pathname: `/projects/${projectId}/report`, params: { ...target } })
             }
           />
         </View>

@@ -68,7 +68,7 @@ function RowContent(props: WorkListRowProps) {
             variant="plain"
             icon="add"
             label={t('work.package.addTask')}
-            onPress={() => router.push(`/projects/${projectId}/task-form?workPackageId=${id}`)}
+            onPress={() => router.navigate(`/projects/${projectId}/task-form?workPackageId=${id}`)}
             className="shrink"
           />
           <IconButton

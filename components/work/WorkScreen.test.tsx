@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { listTasks, listWorkPackages } from '@/db/queries/work';
+import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
-import { createTaskContext, fillField, pressButton } from '@/dev/testing/taskScreens';
+import { createTaskContext } from '@/dev/testing/taskScreens';
 
 import type { WorkParams } from './workParams';
 import { WorkScreen } from './WorkScreen';
@@ -58,6 +59,18 @@ test('moves a task up', async () => {
   await waitFor(() =>
     expect(listTasks(user.db, projectId, { filter: {}, today: '' }, 1)[0]?.title).toBe('Splice'),
   );
+});
+
+test('moves a package down', async () => {
+  const context = await createTaskContext('manager');
+  const { user, projectId } = context;
+  user.writer.create('workPackage', projectId, { name: 'Cabinets', order: 1 });
+  await user.sync.syncNow();
+  await renderScreen(<WorkTab />, context);
+  await pressButton('Options for Civil works');
+  await pressButton(/Reorder work packages/);
+  await pressButton('Move Civil works down');
+  await waitFor(() => expect(listWorkPackages(user.db, projectId)[0]?.name).toBe('Cabinets'));
 });
 
 test('deletes a package with its tasks after a confirmation', async () => {

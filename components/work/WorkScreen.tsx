@@ -10,10 +10,10 @@ import { INITIAL_ROW_LIMIT, type RowLimits } from '@/db/queries/work';
 import { getPermissions } from '@/domain/permissions';
 import { isFilterActive, type TaskFilter } from '@/domain/tasks';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useUserNames } from '@/hooks/useMembers';
 import { useUserServices } from '@/hooks/useServices';
-import { useProjectSyncStatus } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { usePackageSummaries, useTaskGroups } from '@/hooks/useWork';
 
@@ -47,7 +47,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
   const { projectId, role } = useCurrentProject();
   const { canManage } = getPermissions(role);
   const { userId } = useUserServices();
-  const { firstSyncProgress } = useProjectSyncStatus(projectId);
+  const isFirstSync = useIsFirstSync();
   const manualSync = useManualSync();
   const paddingBottom = useTabBarSpace();
   const userNames = useUserNames();
@@ -81,9 +81,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
   function renderEmptyState() {
     const failedQuery = [summaries, groups].find((query) => query.isError);
     if (failedQuery) return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
-    if (summaries.isPending || groups.isPending || firstSyncProgress !== null) {
-      return <ListSkeleton />;
-    }
+    if (summaries.isPending || groups.isPending || isFirstSync) return <ListSkeleton />;
     return (
       <WorkEmptyState
         hasPackages={packageCount > 0}

@@ -34,13 +34,13 @@ function AddMenu({ packageCount, onChange }: MenuProps) {
         packageCount > 0 && {
           label: t('work.newTask'),
           icon: 'checkbox-outline',
-          onPress: () => router.push(`/projects/${projectId}/task-form`),
+          onPress: () => router.navigate(`/projects/${projectId}/task-form`),
         },
         packageCount > 0 && {
           label: t('work.bulk.title'),
           description: t('work.bulk.description'),
           icon: 'map-outline',
-          onPress: () => router.push(`/projects/${projectId}/feature-tasks`),
+          onPress: () => router.navigate(`/projects/${projectId}/feature-tasks`),
         },
         {
           label: t('work.newPackage'),
@@ -87,7 +87,8 @@ function PackageMenu({ summary, packageCount, onChange }: MenuProps & { summary:
         {
           label: t('work.bulk.title'),
           icon: 'map-outline',
-          onPress: () => router.push(`/projects/${projectId}/feature-tasks?workPackageId=${id}`),
+          onPress: () =>
+            router.navigate(`/projects/${projectId}/feature-tasks?workPackageId=${id}`),
         },
         taskCount - doneCount > 1 && {
           label: t('work.reorder.tasks'),

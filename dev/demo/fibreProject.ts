@@ -1,6 +1,8 @@
 import { UNIT_STATUSES } from '@/domain/entities';
+import { getPositionAlongLine } from '@/domain/geometry/geodesy';
 import { closeRing } from '@/domain/geometry/positions';
 import type { Position } from '@/domain/geometry/types';
+import { createMeasurement } from '@/domain/scan/measurement';
 
 import {
   convertToPosition,
@@ -11,10 +13,13 @@ import {
 } from '../town/streetGrid';
 import { town } from '../town/town';
 import { createDocument, createRow, createRows } from './apiClient';
-import type { DemoProject } from './context';
+import { type DemoProject, getPastTimestamp } from './context';
 import { createTextPdf } from './files';
 import { createObjectPackage, type ObjectPlan } from './objects';
-import { createRoutePackage, type RoutePlan } from './routes';
+import { createRoutePackage, type RoutePlan, type RouteRows } from './routes';
+import { createTrenchScan } from './scans';
+
+const SCAN_CHAINAGE_M = 175;
 
 const BACKBONE_ROUTES: RoutePlan[] = [
   {
@@ -193,8 +198,34 @@ async function createOfficeDocuments({ projectId, manager }: DemoProject) {
   await createDocument(manager, projectId, minutes, { folder: 'minutes', tags: ['weekly'] });
 }
 
+/** Adds a scan of the open trench and a conversation to the route that is in progress. */
+async function documentOpenRoute(
+  { projectId, manager, crewLeader, viewer }: DemoProject,
+  { plan, featureId, taskId }: RouteRows,
+) {
+  const [lon, lat] = getPositionAlongLine(plan.path, SCAN_CHAINAGE_M);
+  const scanId = await createTrenchScan(crewLeader, projectId, {
+    name: `${plan.name}, ${SCAN_CHAINAGE_M} m`,
+    featureId,
+    taskId,
+    lat,
+    lon,
+    accuracyM: 4,
+    capturedAt: getPastTimestamp(1),
+  });
+  const depth = createMeasurement('depth', [0.6, 0, -3], [-0.1, -0.6, -3]);
+  await createRow(crewLeader, projectId, 'measurement', { scanId, ...depth });
+  await createRow(viewer, projectId, 'comment', {
+    taskId,
+    body: 'The school bus stops at no. 24. Will the pavement be clear by Friday?',
+  });
+  await createRow(manager, projectId, 'comment', {
+    taskId,
+    body: 'Yes, we backfill that stretch on Thursday.',
+  });
+}
+
 export async function fillFibreProject(project: DemoProject): Promise<void> {
-  const { projectId, manager, viewer } = project;
   await createClusterArea(project);
   const [openRoute] = await createRoutePackage(
     project,
@@ -211,13 +242,5 @@ export async function fillFibreProject(project: DemoProject): Promise<void> {
   );
   await createApartmentBuilding(project);
   await createOfficeDocuments(project);
-
-  await createRow(viewer, projectId, 'comment', {
-    taskId: openRoute?.taskId,
-    body: 'The school bus stops at no. 24. Will the pavement be clear by Friday?',
-  });
-  await createRow(manager, projectId, 'comment', {
-    taskId: openRoute?.taskId,
-    body: 'Yes, we backfill that stretch on Thursday.',
-  });
+  if (openRoute) await documentOpenRoute(project, openRoute);
 }

@@ -30,7 +30,7 @@ export interface RoutePlan {
   };
 }
 
-interface RouteRows {
+export interface RouteRows {
   plan: RoutePlan;
   featureId: string;
   taskId: string;

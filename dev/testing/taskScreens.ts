@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { findRow } from '@/db/rows';
 import type { Task } from '@/db/types';
 import type { Role } from '@/domain/entities';
@@ -24,12 +22,4 @@ export async function createTaskContext(role: Role, task: Partial<Task> = {}) {
     createTask,
     findTask: () => findRow(user.db, 'task', taskId),
   };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,8 +1,8 @@
 import { createRow } from '@/dev/demo/apiClient';
+import { createTrenchScan } from '@/dev/demo/scans';
 
 import { openProject, restartApp, setPhone } from '../support/phone';
 import {
-  createTrenchScan,
   measureTrenchDepth,
   pressButton,
   pullRows,
@@ -101,8 +101,8 @@ test('photo series', async ({ openPhone, team, project, t, saveScreenshot }) => 
 });
 
 test('saved scan', async ({ openPhone, team, project, t, saveScreenshot }) => {
-  const position = { lat: 52.6412, lon: 9.6184, accuracyM: 4 };
-  const scanId = await createTrenchScan(team.field, project.id, position);
+  const details = { name: 'Lindenallee east, 300 m', lat: 52.6412, lon: 9.6184, accuracyM: 4 };
+  const scanId = await createTrenchScan(team.field, project.id, details);
   await createRow(team.field, project.id, 'measurement', {
     scanId,
     kind: 'distance',

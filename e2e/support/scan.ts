@@ -1,11 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { createDocument, createRow, type Account, type Payload } from '@/dev/demo/apiClient';
-import { renderTrenchWalk } from '@/dev/fakes/depth/syntheticTrench';
-import { fuseFrames } from '@/dev/testing/scanFixtures';
-import { getFootprint } from '@/domain/scan/footprint';
-import { encodeGlb, GLB_MIME_TYPE } from '@/domain/scan/glb';
+import type { Account } from '@/dev/demo/apiClient';
 
 /** The simulated walk along a full section is rendered on the CPU. */
 export const SECTION_TIMEOUT_MS = 60_000;
@@ -40,26 +36,6 @@ export async function takePhotos(page: Page, t: TFunction, photoCount: number): 
     await expect(page.getByLabel(t('camera.photoCount', { count }), { exact: true })).toBeVisible();
   }
   await pressButton(page, t('common.done'));
-}
-
-export async function createTrenchScan(
-  account: Account,
-  projectId: string,
-  fields: Payload = {},
-): Promise<string> {
-  const cloud = fuseFrames(renderTrenchWalk(5));
-  const file = {
-    name: 'Lindenallee east, 300 m.glb',
-    mime: GLB_MIME_TYPE,
-    bytes: encodeGlb(cloud),
-  };
-  return createRow(account, projectId, 'scan', {
-    documentId: await createDocument(account, projectId, file, { folder: 'scans' }),
-    format: 'glb',
-    pointCount: cloud.pointCount,
-    lengthM: getFootprint(cloud.positions).lengthM,
-    ...fields,
-  });
 }
 
 /** The server's rows of a project, by plural entity name. */

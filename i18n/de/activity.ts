@@ -18,7 +18,7 @@ export const activity: Translation<typeof english> = {
     photosArriving_other: '{{count}} Fotos sind noch nicht angekommen',
     photosMissing_one: '{{count}} Foto fehlt: noch nicht gesendet oder gelöscht',
     photosMissing_other: '{{count}} Fotos fehlen: noch nicht gesendet oder gelöscht',
-    failed: 'Auf Ihrem Telefon gesichert, aber vom Server nicht angenommen.',
+    failed: 'Auf Ihrem Telefon gesichert, aber das Senden ist fehlgeschlagen.',
     showReason: 'Grund',
     approvedBy: 'Freigegeben von {{name}}',
     returnedBy: 'Zurückgegeben von {{name}}',

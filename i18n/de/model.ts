@@ -12,7 +12,7 @@ export const model: Translation<typeof english> = {
   cannotShow: 'Dieses Modell lässt sich hier nicht anzeigen',
   openElsewhere: 'In anderer App öffnen',
   reason: {
-    tooLarge: 'Es ist größer als {{limit}} und damit zu groß für die Anzeige auf dem Handy.',
+    tooLarge: 'Es ist größer als {{limit}} und damit zu groß für die Anzeige auf dem Telefon.',
     compressed: 'Es ist auf eine Art komprimiert, die diese Anzeige nicht entpacken kann.',
     unreadable: 'Die Datei ist beschädigt, leer oder in einer unbekannten Form gespeichert.',
   },

@@ -12,13 +12,13 @@ export const scan: Translation<typeof english> = {
   position: 'GPS',
   hasPosition: 'Ja',
   noPosition: 'Ohne',
-  saved: 'In Dokumente unter Scans gespeichert',
+  saved: 'Unter Dokumente › Scans gespeichert',
   readOnly: {
     title: 'Sie können Scans nur ansehen',
     message: 'Bitten Sie die Projektleitung um eine andere Rolle, wenn Sie scannen möchten.',
   },
   unsupported: {
-    title: 'Dieses Handy kann nicht in 3D scannen',
+    title: 'Dieses Telefon kann nicht in 3D scannen',
     message: 'Ihm fehlt die Tiefenmessung. Dokumentieren Sie den Graben mit einer Fotoserie.',
   },
   failed: {
@@ -46,7 +46,7 @@ export const scan: Translation<typeof english> = {
     resume: 'Prüfen und speichern',
     discard: 'Verwerfen und neu beginnen',
     discardTitle: 'Ungespeicherten Scan verwerfen?',
-    discardMessage: 'Er liegt nur auf diesem Handy und lässt sich nicht wiederherstellen.',
+    discardMessage: 'Er liegt nur auf diesem Telefon und lässt sich nicht wiederherstellen.',
   },
   capture: {
     preparing: 'Kamera wird gestartet…',
@@ -62,7 +62,7 @@ export const scan: Translation<typeof english> = {
   guidance: {
     initializing: {
       title: 'Gleich geht es los',
-      message: 'Bewegen Sie das Handy langsam hin und her.',
+      message: 'Bewegen Sie das Telefon langsam hin und her.',
     },
     keepGoing: {
       title: 'Weiter so',
@@ -158,10 +158,10 @@ export const scan: Translation<typeof english> = {
     edit: 'Umbenennen oder verknüpfen',
     share: 'Modell teilen',
     deleteTitle: 'Scan löschen?',
-    deleteMessage: 'Seine Dateien und Messungen werden für alle im Projekt gelöscht.',
+    deleteMessage: 'Dateien und Messungen werden für alle im Projekt gelöscht.',
     deleted: 'Scan gelöscht',
-    missingTitle: 'Dieser Scan ist nicht da',
-    missingMessage: 'Er wurde gelöscht oder hat dieses Handy noch nicht erreicht.',
+    missingTitle: 'Scan nicht gefunden',
+    missingMessage: 'Er wurde gelöscht oder hat dieses Telefon noch nicht erreicht.',
     needsWifi: 'Das Hochladen wartet auf WLAN.',
     sendNow: 'Jetzt senden',
   },

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const task: Translation<typeof english> = {
   title: 'Aufgabe',
-  options: 'Optionen der Aufgabe',
+  options: 'Optionen zur Aufgabe',
   edit: 'Aufgabe bearbeiten',
   report: 'Melden',
   unassigned: 'Nicht zugewiesen',
@@ -18,10 +18,10 @@ export const task: Translation<typeof english> = {
   delete: 'Aufgabe löschen',
   deleteTitle: '„{{title}}“ löschen?',
   deleteMessage:
-    'Ihre Kommentare werden mit gelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
+    'Die Kommentare dazu werden mitgelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
   deleted: 'Aufgabe gelöscht',
   missingTitle: 'Diese Aufgabe gibt es nicht mehr',
-  missingMessage: 'Sie wurde gelöscht. Ihre Meldungen und Fotos bleiben im Projekt.',
+  missingMessage: 'Sie wurde gelöscht. Die Meldungen und Fotos dazu bleiben im Projekt.',
   form: {
     title: 'Titel',
     titlePlaceholder: 'Rohrverband verlegen',
@@ -37,6 +37,8 @@ export const task: Translation<typeof english> = {
     create: 'Aufgabe anlegen',
     created: 'Aufgabe angelegt',
     saved: 'Aufgabe gespeichert',
+    taskDeleted: 'Jemand hat diese Aufgabe gerade gelöscht. Speichern legt sie neu an.',
+    packageDeleted: 'Das Arbeitspaket wurde gelöscht. Wählen Sie ein anderes.',
     noPackageTitle: 'Zuerst ein Arbeitspaket',
     noPackageMessage: 'Jede Aufgabe gehört zu einem, etwa Tiefbau oder Verteiler.',
   },

@@ -39,9 +39,9 @@ export const work: Translation<typeof english> = {
     deleteTitle: '„{{name}}“ löschen?',
     deleteEmpty: 'Es enthält keine Aufgaben.',
     deleteMessage_one:
-      'Seine Aufgabe und ihre Kommentare werden mit gelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
+      'Die Aufgabe darin und ihre Kommentare werden mitgelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
     deleteMessage_other:
-      'Seine {{count}} Aufgaben und ihre Kommentare werden mit gelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
+      'Die {{count}} Aufgaben darin und ihre Kommentare werden mitgelöscht. Meldungen, Fotos und Dokumente bleiben erhalten.',
     deleted: 'Arbeitspaket gelöscht',
   },
   due: {
@@ -69,7 +69,7 @@ export const work: Translation<typeof english> = {
     down: '{{name}} nach unten',
   },
   bulk: {
-    title: 'Aufgaben aus Karte',
+    title: 'Aufgaben aus der Karte',
     description: 'Eine Aufgabe für jede gewählte Trasse und jedes Objekt',
     taskTitle: 'Was ist zu tun? (optional)',
     taskTitlePlaceholder: 'Hausanschluss',
@@ -79,7 +79,7 @@ export const work: Translation<typeof english> = {
     selectNone: 'Auswahl aufheben',
     emptyTitle: 'Nichts zur Auswahl',
     emptyMessage:
-      'Kartenobjekte, die in diesem Arbeitspaket schon eine Aufgabe haben, fehlen hier.',
+      'Kartenelemente, die in diesem Arbeitspaket schon eine Aufgabe haben, werden nicht angezeigt.',
     next_zero: 'Aus der Liste wählen',
     next_one: 'Weiter mit {{count}} Element',
     next_other: 'Weiter mit {{count}} Elementen',

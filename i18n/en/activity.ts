@@ -15,7 +15,7 @@ export const activity = {
     photosArriving_other: '{{count}} photos have not arrived yet',
     photosMissing_one: '{{count}} photo is missing: not sent yet, or deleted',
     photosMissing_other: '{{count}} photos are missing: not sent yet, or deleted',
-    failed: 'This is safe on your phone, but the server did not take it.',
+    failed: 'This is safe on your phone, but it could not be sent.',
     showReason: 'See why',
     approvedBy: 'Approved by {{name}}',
     returnedBy: 'Returned by {{name}}',

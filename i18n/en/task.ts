@@ -33,6 +33,8 @@ export const task = {
     create: 'Create task',
     created: 'Task created',
     saved: 'Task saved',
+    taskDeleted: 'Someone has just deleted this task. Saving creates it again.',
+    packageDeleted: 'That work package was deleted. Choose another one.',
     noPackageTitle: 'Start with a work package',
     noPackageMessage: 'Every task belongs to one, such as civil works or cabinets.',
   },

@@ -75,7 +75,7 @@ function ImportFailure({ libraryImport }: { libraryImport: LibraryImport }) {
   );
 }
 
-export function PhotoGrid(props: { session: DraftSession; libraryImport: LibraryImport }) {
+export function ReportPhotos(props: { session: DraftSession; libraryImport: LibraryImport }) {
   const { session, libraryImport } = props;
   const { t } = useTranslation();
   const { files } = useDevice();

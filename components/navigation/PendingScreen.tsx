@@ -2,7 +2,7 @@ import { ErrorState, ListSkeleton, Screen, ScreenScroll, StackHeader } from '@/c
 
 interface PendingScreenProps {
   title: string;
-  query: { error: Error | null; refetch(): unknown };
+  query?: { error: Error | null; refetch(): unknown };
 }
 
 /** Stands in for a screen whose query is loading or has failed. */
@@ -11,7 +11,7 @@ export function PendingScreen({ title, query }: PendingScreenProps) {
     <Screen>
       <StackHeader title={title} />
       <ScreenScroll>
-        {query.error ? (
+        {query?.error ? (
           <ErrorState error={query.error} onRetry={query.refetch} />
         ) : (
           <ListSkeleton />

@@ -9,7 +9,7 @@ import { useBottomPadding } from '@/hooks/useBottomPadding';
 
 const TILE_PADDING = 4;
 
-interface PhotoGridProps<Photo> {
+interface SeriesGridProps<Photo> {
   photos: Photo[];
   header: ReactElement;
   getKey(photo: Photo): string;
@@ -19,7 +19,7 @@ interface PhotoGridProps<Photo> {
 }
 
 /** The numbered photos of a series. */
-export function PhotoGrid<Photo>(props: PhotoGridProps<Photo>) {
+export function SeriesGrid<Photo>(props: SeriesGridProps<Photo>) {
   const { photos, header, getKey, renderPhoto, onPress } = props;
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
