@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { DownloadGate } from '@/components/files/DownloadGate';
 import { ModelFileView } from '@/components/model/ModelFileView';
+import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { PhotoPager } from '@/components/photos/PhotoPager';
 import { DarkScreen } from '@/components/scan/DarkScreen';
 import { SavedScanScreen } from '@/components/scan/SavedScanScreen';
-import { PendingScreen } from '@/components/task/PendingScreen';
 import { EmptyState, goBack, IconButton, Screen, StackHeader } from '@/components/ui';
 import type { Document } from '@/db/types';
 import { getFileKind, isRasterImage } from '@/domain/documents/fileKind';

@@ -151,3 +151,34 @@ test('review', async ({ team, project, openPhone, saveScreenshot, t }) => {
   await expect(viewer.getByText(t('task.missingTitle'))).toBeVisible();
   await saveScreenshot(viewer, 'task-deleted');
 });
+
+test('long names and attachments', async ({ team, project, openPhone, saveScreenshot, t }) => {
+  const name = 'Glasfaserhausanschlussleitung Bürgermeister-Schmidt-Straße 112 bis 148, Nordseite';
+  const { manager, field } = team;
+  const workPackageId = await createRow(manager, project.id, 'workPackage', { name });
+  const task = { workPackageId, title: name, assigneeId: field.id, dueDate: '2020-01-08' };
+  await createRow(manager, project.id, 'task', { ...task, status: 'in_progress' });
+  const page = await openPhone(field);
+  await openProject(page, project, 'work');
+  const taskRow = page.getByRole('button', { name: t('common.status.in_progress') });
+  await expect(taskRow).toBeVisible();
+  await saveScreenshot(page, 'work-long-names');
+  await taskRow.click();
+
+  await pressButton(page, t('task.options'));
+  await saveScreenshot(page, 'task-menu');
+  await pressDialogButton(page, t('task.addAttachment'));
+  await pressButton(page, t('documents.add.first'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressDialogButton(page, t('documents.add.files'));
+  const permit = await createTextPdf(name, ['Valid until 31 January']);
+  const file = { name: permit.name, mimeType: permit.mime, buffer: Buffer.from(permit.bytes) };
+  await (await fileChooser).setFiles(file);
+  await expect(page.getByText(t('documents.add.added', { count: 1 }))).toBeVisible();
+  await pressButton(page, t('common.back'));
+  await expect(page.getByText(t('task.attachments'))).toBeVisible();
+  await saveScreenshot(page, 'task-long-names');
+  await pressButton(page, permit.name);
+  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
+  await saveScreenshot(page, 'task-attachment');
+});
