@@ -14,23 +14,29 @@ function WorkTab() {
   return <WorkScreen params={params} onParamsChange={setParams} />;
 }
 
+/** Offline, so that no sync updates the screen between the steps of a test. */
+function renderWorkTab(context: Awaited<ReturnType<typeof createScreenContext>>) {
+  context.device.controls.setNetwork('none');
+  return renderScreen(<WorkTab />, context);
+}
+
 test('opens on their own tasks for a field user', async () => {
   const context = await createTaskContext('field');
   context.createTask({ title: 'Splice', assigneeId: context.user.userId });
   await context.user.sync.syncNow();
-  await renderScreen(<WorkTab />, context);
+  await renderWorkTab(context);
   await screen.findByText('Splice');
   expect(screen.queryByText('Lay duct')).toBeNull();
 });
 
 test('leads a field user without tasks to all tasks', async () => {
-  await renderScreen(<WorkTab />, await createTaskContext('field'));
+  await renderWorkTab(await createTaskContext('field'));
   await pressButton('Show all tasks');
   expect(await screen.findByText('Lay duct')).toBeOnTheScreen();
 });
 
 test('filters by status', async () => {
-  await renderScreen(<WorkTab />, await createTaskContext('viewer'));
+  await renderWorkTab(await createTaskContext('viewer'));
   await pressButton('Status');
   await pressButton(/Blocked/);
   expect(await screen.findByText('No matching tasks')).toBeOnTheScreen();
@@ -38,7 +44,7 @@ test('filters by status', async () => {
 
 test.each(['1,5', '1.5'])('stores a planned length typed as "%s" as 1.5', async (text) => {
   const context = await createScreenContext('manager');
-  await renderScreen(<WorkTab />, context);
+  await renderWorkTab(context);
   await pressButton('New work package');
   await fillField('Name', 'Cabinets');
   await fillField('Planned length (optional)', text);
@@ -52,7 +58,7 @@ test('moves a task up', async () => {
   const { user, projectId } = context;
   context.createTask({ title: 'Splice' });
   await user.sync.syncNow();
-  await renderScreen(<WorkTab />, context);
+  await renderWorkTab(context);
   await pressButton('Options for Civil works');
   await pressButton(/Reorder tasks/);
   await pressButton('Move Splice up');
@@ -66,7 +72,7 @@ test('moves a package down', async () => {
   const { user, projectId } = context;
   user.writer.create('workPackage', projectId, { name: 'Cabinets', order: 1 });
   await user.sync.syncNow();
-  await renderScreen(<WorkTab />, context);
+  await renderWorkTab(context);
   await pressButton('Options for Civil works');
   await pressButton(/Reorder work packages/);
   await pressButton('Move Civil works down');
@@ -75,7 +81,7 @@ test('moves a package down', async () => {
 
 test('deletes a package with its tasks after a confirmation', async () => {
   const context = await createTaskContext('manager');
-  await renderScreen(<WorkTab />, context);
+  await renderWorkTab(context);
   await pressButton('Options for Civil works');
   await pressButton(/Delete work package/);
   await pressButton('Delete');

@@ -5,14 +5,10 @@ import 'react-native-gesture-handler/jestSetup';
 
 declare const globalThis: { IS_REACT_ACT_ENVIRONMENT?: boolean };
 
-// React Query notifies from a timer, also while Testing Library waits with the act environment
-// off. Outside `act`, that render could commit after the wait and warn about its layout effects.
-notifyManager.setNotifyFunction((notify) => {
-  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
-  act(notify);
-  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
-});
+// React Query notifies from a timer. Testing Library turns the act environment off while it waits.
+notifyManager.setNotifyFunction((notify) =>
+  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
 
 // Screens are rendered without a navigator; a test reads their navigation from these mocks.
 jest.mock('expo-router', () => ({

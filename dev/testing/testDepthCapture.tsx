@@ -9,7 +9,7 @@ function TestDepthView({ ref }: DepthViewProps) {
   const hasDeliveredFrame = useRef(false);
   useImperativeHandle(ref, () => ({
     async acquireReading() {
-      if (hasDeliveredFrame.current) return null;
+      if (hasDeliveredFrame.current) return { trackingState: 'normal', frame: null };
       hasDeliveredFrame.current = true;
       return { trackingState: 'normal', frame: renderTrenchFrame(createWalkingPose(0)) };
     },
