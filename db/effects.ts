@@ -1,11 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
 import type { EntityName, Fields } from '@/domain/entities';
 
 import { getEntityTable } from './entityTables';
 import type { Patch, RowKey } from './patches';
 import { REFERENCES, type Reference } from './references';
-import { findRow } from './rows';
+import { findRow, isInList } from './rows';
 import type { Database, OutboxItem } from './types';
 
 /** The part of an outbox item that determines its local effects. */
@@ -28,7 +28,7 @@ export function computePatches(db: Database, change: Change, userId: string): Pa
     case 'update':
       return [computeUpdatePatch(db, change, change.payload, change.changedAt, userId)];
     case 'delete':
-      return computeDeletePatches(db, change.projectId, change);
+      return computeDeletePatches(db, change.projectId, change.entity, [change.entityId]);
   }
 }
 
@@ -93,13 +93,13 @@ function findReferringIds(
   db: Database,
   projectId: string,
   reference: Reference,
-  targetId: string,
+  targetIds: string[],
 ): string[] {
   const table = getEntityTable(reference.entity);
   return db
     .select({ id: table.id })
     .from(table)
-    .where(sql`${sql.identifier(reference.field)} = ${targetId} and projectId = ${projectId}`)
+    .where(and(isInList(sql.identifier(reference.field), targetIds), sql`projectId = ${projectId}`))
     .all()
     .map((row) => row.id);
 }
@@ -107,16 +107,25 @@ function findReferringIds(
 function computeDeletePatches(
   db: Database,
   projectId: string,
-  { entity, entityId }: RowKey,
+  entity: EntityName,
+  ids: string[],
 ): Patch[] {
+  if (ids.length === 0) return [];
   const dependantPatches = REFERENCES.filter(({ target }) => target === entity).flatMap(
-    (reference) =>
-      findReferringIds(db, projectId, reference, entityId).flatMap((id): Patch[] => {
-        const key = { entity: reference.entity, entityId: id };
-        return reference.onDelete === 'cascade'
-          ? computeDeletePatches(db, projectId, key)
-          : [{ ...key, op: 'update', fields: { [reference.field]: null } }];
-      }),
+    (reference): Patch[] => {
+      const referringIds = findReferringIds(db, projectId, reference, ids);
+      if (reference.onDelete === 'cascade') {
+        return computeDeletePatches(db, projectId, reference.entity, referringIds);
+      }
+      const fields = { [reference.field]: null };
+      return referringIds.map((entityId) => ({
+        entity: reference.entity,
+        entityId,
+        op: 'update',
+        fields,
+      }));
+    },
   );
-  return [{ entity, entityId, op: 'delete', fields: {} }, ...dependantPatches];
+  const patches = ids.map((entityId): Patch => ({ entity, entityId, op: 'delete', fields: {} }));
+  return [...patches, ...dependantPatches];
 }

@@ -1,10 +1,12 @@
 import { and, eq, gt } from 'drizzle-orm';
 
+import { INITIAL_RETRY_STATE } from '@/domain/backoff';
+import type { Operation } from '@/domain/entities';
 import { omitFields } from '@/domain/merge';
 
 import { omitPatchFields, removeItemPatches } from './patches';
 import { isInList } from './rows';
-import { outboxItems, rowPatches } from './schema';
+import { outboxItems, rowPatches, uploads } from './schema';
 import type { Store } from './store';
 import type { Database, OutboxItem } from './types';
 
@@ -17,7 +19,8 @@ export interface QueuedItem extends OutboxItem {
 
 /** Yields the outbox in order, reading only as many pages as the caller consumes. */
 export function* iterateOutbox(db: Database): Generator<QueuedItem> {
-  let lastSequence = 0;
+  // Rows that the server lost are queued before all others, with sequences that may be negative.
+  let lastSequence = Number.MIN_SAFE_INTEGER;
   for (;;) {
     const page = db
       .select()
@@ -42,6 +45,31 @@ export function* iterateOutbox(db: Database): Generator<QueuedItem> {
 
 export function findItem(db: Database, id: string): OutboxItem | undefined {
   return db.select().from(outboxItems).where(eq(outboxItems.id, id)).get();
+}
+
+export function hasQueuedItem(db: Database, entityId: string, op: Operation): boolean {
+  const condition = and(eq(outboxItems.entityId, entityId), eq(outboxItems.op, op));
+  return db.select({ id: outboxItems.id }).from(outboxItems).where(condition).get() !== undefined;
+}
+
+/** Retries the items and uploads that failed with one of `errorCodes`. True if there were any. */
+export function resetFailures(store: Store, projectId: string, errorCodes: string[]): boolean {
+  const resetRows = [outboxItems, uploads].flatMap((table) =>
+    store.db
+      .update(table)
+      .set(INITIAL_RETRY_STATE)
+      .where(
+        and(
+          eq(table.projectId, projectId),
+          eq(table.state, 'failed'),
+          isInList(table.lastError, errorCodes),
+        ),
+      )
+      .returning({ sequence: table.sequence })
+      .all(),
+  );
+  if (resetRows.length > 0) store.markChanged('outboxItems', 'uploads');
+  return resetRows.length > 0;
 }
 
 /** The queued updates of one row, oldest first. */

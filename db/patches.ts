@@ -1,10 +1,10 @@
-import { and, eq, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { EntityName, Fields, Operation } from '@/domain/entities';
 import { omitFields } from '@/domain/merge';
 
 import { ENTITY_TABLE_NAMES } from './entityTables';
-import { deleteEntityRows, findRow, isInList, upsertEntityRows } from './rows';
+import { deleteEntityRows, isInList, listRows, upsertEntityRows, upsertRows } from './rows';
 import { outboxItems, rowPatches, serverRows } from './schema';
 import type { Store } from './store';
 import type { Database } from './types';
@@ -19,6 +19,12 @@ export interface Patch extends RowKey {
   fields: Fields;
 }
 
+/** A patch with the outbox item that causes it. */
+export interface ItemPatch extends Patch {
+  itemId: string;
+  projectId: string;
+}
+
 function matchServerRow({ entity, entityId }: RowKey): SQL | undefined {
   return and(eq(serverRows.entityId, entityId), eq(serverRows.entity, entity));
 }
@@ -28,7 +34,7 @@ export function findServerRow(db: Database, key: RowKey) {
   return db.select().from(serverRows).where(matchServerRow(key)).get();
 }
 
-function applyPatch(row: Fields | null, patch: Patch): Fields | null {
+function applyPatch(row: Fields | null, patch: Pick<Patch, 'op' | 'fields'>): Fields | null {
   switch (patch.op) {
     case 'create':
       return row ?? patch.fields;
@@ -39,54 +45,117 @@ function applyPatch(row: Fields | null, patch: Patch): Fields | null {
   }
 }
 
-function writeRow(store: Store, { entity, entityId }: RowKey, row: Fields | null): void {
-  if (row) upsertEntityRows(store.db, entity, [row]);
-  else deleteEntityRows(store.db, entity, [entityId]);
-  store.logRowChanges(entity, [entityId]);
+function groupByEntity<Key extends RowKey>(keys: Key[]): Map<EntityName, Key[]> {
+  const groups = new Map<EntityName, Key[]>();
+  for (const key of keys) {
+    const group = groups.get(key.entity) ?? [];
+    group.push(key);
+    groups.set(key.entity, group);
+  }
+  return groups;
+}
+
+function matchServerRows(entity: EntityName, ids: string[]): SQL | undefined {
+  return and(isInList(serverRows.entityId, ids), eq(serverRows.entity, entity));
+}
+
+/** Writes `rows`, by id, with `patches` applied in order. A null row is deleted. */
+function writePatchedRows(
+  store: Store,
+  entity: EntityName,
+  rows: Map<string, Fields | null>,
+  patches: Pick<Patch, 'entityId' | 'op' | 'fields'>[],
+): void {
+  for (const patch of patches) {
+    rows.set(patch.entityId, applyPatch(rows.get(patch.entityId) ?? null, patch));
+  }
+  const deletedIds = [...rows.keys()].filter((id) => rows.get(id) === null);
+  const remainingRows = [...rows.values()].filter((row) => row !== null);
+  deleteEntityRows(store.db, entity, deletedIds);
+  upsertEntityRows(store.db, entity, remainingRows);
+  store.logRowChanges(entity, [...rows.keys()]);
   store.markChanged(ENTITY_TABLE_NAMES[entity]);
 }
 
-/** Recomputes a row from its server state and its remaining patches. */
-export function rebuildRow(store: Store, key: RowKey): void {
+/** Recomputes rows from their server state and their remaining patches. */
+export function rebuildRows(store: Store, entity: EntityName, ids: string[]): void {
   const { db } = store;
-  const serverRow = findServerRow(db, key);
-  if (!serverRow) return;
+  const baseRows = db
+    .select({ entityId: serverRows.entityId, row: serverRows.row, isDeleted: serverRows.isDeleted })
+    .from(serverRows)
+    .where(matchServerRows(entity, ids))
+    .all();
   const patches = db
-    .select()
+    .select({ entityId: rowPatches.entityId, op: rowPatches.op, fields: rowPatches.fields })
     .from(rowPatches)
-    .where(and(eq(rowPatches.entityId, key.entityId), eq(rowPatches.entity, key.entity)))
+    .where(and(isInList(rowPatches.entityId, ids), eq(rowPatches.entity, entity)))
     .orderBy(rowPatches.sequence)
     .all();
-  writeRow(store, key, serverRow.isDeleted ? null : patches.reduce(applyPatch, serverRow.row));
-  if (patches.length === 0) db.delete(serverRows).where(matchServerRow(key)).run();
+  const deletedIds = new Set(
+    baseRows.filter((base) => base.isDeleted).map((base) => base.entityId),
+  );
+  writePatchedRows(
+    store,
+    entity,
+    new Map(baseRows.map(({ entityId, row }) => [entityId, row])),
+    patches.filter(({ entityId }) => !deletedIds.has(entityId)),
+  );
+  const patchedIds = new Set(patches.map(({ entityId }) => entityId));
+  const unpatchedIds = ids.filter((id) => !patchedIds.has(id));
+  db.delete(serverRows).where(matchServerRows(entity, unpatchedIds)).run();
 }
 
-/** Applies `patch` to the local row and records it, so that it can be reapplied or reverted. */
-export function addPatch(
+/** Applies `patches` to the local rows and records them, so that they can be reapplied or reverted. */
+export function addPatches(store: Store, patches: ItemPatch[]): void {
+  const { db } = store;
+  for (const [entity, entityPatches] of groupByEntity(patches)) {
+    const existingIds = entityPatches
+      .filter(({ op }) => op !== 'create')
+      .map((key) => key.entityId);
+    const rows = new Map<string, Fields | null>(
+      listRows(db, entity, existingIds).map((row) => [row.id, row]),
+    );
+    const baseRows = entityPatches.map(({ entityId, projectId }) => ({
+      entityId,
+      projectId,
+      row: rows.get(entityId),
+    }));
+    // A row that already has patches keeps its recorded server state.
+    db.run(sql`
+      insert or ignore into ${serverRows} (entity, entityId, projectId, row)
+      select ${entity}, value ->> 'entityId', value ->> 'projectId', value ->> 'row'
+      from jsonb_each(${JSON.stringify(baseRows)})`);
+    upsertRows(db, rowPatches, entityPatches);
+    writePatchedRows(store, entity, rows, entityPatches);
+  }
+}
+
+/** Replaces a row that the server has lost with `fields`, which the queued `item` creates again. */
+export function restartRowAsUnsent(
   store: Store,
-  item: { id: string; projectId: string },
-  patch: Patch,
+  { id: itemId, projectId, entity, entityId }: RowKey & { id: string; projectId: string },
+  fields: Fields,
 ): void {
   const { db } = store;
-  const { entity, entityId } = patch;
-  const row = patch.op === 'create' ? null : (findRow(db, entity, entityId) ?? null);
-  db.insert(serverRows)
-    .values({ entity, entityId, projectId: item.projectId, row })
-    .onConflictDoNothing()
-    .run();
-  db.insert(rowPatches)
-    .values({ ...patch, itemId: item.id, projectId: item.projectId })
-    .run();
-  writeRow(store, patch, applyPatch(row, patch));
+  // `fields` includes the effects of earlier patches; they would precede the row's creation.
+  db.delete(rowPatches).where(eq(rowPatches.entityId, entityId)).run();
+  db.delete(serverRows).where(matchServerRow({ entity, entityId })).run();
+  addPatches(store, [{ itemId, projectId, entity, entityId, op: 'create', fields }]);
 }
 
 function removePatches(store: Store, condition: SQL | undefined): void {
-  store.db
+  const keys = store.db
     .delete(rowPatches)
     .where(condition)
     .returning({ entity: rowPatches.entity, entityId: rowPatches.entityId })
-    .all()
-    .forEach((key) => rebuildRow(store, key));
+    .all();
+  for (const [entity, entityKeys] of groupByEntity(keys)) {
+    rebuildRows(
+      store,
+      entity,
+      entityKeys.map(({ entityId }) => entityId),
+    );
+  }
 }
 
 /** Reverts every local effect of the outbox items `itemIds`. */
@@ -108,7 +177,7 @@ export function omitPatchFields(
     .set({ fields: omitFields(patch.fields, names) })
     .where(condition)
     .run();
-  rebuildRow(store, item);
+  rebuildRows(store, item.entity, [item.entityId]);
 }
 
 function isAcknowledged(db: Database): SQL {
@@ -151,36 +220,41 @@ export function setServerRow(db: Database, key: RowKey, row: Fields | null): voi
     .run();
 }
 
-function findPatchedIds(db: Database, entity: EntityName, ids: string[]): Set<string> {
-  const rows = db
-    .select({ entityId: serverRows.entityId })
-    .from(serverRows)
-    .where(and(isInList(serverRows.entityId, ids), eq(serverRows.entity, entity)))
-    .all();
-  return new Set(rows.map((row) => row.entityId));
-}
-
 /** Stores pulled rows without overwriting pending local changes. */
 export function storePulledRows(
   store: Store,
   entity: EntityName,
   rows: (Fields & { id: string })[],
 ): void {
-  const ids = rows.map((row) => row.id);
-  const patchedIds = findPatchedIds(store.db, entity, ids);
-  upsertEntityRows(store.db, entity, rows);
+  const { db } = store;
+  const ids = rows.map(({ id }) => id);
+  upsertEntityRows(db, entity, rows);
   store.logRowChanges(entity, ids);
-  if (patchedIds.size === 0) return;
-  for (const row of rows.filter(({ id }) => patchedIds.has(id))) {
-    setServerRow(store.db, { entity, entityId: row.id }, row);
-    rebuildRow(store, { entity, entityId: row.id });
-  }
+  const patchedKeys = db
+    .select({ entityId: serverRows.entityId, projectId: serverRows.projectId })
+    .from(serverRows)
+    .where(matchServerRows(entity, ids))
+    .all();
+  if (patchedKeys.length === 0) return;
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  upsertRows(
+    db,
+    serverRows,
+    patchedKeys.map((key) => ({ ...key, entity, row: rowsById.get(key.entityId) })),
+  );
+  rebuildRows(
+    store,
+    entity,
+    patchedKeys.map(({ entityId }) => entityId),
+  );
 }
 
 export function storePulledDeletions(store: Store, entity: EntityName, ids: string[]): void {
   deleteEntityRows(store.db, entity, ids);
   store.logRowChanges(entity, ids);
-  for (const entityId of findPatchedIds(store.db, entity, ids)) {
-    setServerRow(store.db, { entity, entityId }, null);
-  }
+  store.db
+    .update(serverRows)
+    .set({ row: null, isDeleted: true })
+    .where(matchServerRows(entity, ids))
+    .run();
 }

@@ -1,5 +1,5 @@
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { computeBoundingBox, type FeatureGeometry } from '@/domain/boundingBox';
 import type { EntityName, Fields } from '@/domain/entities';
@@ -16,8 +16,18 @@ export function findRow<Entity extends EntityName>(
   return db.select().from(table).where(eq(table.id, id)).get() as EntityRows[Entity] | undefined;
 }
 
+export function listRows<Entity extends EntityName>(
+  db: Database,
+  entity: Entity,
+  ids: string[],
+): EntityRows[Entity][] {
+  if (ids.length === 0) return [];
+  const table = getEntityTable(entity);
+  return db.select().from(table).where(isInList(table.id, ids)).all() as EntityRows[Entity][];
+}
+
 /** Matches any number of `values` with a single bound parameter. */
-export function isInList(column: SQLiteColumn, values: readonly (string | number)[]): SQL {
+export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
@@ -40,7 +50,7 @@ function getUpsertStatement(table: SQLiteTable): SQL {
  * Inserts or replaces `rows`. SQLite unpacks them from one JSON parameter, which avoids per-value
  * work in JavaScript. Unknown fields are ignored; missing ones get the column's default.
  */
-export function upsertRows(db: Database, table: SQLiteTable, rows: Fields[]): void {
+export function upsertRows(db: Database, table: SQLiteTable, rows: object[]): void {
   if (rows.length === 0) return;
   db.run(sql`${getUpsertStatement(table)} from jsonb_each(${JSON.stringify(rows)})`);
 }

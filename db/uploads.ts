@@ -1,9 +1,24 @@
 import { and, eq, exists, gt, ne, or } from 'drizzle-orm';
 
-import { LARGE_FILE_BYTES } from '@/domain/transfers';
+import { LARGE_FILE_BYTES, requiresWifi } from '@/domain/transfers';
 
 import { documents, projects, uploads } from './schema';
+import type { Store } from './store';
 import type { Database, Upload } from './types';
+
+type NewUpload = Pick<
+  Upload,
+  'fileId' | 'projectId' | 'purpose' | 'path' | 'name' | 'mime' | 'sizeBytes' | 'sha256'
+>;
+
+export function insertUpload(store: Store, upload: NewUpload): void {
+  const createdAt = new Date().toISOString();
+  store.db
+    .insert(uploads)
+    .values({ ...upload, createdAt, requiresWifi: requiresWifi(upload.sizeBytes) })
+    .run();
+  store.markChanged('uploads');
+}
 
 export function findUpload(db: Database, fileId: string): Upload | undefined {
   return db.select().from(uploads).where(eq(uploads.fileId, fileId)).get();

@@ -9,6 +9,13 @@ export interface RetryState {
   nextAttemptAt: number;
 }
 
+export const INITIAL_RETRY_STATE = {
+  state: 'pending',
+  attempts: 0,
+  nextAttemptAt: 0,
+  lastError: null,
+} as const;
+
 export function getBackoffDelayMs(failureCount: number): number {
   return INITIAL_DELAYS_MS[failureCount - 1] ?? MAX_DELAY_MS;
 }

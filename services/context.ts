@@ -8,6 +8,7 @@ import type { NetworkState } from './networkState';
 
 /** What the background services of one user share. */
 export interface UserContext {
+  userId: string;
   device: HeadlessDevice;
   network: NetworkState;
   store: Store;

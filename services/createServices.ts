@@ -45,8 +45,12 @@ export function createServices(device: HeadlessDevice, transport: Transport = ne
   });
   // The keychain may have been locked when the system launched the app in the background.
   device.appState.subscribe((isActive) => {
-    if (isActive) void auth.restoreSession();
+    if (!isActive) return;
+    void auth.restoreSession();
+    void auth.revocations.flush();
   });
+  // Also fires once after the launch, when the platform reports the connection type.
+  network.subscribe(() => void auth.revocations.flush());
 
   return { auth, api: { client: auth.client }, queryClient, network };
 }

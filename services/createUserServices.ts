@@ -7,6 +7,7 @@ import type { CurrentUser } from './auth/session';
 import type { UserContext } from './context';
 import { DownloadService } from './downloads/downloadService';
 import { FileStore } from './files/fileStore';
+import { removeAbandonedFiles } from './files/orphans';
 import { LiveConnection } from './live/liveConnection';
 import type { NetworkState } from './networkState';
 import { SyncEngine } from './sync/syncEngine';
@@ -30,7 +31,15 @@ export function createUserServices(options: UserServicesOptions) {
   const { device, transport, network, store, user, authorize, refreshUser } = options;
   const fileStore = new FileStore(device, user.id);
   const client = createApiClient(device.config.apiUrl, transport, authorize);
-  const context: UserContext = { device, network, store, fileStore, client, authorize };
+  const context: UserContext = {
+    userId: user.id,
+    device,
+    network,
+    store,
+    fileStore,
+    client,
+    authorize,
+  };
 
   const requestSync = (): void => void engine.worker.request();
   const uploads = new UploadQueue(context, requestSync);
@@ -46,6 +55,7 @@ export function createUserServices(options: UserServicesOptions) {
   const offlineAreas = new OfflineAreas(device, drafts, fileStore);
   const backgroundServices = [engine.worker, uploads.worker, downloads.worker, live];
 
+  removeAbandonedFiles(context).catch(device.crashReporter.captureError);
   network.subscribe(() => {
     void engine.requestFullSync();
     live.reconnect();

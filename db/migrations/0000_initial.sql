@@ -327,6 +327,8 @@ CREATE TABLE `projectStates` (
 	`serverCursor` integer DEFAULT 0 NOT NULL,
 	`historySyncedCursor` integer DEFAULT 0 NOT NULL,
 	`lastSyncedAt` text,
+	`restoredAt` text,
+	`isRecovering` integer DEFAULT false NOT NULL,
 	`keepsPlansOffline` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -355,6 +357,13 @@ CREATE TABLE `serverRows` (
 	`projectId` text NOT NULL,
 	`isDeleted` integer DEFAULT false NOT NULL,
 	`row` text,
+	PRIMARY KEY(`entityId`, `entity`)
+);
+--> statement-breakpoint
+CREATE TABLE `unconfirmedRows` (
+	`entityId` text NOT NULL,
+	`entity` text NOT NULL,
+	`projectId` text NOT NULL,
 	PRIMARY KEY(`entityId`, `entity`)
 );
 --> statement-breakpoint

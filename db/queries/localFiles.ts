@@ -13,6 +13,7 @@ function isPinned(fileId: SQL): SQL {
 
 const retention = sql<'unsent' | 'pinned' | 'cache'>`case
   when exists (select 1 from uploads where uploads.fileId = localFiles.fileId) then 'unsent'
+  when exists (select 1 from documents where fileRef = localFiles.fileId and not isUploaded) then 'unsent'
   when ${isPinned(sql`localFiles.fileId`)} then 'pinned'
   else 'cache' end`;
 

@@ -14,6 +14,10 @@ export const projectStates = sqliteTable('projectStates', {
   historySyncedCursor: integer().notNull().default(0),
   /** Null until the first pull has completed. */
   lastSyncedAt: text(),
+  /** The server's last restore from a backup that this device has accounted for. */
+  restoredAt: text(),
+  /** True from the detection of a restore until the following pull is complete. */
+  isRecovering: integer({ mode: 'boolean' }).notNull().default(false),
   keepsPlansOffline: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
@@ -79,6 +83,17 @@ export const serverRows = sqliteTable(
     isDeleted: integer({ mode: 'boolean' }).notNull().default(false),
     /** Null if the server has not sent the row. */
     row: text({ mode: 'json' }).$type<Fields>(),
+  },
+  (table) => [primaryKey({ columns: [table.entityId, table.entity] })],
+);
+
+/** Rows that the server had before a restore from a backup, and has not sent again since. */
+export const unconfirmedRows = sqliteTable(
+  'unconfirmedRows',
+  {
+    entityId: text().notNull(),
+    entity: text().$type<EntityName>().notNull(),
+    projectId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.entityId, table.entity] })],
 );

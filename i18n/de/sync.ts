@@ -26,7 +26,7 @@ export const sync: Translation<typeof english> = {
     title: 'Wartet auf Versand',
     showAll: 'Alle {{count}} anzeigen',
     share: 'Ungesendete Daten teilen',
-    shareDescription: 'Eine Kopie für Büro oder Support',
+    shareDescription: 'Eine Kopie für Büro oder Support, ohne Dateien über 20 MB',
     emptyMessage: 'Auf diesem Telefon wartet nichts.',
   },
   operation: {

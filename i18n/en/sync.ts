@@ -23,7 +23,7 @@ export const sync = {
     title: 'Waiting to send',
     showAll: 'Show all {{count}}',
     share: 'Share unsent data',
-    shareDescription: 'A copy for your office or support',
+    shareDescription: 'A copy for your office or support, without files over 20 MB',
     emptyMessage: 'Nothing is waiting on this phone.',
   },
   operation: {

@@ -7,6 +7,7 @@ const MIN_CHUNK_BYTES = 64 * 1024;
 /** A chunk that fails is lost whole, so a weak connection needs smaller ones to make progress. */
 export class ChunkSize {
   private bytes = WIFI_CHUNK_BYTES;
+  private maxBytes = WIFI_CHUNK_BYTES;
 
   constructor(private readonly network: NetworkState) {}
 
@@ -16,7 +17,12 @@ export class ChunkSize {
   }
 
   recordSuccess(): void {
-    this.bytes = Math.floor(this.getBytes() * 1.25);
+    this.bytes = Math.min(this.maxBytes, Math.floor(this.getBytes() * 1.25));
+  }
+
+  /** For a proxy that refuses larger bodies. */
+  stopGrowth(): void {
+    this.maxBytes = this.bytes;
   }
 
   recordFailure(): void {

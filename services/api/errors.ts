@@ -12,10 +12,13 @@ export const ErrorCode = {
   cancelled: 'cancelled',
   /** The local file is gone or its content has changed. */
   fileDamaged: 'file_damaged',
+  alreadyExists: 'already_exists',
   checksumMismatch: 'checksum_mismatch',
   entityDeleted: 'entity_deleted',
   fileNotFound: 'file_not_found',
   membershipRequired: 'membership_required',
+  notFound: 'not_found',
+  referenceNotFound: 'reference_not_found',
   sessionExpired: 'session_expired',
 } as const;
 

@@ -163,6 +163,19 @@ describe('signing out', () => {
     expect((await launchServices(device, server)).auth.state.getState().status).toBe('signedOut');
   });
 
+  it('revokes the refresh token of an offline sign-out after a restart', async () => {
+    const { services, device, server } = await createSyncFixture();
+    server.injectFault('/', 'dropRequest');
+    await services.auth.signOut();
+    await waitUntil(() => server.listRequests('/auth/logout').length === 1);
+    server.clearFaults();
+
+    await launchServices(device, server);
+
+    await waitUntil(() => server.listRequests('/auth/logout').length === 2);
+    expect(server.auth.refreshTokens.size).toBe(0);
+  });
+
   it("does not continue a running sync with the next user's token", async () => {
     const { services, user, server, colleague, fileReport, goOffline, device } =
       await createSyncFixture();

@@ -9,6 +9,7 @@ import type { Client } from '../api/generated/client';
 import { zAccount, zSessionResponse } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
 import type { UserServices } from '../createUserServices';
+import { RevocationQueue } from './revocationQueue';
 import type { CurrentUser, Session } from './session';
 import { TokenManager } from './tokens';
 
@@ -40,6 +41,7 @@ export class AuthService {
   }));
   /** Sends requests as whoever is signed in. */
   readonly client: Client;
+  readonly revocations: RevocationQueue;
   private readonly anonymousClient: Client;
   private readonly tokens: TokenManager;
   private restoration: Promise<void> | null = null;
@@ -54,6 +56,7 @@ export class AuthService {
       onExpire: () => this.endSession({ hasExpired: true }),
     });
     this.anonymousClient = createApiClient(device.config.apiUrl, transport);
+    this.revocations = new RevocationQueue(device, this.anonymousClient);
     this.client = createApiClient(device.config.apiUrl, transport, (send) =>
       this.tokens.authorize(this.state.getState().user?.id, send),
     );
@@ -94,7 +97,7 @@ export class AuthService {
     const session = this.tokens.getSession();
     await this.tokens.clearSession();
     this.endSession({ hasExpired: false });
-    if (session) this.revokeSession(session);
+    if (session) await this.revocations.add(session.refreshToken);
   }
 
   async updateProfile({
@@ -115,11 +118,6 @@ export class AuthService {
   /** Picks up changes made elsewhere, such as the right to create projects. */
   async refreshUser(): Promise<void> {
     await this.saveUser(await api.getMe({ client: this.client }));
-  }
-
-  private revokeSession({ refreshToken }: Session): void {
-    // Offline this fails; the token has left the device and expires on the server.
-    api.logout({ client: this.anonymousClient, body: { refreshToken } }).catch(() => undefined);
   }
 
   private async saveUser(response: { data: unknown }): Promise<void> {

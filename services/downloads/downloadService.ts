@@ -124,7 +124,7 @@ export class DownloadService {
         `The SHA-256 of file ${fileId} does not match`,
       );
     }
-    const path = fileStore.getFilePath(projectId, fileId, file.name);
+    const path = fileStore.createFilePath(projectId, fileId, file.name);
     await device.files.move(partialPath, path);
     if (!findProjectState(store.db, projectId)) {
       await fileStore.removeProjectDirectory(projectId);

@@ -22,6 +22,8 @@ function getSafeExtension(name: string): string {
 
 /** The directory layout of one user's files. */
 export class FileStore {
+  private readonly createdPaths = new Set<string>();
+
   constructor(
     private readonly device: Pick<HeadlessDevice, 'files' | 'ids'>,
     private readonly userId: string,
@@ -31,9 +33,13 @@ export class FileStore {
     return `users/${this.userId}`;
   }
 
+  getProjectsDirectory(): string {
+    return `${this.getUserDirectory()}/projects`;
+  }
+
   /** Everything under this directory is removed with the project. */
   getProjectDirectory(projectId: string): string {
-    return `${this.getUserDirectory()}/projects/${projectId}`;
+    return `${this.getProjectsDirectory()}/${projectId}`;
   }
 
   /** Thumbnails and partial downloads. */
@@ -49,8 +55,19 @@ export class FileStore {
     return this.device.files.remove(this.getProjectDirectory(projectId));
   }
 
-  getFilePath(projectId: string, fileId: string, name: string): string {
-    return `${this.getProjectDirectory(projectId)}/files/${fileId}${getSafeExtension(name)}`;
+  getFilesDirectory(projectId: string): string {
+    return `${this.getProjectDirectory(projectId)}/files`;
+  }
+
+  createFilePath(projectId: string, fileId: string, name: string): string {
+    const path = `${this.getFilesDirectory(projectId)}/${fileId}${getSafeExtension(name)}`;
+    this.createdPaths.add(path);
+    return path;
+  }
+
+  /** A file created since the app's launch may be in use although no row refers to it yet. */
+  isCreatedSinceLaunch(path: string): boolean {
+    return this.createdPaths.has(path);
   }
 
   /** Stores the temporary file that a camera or picker returned. */
@@ -77,7 +94,7 @@ export class FileStore {
   ): Promise<StoredFile> {
     const { files, ids } = this.device;
     const fileId = ids.createUuid();
-    const path = this.getFilePath(projectId, fileId, name);
+    const path = this.createFilePath(projectId, fileId, name);
     await writeFile(path);
     const sha256 = await files.computeSha256(path);
     return { fileId, path, name, mime, sha256, sizeBytes: (await files.getSize(path)) ?? 0 };

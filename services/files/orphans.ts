@@ -1,6 +1,16 @@
 import { and, eq, notExists, type SQLWrapper } from 'drizzle-orm';
 
-import { documents, exportJobs, localFiles, outboxItems, pinnedFiles, uploads } from '@/db/schema';
+import { findProjectState } from '@/db/projectStates';
+import {
+  documents,
+  exportJobs,
+  keyValues,
+  localFiles,
+  outboxItems,
+  pinnedFiles,
+  uploads,
+} from '@/db/schema';
+import type { Database } from '@/db/types';
 
 import type { UserContext } from '../context';
 
@@ -41,5 +51,34 @@ export async function removeOrphanedFiles(
       store.markChanged('uploads', 'pinnedFiles', 'localFiles');
     });
     await device.files.remove(path);
+  }
+}
+
+function listUnreferencedPaths(db: Database, paths: string[]): string[] {
+  const files = [localFiles, uploads].flatMap((table) =>
+    db.select({ path: table.path }).from(table).all(),
+  );
+  const recordedPaths = new Set(files.map(({ path }) => path));
+  const draftsJson = JSON.stringify(db.select({ value: keyValues.value }).from(keyValues).all());
+  return paths.filter((path) => !recordedPaths.has(path) && !draftsJson.includes(path));
+}
+
+/** Removes what a crash left behind: the files of a wiped project, and files never queued. */
+export async function removeAbandonedFiles({
+  store,
+  fileStore,
+  device: { files },
+}: Pick<UserContext, 'store' | 'fileStore' | 'device'>): Promise<void> {
+  for (const { name: projectId } of await files.listDirectory(fileStore.getProjectsDirectory())) {
+    if (!findProjectState(store.db, projectId)) {
+      await files.remove(fileStore.getUnsentArchivePath());
+      await fileStore.removeProjectDirectory(projectId);
+      continue;
+    }
+    const directory = fileStore.getFilesDirectory(projectId);
+    const paths = (await files.listDirectory(directory)).map(({ name }) => `${directory}/${name}`);
+    for (const path of listUnreferencedPaths(store.db, paths)) {
+      if (!fileStore.isCreatedSinceLaunch(path)) await files.remove(path);
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { unzipSync } from 'fflate';
 
 import { findProject } from '@/db/queries/projects';
@@ -106,6 +107,24 @@ describe('pulling', () => {
     ]);
   });
 
+  it('reports a full disk, and completes the pull once there is space', async () => {
+    const { user, server, colleague, projectId, workPackageId } = await createSyncFixture();
+    for (let index = 0; index < 50; index += 1) {
+      const task = { workPackageId, title: `Task ${index}`, description: 'x'.repeat(5000) };
+      server.rows.create(colleague, 'task', projectId, task);
+    }
+    // SQLite raises a limit below the current size to that size.
+    user.db.all(sql`pragma max_page_count = 1`);
+    await user.sync.syncNow();
+    const { lastErrorCode } = user.sync.status.getState();
+
+    user.db.all(sql`pragma max_page_count = 100000`);
+    await user.sync.syncNow();
+
+    expect(lastErrorCode).toBe('disk_full');
+    expect(user.db.select().from(tasks).all()).toHaveLength(51);
+  });
+
   it('pulls the other projects when one answers 500', async () => {
     const { user, server, account, colleague, projectId } = await createSyncFixture();
     const otherProjectId = server.rows.createProject(account);
@@ -151,6 +170,31 @@ describe('removal', () => {
     expect(user.db.select().from(removalNotices).all()).toMatchObject([
       { projectName: 'Pipe Lane', unsentCount: 1 },
     ]);
+  });
+
+  it('sends refused work when the user is invited again before the wipe', async () => {
+    const fixture = await createSyncFixture({ role: 'field' });
+    const { server, colleague, account, projectId } = fixture;
+    fixture.goOffline();
+    const { reportId } = await fixture.fileReport({ photoCount: 1 });
+    server.rows.remove(colleague, fixture.membershipId);
+    server.injectFault('GET /projects', 'dropRequest');
+    await fixture.goOnline();
+    server.clearFaults();
+
+    server.rows.addMember(projectId, account, 'field');
+    await fixture.user.sync.syncWithFiles();
+
+    expect(fixture.getReportState(reportId)).toBe('synced');
+  });
+
+  it('pulls the whole project after a new invitation', async () => {
+    const { user, server, account, projectId, getTask } = await removeMemberWithUnsentReport();
+
+    server.rows.addMember(projectId, account, 'field');
+    await user.sync.syncNow();
+
+    expect(getTask()).toBeDefined();
   });
 
   it('wipes a project that someone else deleted', async () => {

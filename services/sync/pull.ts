@@ -12,8 +12,9 @@ import { getHistoryPage, getSyncPage, listProjects, type ProjectListItem } from 
 import { zProjectListItem } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
 import type { UserContext } from '../context';
+import { fetchRestoredAt, finishRecovery, startRecovery } from './recovery';
 import { createSteps, runInSlices } from './slices';
-import { pageSchema, rowsSchema, storePage } from './storePage';
+import { confirmPage, pageSchema, rowsSchema, storePage } from './storePage';
 
 /** During a long pull, screens re-run their queries at most this often. */
 const REFRESH_INTERVAL_MS = 2_000;
@@ -25,28 +26,43 @@ const historyPageSchema = z.object({
   entries: rowsSchema,
 });
 
-function storeListedProject(store: Store, { role, cursor, ...project }: ProjectListItem): void {
+function storeListedProject(
+  store: Store,
+  { role, cursor, ...project }: ProjectListItem,
+  restoredAt: string | null,
+): void {
   const projectId = project.id;
   const state = findProjectState(store.db, projectId);
   if (!state) {
-    store.db.insert(projectStates).values({ projectId, role }).run();
+    store.db
+      .insert(projectStates)
+      .values({ projectId, role, restoredAt, serverCursor: cursor })
+      .run();
     store.db.delete(removalNotices).where(eq(removalNotices.projectId, projectId)).run();
     storePulledRows(store, 'project', [project]);
-    store.markChanged('projects', 'removalNotices');
+    store.markChanged('projects', 'projectStates', 'removalNotices');
+    return;
   }
-  if (state && state.role !== role) updateProjectState(store, projectId, { role });
-  if (state?.serverCursor !== cursor)
-    updateProjectState(store, projectId, { serverCursor: cursor });
-  if (state && state.cursor > cursor) {
-    // The server was restored from a backup.
-    updateProjectState(store, projectId, { cursor: 0, historyCursor: 0, historySyncedCursor: 0 });
+  if (state.role !== role) updateProjectState(store, projectId, { role });
+  if (state.serverCursor !== cursor) updateProjectState(store, projectId, { serverCursor: cursor });
+  // A cursor that moved back means a restore without `resync-devices`.
+  if (state.restoredAt !== restoredAt || state.cursor > cursor) {
+    updateProjectState(store, projectId, { restoredAt });
+    startRecovery(store, projectId);
   }
 }
 
 /** Stores the user's projects with their roles and cursors, and resolves to their ids. */
-export async function pullProjectList({ client, store }: UserContext): Promise<Set<string>> {
-  const projects = validateResponse(projectListSchema, (await listProjects({ client })).data);
-  store.transaction(() => projects.forEach((project) => storeListedProject(store, project)));
+export async function pullProjectList(context: UserContext): Promise<Set<string>> {
+  const { client, store } = context;
+  const [{ data }, restoredAt] = await Promise.all([
+    listProjects({ client }),
+    fetchRestoredAt(context),
+  ]);
+  const projects = validateResponse(projectListSchema, data);
+  store.transaction(() =>
+    projects.forEach((project) => storeListedProject(store, project, restoredAt)),
+  );
   return new Set(projects.map((project) => project.id));
 }
 
@@ -81,8 +97,10 @@ export async function pullRows(
           cursor: page.cursor,
           serverCursor: page.latestCursor,
         });
+        if (state.isRecovering) confirmPage(store, page);
         if (page.hasMore) return;
         removeAcknowledgedPatches(store, { projectId });
+        if (state.isRecovering) finishRecovery(context, projectId);
         updateProjectState(store, projectId, { lastSyncedAt: new Date().toISOString() });
         refreshScreens();
       });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { findRow } from '@/db/rows';
 import { HttpError } from '@/dev/testing/fakeServer/http';
 import { getUserServices, launchServices } from '@/dev/testing/services';
@@ -178,6 +180,30 @@ describe('failures', () => {
     expect(listPending()).toMatchObject([
       { entity: 'task', state: 'failed', errorCode: 'permission_denied' },
     ]);
+  });
+
+  it('sends a report without its link to a task that the server never had', async () => {
+    const { user, server, fileReport } = await createSyncFixture();
+
+    const { reportId } = await fileReport({ taskId: randomUUID(), status: 'done', photoCount: 1 });
+    await user.sync.syncWithFiles();
+
+    expect(server.rows.list('document')).toMatchObject([
+      { fieldReportId: reportId, isUploaded: true },
+    ]);
+  });
+
+  it('sends a report that a lowered role had refused after the role is raised and Retry', async () => {
+    const { user, server, fileReport, getPending, getReportState } = await createSyncFixture();
+    server.refuseItem = () => new HttpError(403, 'permission_denied');
+    const { reportId } = await fileReport({ photoCount: 1 });
+    await user.sync.syncWithFiles();
+    server.clearFaults();
+
+    user.sync.retry(getPending());
+    await user.sync.syncWithFiles();
+
+    expect(getReportState(reportId)).toBe('synced');
   });
 
   it('sends unrelated items while one item is in backoff', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findItem, iterateOutbox } from '@/db/outbox';
+import { deleteItems, findItem, iterateOutbox } from '@/db/outbox';
 import { findServerRow } from '@/db/patches';
 import { uploads } from '@/db/schema';
 import type { Database, OutboxItem } from '@/db/types';
@@ -11,6 +11,7 @@ import { applyOutboxBatch, type OutboxBatch } from '../api/generated';
 import { validateResponse } from '../api/responses';
 import type { UserContext } from '../context';
 import { wipeProject } from './removal';
+import { unlinkMissingRows } from './resolutions';
 import { acknowledgeItem, getSentPayload, mergeItem, recordItemFailure } from './results';
 import { MAX_BATCH_SIZE, selectBatch } from './selectBatch';
 import { runInSlices } from './slices';
@@ -61,7 +62,13 @@ function storeResult({ store, device }: UserContext, result: Result): void {
     acknowledgeItem(store, item, result.row ?? null, device.ids.createUuid);
   } else if (result.current) {
     mergeItem(store, item, result.current);
+  } else if (result.code === ErrorCode.alreadyExists) {
+    // Another device of this user has resent the row after a restore. The next pull delivers it.
+    deleteItems(store, [item.id]);
   } else {
+    const isRepaired =
+      result.code === ErrorCode.referenceNotFound && unlinkMissingRows(store, item);
+    if (isRepaired) return;
     recordItemFailure(store, item.id, new ApiError(result.code, result.message, result.status));
   }
 }
@@ -77,9 +84,7 @@ async function sendBatch(context: UserContext, items: OutboxItem[]): Promise<voi
   for (const [index, item] of items.entries()) {
     const isProjectDeleted =
       item.entity === 'project' && item.op === 'delete' && results[index]?.status === 200;
-    if (isProjectDeleted || results[index]?.code === ErrorCode.membershipRequired) {
-      await wipeProject(context, item.projectId);
-    }
+    if (isProjectDeleted) await wipeProject(context, item.projectId);
   }
   await runInSlices(
     context,

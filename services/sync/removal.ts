@@ -1,26 +1,20 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { TABLES } from '@/db/entityTables';
+import { hasQueuedItem } from '@/db/outbox';
 import { findServerRow } from '@/db/patches';
+import { findProjectState } from '@/db/projectStates';
 import { countPending } from '@/db/queries/pending';
 import { findRow } from '@/db/rows';
-import { outboxItems, projects, removalNotices } from '@/db/schema';
+import { projects, removalNotices } from '@/db/schema';
 import type { Store } from '@/db/store';
 import type { Database, TableName } from '@/db/types';
 
 import type { UserContext } from '../context';
-
-function hasQueuedProjectItem(db: Database, projectId: string, op: 'create' | 'delete'): boolean {
-  const condition = and(
-    eq(outboxItems.entityId, projectId),
-    eq(outboxItems.entity, 'project'),
-    eq(outboxItems.op, op),
-  );
-  return db.select({ id: outboxItems.id }).from(outboxItems).where(condition).get() !== undefined;
-}
+import { fetchRestoredAt, finishRecovery, startRecovery } from './recovery';
 
 export function isProjectUnsent(db: Database, projectId: string): boolean {
-  return hasQueuedProjectItem(db, projectId, 'create');
+  return hasQueuedItem(db, projectId, 'create');
 }
 
 function addRemovalNotice(db: Database, projectId: string): void {
@@ -58,11 +52,34 @@ export async function wipeProject(
   { store, fileStore, device }: UserContext,
   projectId: string,
 ): Promise<void> {
-  // Files go first: if the app is killed in between, the remaining rows trigger the wipe again.
-  await fileStore.removeProjectDirectory(projectId);
-  await device.files.remove(fileStore.getUnsentArchivePath());
   store.transaction(() => {
-    if (!hasQueuedProjectItem(store.db, projectId, 'delete')) addRemovalNotice(store.db, projectId);
+    if (!hasQueuedItem(store.db, projectId, 'delete')) addRemovalNotice(store.db, projectId);
     deleteProjectRows(store, projectId);
   });
+  // If the app is killed here, `removeAbandonedFiles` finishes the wipe at the next launch.
+  await device.files.remove(fileStore.getUnsentArchivePath());
+  await fileStore.removeProjectDirectory(projectId);
+}
+
+/**
+ * Handles `membership_required`. After a restore from a backup the server may have lost the
+ * membership or the project, so the user's own work is queued again instead of being wiped.
+ * Resolves to true if that queued anything.
+ */
+export async function handleLostAccess(context: UserContext, projectId: string): Promise<boolean> {
+  const { store } = context;
+  const restoredAt = await fetchRestoredAt(context);
+  const state = findProjectState(store.db, projectId);
+  if (!state) return false;
+  const getPendingCount = () => countPending(store.db, projectId).pendingCount;
+  if (state.restoredAt !== restoredAt) {
+    const previousCount = getPendingCount();
+    store.transaction(() => {
+      startRecovery(store, projectId);
+      finishRecovery(context, projectId);
+    });
+    if (getPendingCount() > 0) return getPendingCount() > previousCount;
+  }
+  await wipeProject(context, projectId);
+  return false;
 }

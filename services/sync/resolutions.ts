@@ -8,15 +8,31 @@ import {
 } from '@/db/outbox';
 import { findServerRow } from '@/db/patches';
 import { REFERENCES } from '@/db/references';
+import { findRow } from '@/db/rows';
 import type { Store } from '@/db/store';
 import type { OutboxItem } from '@/db/types';
 import { pickFields } from '@/domain/merge';
 
-/** The server has never seen a discarded row, so it would refuse a link to it. */
+/** The server refuses a link to a row that it has never seen. */
 function unlinkItem(store: Store, item: OutboxItem, fields: string[]): void {
   // Without its task, a report's task status would be read as the status of its feature.
   const losesTask = item.entity === 'fieldReport' && fields.includes('taskId');
   omitItemFields(store, item, losesTask ? [...fields, 'status'] : fields);
+}
+
+/**
+ * Removes an item's optional links to rows that never reached the server, or that it has lost.
+ * Returns false if there are none.
+ */
+export function unlinkMissingRows(store: Store, item: OutboxItem): boolean {
+  const fields = REFERENCES.filter(({ entity, field, target, onDelete }) => {
+    const targetId = item.payload[field];
+    if (entity !== item.entity || onDelete !== 'unlink' || typeof targetId !== 'string')
+      return false;
+    return !findRow(store.db, target, targetId)?.version;
+  }).map(({ field }) => field);
+  if (fields.length > 0) unlinkItem(store, item, fields);
+  return fields.length > 0;
 }
 
 /**

@@ -7,7 +7,7 @@ import {
   revertItems,
   updateItem,
 } from '@/db/outbox';
-import { findServerRow, rebuildRow, removeAcknowledgedPatches, setServerRow } from '@/db/patches';
+import { findServerRow, rebuildRows, removeAcknowledgedPatches, setServerRow } from '@/db/patches';
 import type { Store } from '@/db/store';
 import type { OutboxItem } from '@/db/types';
 import { getRetryState } from '@/domain/backoff';
@@ -72,7 +72,7 @@ export function acknowledgeItem(
 /** Handles a 409: fields that merge are sent again on top of `current`; the rest await the user. */
 export function mergeItem(store: Store, item: OutboxItem, current: Fields): void {
   setServerRow(store.db, item, current);
-  rebuildRow(store, item);
+  rebuildRows(store, item.entity, [item.entityId]);
   const conflictFields = findConflictingFields(item.baseValues, item.payload, current);
   const hasMergedFields = conflictFields.length < Object.keys(item.payload).length;
   updateItem(store, item.id, {

@@ -4,7 +4,9 @@ import { ENTITY_TABLE_NAMES } from '@/db/entityTables';
 import { storePulledDeletions, storePulledRows } from '@/db/patches';
 import { upsertRows } from '@/db/rows';
 import { users } from '@/db/schema';
+import type { Store } from '@/db/store';
 import type { TableName } from '@/db/types';
+import { confirmRows } from '@/db/unconfirmedRows';
 import { ENTITY_NAMES, type Fields } from '@/domain/entities';
 
 import type { UserContext } from '../context';
@@ -42,4 +44,13 @@ export async function storePage(
     return steps;
   });
   await runInSlices(context, [...userSteps, ...entitySteps]);
+}
+
+/** Records that the server still has, or has deleted, the rows of a page. */
+export function confirmPage(store: Store, { changes, removed }: z.infer<typeof pageSchema>): void {
+  const rows = [...Object.values(changes).flat(), ...removed];
+  confirmRows(
+    store.db,
+    rows.map(({ id }) => id),
+  );
 }

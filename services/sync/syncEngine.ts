@@ -1,9 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import { KeyValues } from '@/db/keyValues';
+import { resetFailures } from '@/db/outbox';
 import { hasAcknowledgedPatches } from '@/db/patches';
 import { listProjectStates } from '@/db/projectStates';
 import type { ProjectState } from '@/db/types';
+import { DiskFullError } from '@/device/files/errors';
 import { getBackoffDelayMs } from '@/domain/backoff';
 
 import { ApiError, classifyFailure, ErrorCode, hasErrorCode } from '../api/errors';
@@ -12,7 +14,7 @@ import { removeOrphanedFiles } from '../files/orphans';
 import { Worker } from '../worker';
 import { pullHistory, pullProjectList, pullRows } from './pull';
 import { pushOutbox } from './push';
-import { isProjectUnsent, wipeProject } from './removal';
+import { handleLostAccess, isProjectUnsent } from './removal';
 
 const LAST_SYNCED_KEY = 'sync.lastSyncedAt';
 /** Catches changes that live updates missed. */
@@ -105,6 +107,11 @@ export class SyncEngine {
     const { db } = this.context.store;
     const listedIds = await pullProjectList(this.context);
     this.status.setState({ hasLoadedProjects: true, isReachable: true });
+    for (const projectId of listedIds) {
+      // Items were refused while the user was not a member, and the user is one again.
+      if (resetFailures(this.context.store, projectId, [ErrorCode.membershipRequired]))
+        await push();
+    }
     const states = listProjectStates(db).filter(
       ({ projectId }) => listedIds.has(projectId) || !isProjectUnsent(db, projectId),
     );
@@ -114,8 +121,9 @@ export class SyncEngine {
       await runStep(() => this.pullProject(state, isForced, push));
     }
     this.listeners.onPull();
-    for (const { projectId } of states)
+    for (const projectId of listedIds) {
       await runStep(() => pullHistory(this.context, projectId, push));
+    }
     if (isFullSync) await runStep(this.listeners.refreshUser);
     if (errors[0]) throw errors[0];
   }
@@ -136,17 +144,20 @@ export class SyncEngine {
     isForced: boolean,
     betweenPages: () => Promise<void>,
   ): Promise<void> {
+    const { store } = this.context;
     const { projectId } = state;
     const isBehind = state.cursor < state.serverCursor || state.lastSyncedAt === null;
     try {
-      if (isForced || isBehind || hasAcknowledgedPatches(this.context.store.db, projectId)) {
+      if (isForced || isBehind || hasAcknowledgedPatches(store.db, projectId)) {
         await pullRows(this.context, projectId, betweenPages);
       }
-      await removeOrphanedFiles(this.context, projectId);
     } catch (error) {
       if (!hasErrorCode(error, ErrorCode.membershipRequired)) throw error;
-      await wipeProject(this.context, projectId);
+      if (await handleLostAccess(this.context, projectId)) void this.worker.request();
+      return;
     }
+    if (state.isRecovering) void this.worker.request();
+    await removeOrphanedFiles(this.context, projectId);
   }
 
   private recordSuccess(): number {
@@ -158,6 +169,10 @@ export class SyncEngine {
   }
 
   private recordFailure(error: unknown): number {
+    if (error instanceof DiskFullError) {
+      this.status.setState({ lastErrorCode: error.code });
+      return MAX_PROBE_DELAY_MS;
+    }
     if (!(error instanceof ApiError)) {
       this.status.setState({ lastErrorCode: ErrorCode.unexpected });
       throw error;

@@ -4,6 +4,7 @@ import { findItem, updateItem } from '@/db/outbox';
 import { findProjectState } from '@/db/projectStates';
 import { isInList } from '@/db/rows';
 import { documents, removalNotices, uploads } from '@/db/schema';
+import { INITIAL_RETRY_STATE } from '@/domain/backoff';
 
 import type { UserContext } from '../context';
 import { removeOrphanedFiles } from '../files/orphans';
@@ -45,7 +46,7 @@ export class SyncService {
     store.transaction(() => {
       for (const id of itemIds) {
         if (findItem(store.db, id)?.state === 'conflict') continue;
-        updateItem(store, id, { state: 'pending', attempts: 0, nextAttemptAt: 0, lastError: null });
+        updateItem(store, id, INITIAL_RETRY_STATE);
       }
       fileIds.forEach((fileId) => this.uploadQueue.retry(fileId));
     });

@@ -39,11 +39,7 @@ export async function createFeatureTasks(
   for (let offset = 0; offset < payloads.length; offset += TASKS_PER_TRANSACTION) {
     onProgress?.((offset / payloads.length) * 100);
     await new Promise((resolve) => setTimeout(resolve));
-    writer.transaction(() => {
-      for (const payload of payloads.slice(offset, offset + TASKS_PER_TRANSACTION)) {
-        writer.create('task', projectId, payload);
-      }
-    });
+    writer.createTasks(projectId, payloads.slice(offset, offset + TASKS_PER_TRANSACTION));
   }
   return payloads.length;
 }

@@ -157,6 +157,18 @@ describe('failures', () => {
     expect(getPending()).toMatchObject({ state: 'failed', errorCode: 'timeout' });
   });
 
+  it('sends smaller chunks after a proxy refuses one for its size', async () => {
+    enableFakeClock();
+    const { server, addDocument, listOffsets, runAfterBackoff } = await createCellularFixture();
+    server.injectFault(CHUNK, { status: 413, body: '<html>Too large</html>' }, 1);
+    await addDocument(MEGABYTE);
+
+    await runAfterBackoff();
+    await runAfterBackoff();
+
+    expect(listOffsets().map((offset) => offset / MEGABYTE)).toEqual([0, 0, 0.25, 0.5, 0.75]);
+  });
+
   it('sends a failed file again after Retry', async () => {
     const { user, server, addDocument, hasArrived, getPending } = await createCellularFixture();
     server.injectFault(CHUNK, { status: 413, body: '<html>Too large</html>' }, 1);

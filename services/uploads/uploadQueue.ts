@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { uploads } from '@/db/schema';
 import type { Upload } from '@/db/types';
 import { findUpload, listSendableUploads } from '@/db/uploads';
-import { getRetryState, isRetryDue } from '@/domain/backoff';
+import { getRetryState, INITIAL_RETRY_STATE, isRetryDue } from '@/domain/backoff';
 
 import { ChunkSize } from '../api/chunkSize';
 import {
@@ -28,6 +28,7 @@ const TRANSIENT_CODES: string[] = [
   ErrorCode.checksumMismatch,
   ErrorCode.connectionLost,
   ErrorCode.fileNotFound,
+  ErrorCode.payloadTooLarge,
   ErrorCode.unexpected,
 ];
 
@@ -49,7 +50,7 @@ export class UploadQueue {
   }
 
   retry(fileId: string): void {
-    this.updateUpload(fileId, { state: 'pending', attempts: 0, nextAttemptAt: 0, lastError: null });
+    this.updateUpload(fileId, INITIAL_RETRY_STATE);
     void this.worker.request();
   }
 
@@ -190,6 +191,7 @@ export class UploadQueue {
     const attempts = findUpload(this.context.store.db, fileId)?.attempts ?? 0;
     if (kind === 'transient') {
       this.chunkSize.recordFailure();
+      if (error.code === ErrorCode.payloadTooLarge) this.chunkSize.stopGrowth();
       this.updateUpload(fileId, { ...getRetryState(attempts, Date.now()), lastError: error.code });
     } else if (kind === 'permanent') {
       this.updateUpload(fileId, { state: 'failed', lastError: error.code });

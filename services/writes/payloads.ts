@@ -53,3 +53,9 @@ export function parseCreatePayload(entity: EntityName, payload: unknown): Fields
 export function parseUpdatePayload(entity: UpdatableEntity, payload: unknown): Fields {
   return parsePayload(entity, UPDATE_SCHEMAS[entity], payload);
 }
+
+/** Names an outbox item after its row. */
+export function getLabel(row: Fields): string {
+  const names = [row.title, row.name, row.subjectName, row.email, row.invitedEmail, row.body];
+  return String(names.find(Boolean) ?? '');
+}

@@ -1,11 +1,12 @@
 import { eq, inArray, sum } from 'drizzle-orm';
 
 import { computePatches, type Change } from '@/db/effects';
-import { addPatch } from '@/db/patches';
-import { findRow } from '@/db/rows';
+import { addPatches } from '@/db/patches';
+import { findRow, upsertRows } from '@/db/rows';
 import { documents, localFiles, outboxItems, projectStates, uploads } from '@/db/schema';
 import type { Store } from '@/db/store';
 import type { EntityRows, OutboxItem } from '@/db/types';
+import { insertUpload } from '@/db/uploads';
 import type { IdAdapter } from '@/device/system/types';
 import type { EntityName, Fields, FilePurpose } from '@/domain/entities';
 import { getChangedFields, pickFields } from '@/domain/merge';
@@ -16,6 +17,7 @@ import type { CurrentUser } from '../auth/session';
 import type { StoredFile } from '../files/fileStore';
 import { RowNotFoundError } from './errors';
 import {
+  getLabel,
   parseCreatePayload,
   parseUpdatePayload,
   type CreatePayload,
@@ -28,8 +30,8 @@ export type DocumentFields = Omit<
   'name' | 'mime' | 'sizeBytes' | 'fileRef' | 'sha256'
 > & { name?: string };
 
-type NewItem = Omit<Change, 'changedAt'> &
-  Pick<OutboxItem, 'label'> &
+type NewItem = Change &
+  Pick<OutboxItem, 'id' | 'label'> &
   Partial<Pick<OutboxItem, 'baseVersion' | 'baseValues'>>;
 
 interface WriterOptions {
@@ -38,11 +40,6 @@ interface WriterOptions {
   user: Pick<CurrentUser, 'id' | 'email'>;
   /** Called for each queued item or file, possibly inside a transaction. */
   onWrite(): void;
-}
-
-function getLabel(row: Fields): string {
-  const names = [row.title, row.name, row.subjectName, row.email, row.invitedEmail, row.body];
-  return String(names.find(Boolean) ?? '');
 }
 
 function getProjectId(row: EntityRows[EntityName]): string {
@@ -68,7 +65,8 @@ export class Writer {
     this.transaction(() => {
       this.store.db.insert(projectStates).values({ projectId, role: 'manager' }).run();
       this.store.markChanged('projectStates');
-      const item = this.enqueueCreate('project', projectId, projectId, payload);
+      const item = this.createRowItem('project', projectId, projectId, payload);
+      this.enqueueItems([item]);
       // Stands in for the membership that the server creates, until that one is pulled.
       const id = ids.createUuid();
       const timestamps = { createdAt: item.changedAt, updatedAt: item.changedAt };
@@ -81,7 +79,9 @@ export class Writer {
         state: 'active',
         ...timestamps,
       };
-      addPatch(this.store, item, { entity: 'membership', entityId: id, op: 'create', fields });
+      addPatches(this.store, [
+        { itemId: item.id, projectId, entity: 'membership', entityId: id, op: 'create', fields },
+      ]);
     });
     return projectId;
   }
@@ -95,9 +95,21 @@ export class Writer {
     this.transaction(() => {
       this.requireRow('project', projectId);
       const fields = entity === 'fieldReport' ? this.completeReport(payload) : payload;
-      this.enqueueCreate(entity, projectId, id, fields);
+      this.enqueueItems([this.createRowItem(entity, projectId, id, fields)]);
     });
     return id;
+  }
+
+  /** Like `create` for each payload, with a constant number of SQL statements. */
+  createTasks(projectId: string, payloads: CreatePayload<'task'>[]): void {
+    this.transaction(() => {
+      this.requireRow('project', projectId);
+      this.enqueueItems(
+        payloads.map((payload) =>
+          this.createRowItem('task', projectId, this.options.ids.createUuid(), payload),
+        ),
+      );
+    });
   }
 
   /**
@@ -115,7 +127,7 @@ export class Writer {
       const payload = getChangedFields(row, parseUpdatePayload(entity, changes));
       const fieldNames = Object.keys(payload);
       if (fieldNames.length === 0) return;
-      this.enqueue({
+      const item = this.createItem({
         projectId: getProjectId(row),
         entity,
         entityId: id,
@@ -125,6 +137,7 @@ export class Writer {
         baseVersion: row.version,
         baseValues: pickFields(row, fieldNames),
       });
+      this.enqueueItems([item]);
     });
   }
 
@@ -132,7 +145,7 @@ export class Writer {
     this.transaction(() => {
       const row = findRow(this.store.db, entity, id);
       if (!row) return;
-      this.enqueue({
+      const item = this.createItem({
         projectId: getProjectId(row),
         entity,
         entityId: id,
@@ -140,6 +153,7 @@ export class Writer {
         payload: {},
         label: getLabel(row),
       });
+      this.enqueueItems([item]);
     });
   }
 
@@ -165,18 +179,7 @@ export class Writer {
   }
 
   queueUpload(projectId: string, file: StoredFile, purpose: FilePurpose): void {
-    this.store.db
-      .insert(uploads)
-      .values({
-        ...file,
-        name: normalizeText(file.name),
-        projectId,
-        purpose,
-        createdAt: new Date().toISOString(),
-        requiresWifi: requiresWifi(file.sizeBytes),
-      })
-      .run();
-    this.store.markChanged('uploads');
+    insertUpload(this.store, { ...file, name: normalizeText(file.name), projectId, purpose });
     this.options.onWrite();
   }
 
@@ -214,9 +217,14 @@ export class Writer {
     };
   }
 
-  private enqueueCreate(entity: EntityName, projectId: string, entityId: string, fields: Fields) {
+  private createRowItem(
+    entity: EntityName,
+    projectId: string,
+    entityId: string,
+    fields: Fields,
+  ): NewItem {
     const payload = parseCreatePayload(entity, fields);
-    return this.enqueue({
+    return this.createItem({
       projectId,
       entity,
       entityId,
@@ -226,15 +234,24 @@ export class Writer {
     });
   }
 
-  private enqueue(newItem: NewItem) {
-    const { ids, user, onWrite } = this.options;
-    const item = { ...newItem, id: ids.createUuid(), changedAt: new Date().toISOString() };
-    this.store.db.insert(outboxItems).values(item).run();
+  private createItem(values: Omit<NewItem, 'id' | 'changedAt'>): NewItem {
+    return { ...values, id: this.options.ids.createUuid(), changedAt: new Date().toISOString() };
+  }
+
+  /** The effects of all `items` are computed from the same rows, so none may depend on another. */
+  private enqueueItems(items: NewItem[]): void {
+    const { user, onWrite } = this.options;
+    const { db } = this.store;
+    upsertRows(db, outboxItems, items);
     this.store.markChanged('outboxItems');
-    computePatches(this.store.db, item, user.id).forEach((patch) =>
-      addPatch(this.store, item, patch),
+    const patches = items.flatMap((item) =>
+      computePatches(db, item, user.id).map((patch) => ({
+        ...patch,
+        itemId: item.id,
+        projectId: item.projectId,
+      })),
     );
+    addPatches(this.store, patches);
     onWrite();
-    return item;
   }
 }

@@ -21,6 +21,13 @@ export class FakeFiles {
 
   constructor(private readonly onComplete: (fileId: string) => void) {}
 
+  createBackup(): () => void {
+    const contents = new Map([...this.uploads.keys()].map((id) => [id, this.read(id)]));
+    return () => {
+      for (const id of this.uploads.keys()) this.write(id, contents.get(id) ?? new Uint8Array());
+    };
+  }
+
   startUpload(upload: UploadStart): UploadStatus {
     if (!this.uploads.has(upload.id)) this.write(upload.id, new Uint8Array());
     this.uploads.set(upload.id, upload);

@@ -45,12 +45,24 @@ const SERVER_DEFAULTS: Partial<Record<EntityName, Fields>> = {
 /** The server's rows in memory: versions, cursors, replays and cascades, without role checks. */
 export class FakeRows {
   pageSize = 2000;
-  private readonly storedRows = new Map<string, StoredRow>();
-  private readonly appliedResults = new Map<string, FakeRow | null>();
-  private readonly historyEntries: Fields[] = [];
+  private storedRows = new Map<string, StoredRow>();
+  private appliedResults = new Map<string, FakeRow | null>();
+  private historyEntries: Fields[] = [];
   private cursor = 0;
 
   constructor(private readonly accounts: Account[]) {}
+
+  createBackup(): () => void {
+    const storedRows = new Map([...this.storedRows].map(([id, stored]) => [id, { ...stored }]));
+    const appliedResults = new Map(this.appliedResults);
+    const historyEntries = [...this.historyEntries];
+    return () => {
+      this.storedRows = storedRows;
+      this.appliedResults = appliedResults;
+      this.historyEntries = historyEntries;
+      storedRows.forEach((stored) => (stored.cursor = ++this.cursor));
+    };
+  }
 
   find(id: unknown): FakeRow | undefined {
     const stored = this.storedRows.get(String(id));
@@ -219,6 +231,7 @@ export class FakeRows {
   private applyNewItem(user: Account, item: FakeItem): FakeRow | null {
     const { entity, entityId, projectId } = item;
     if (entity === 'project' && item.op === 'create') {
+      if (this.find(entityId)) throw new HttpError(422, 'already_exists');
       return this.requireStoredRow(this.createProject(user, item.payload, projectId)).row;
     }
     this.requireMembership(user, projectId);
@@ -228,6 +241,7 @@ export class FakeRows {
     }
     const values = this.resolveReferences(entity, item.payload);
     if (item.op === 'create') {
+      if (this.find(entityId)) throw new HttpError(422, 'already_exists');
       const invitation = entity === 'membership' && { email: values.invitedEmail };
       return this.create(user, entity, projectId, { ...values, ...invitation }, entityId);
     }

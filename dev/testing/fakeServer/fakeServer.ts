@@ -36,6 +36,7 @@ export class FakeServer implements Transport {
   readonly sockets: FakeSocket[] = [];
   /** Returns an error to refuse one item of a batch. */
   refuseItem: (item: FakeItem) => HttpError | undefined = () => undefined;
+  private restoredAt: string | null = null;
   private faults: { route: string; fault: Fault; remainingCount: number }[] = [];
 
   /** Applies `fault` to the next `count` requests whose `METHOD /path` contains `route`. */
@@ -46,6 +47,17 @@ export class FakeServer implements Transport {
   clearFaults(): void {
     this.faults = [];
     this.refuseItem = () => undefined;
+  }
+
+  /** Returns a function that restores the current state, as `pg_restore` and `resync-devices` do. */
+  createBackup(): () => void {
+    const restoreRows = this.rows.createBackup();
+    const restoreFiles = this.files.createBackup();
+    return () => {
+      restoreRows();
+      restoreFiles();
+      this.restoredAt = new Date().toISOString();
+    };
   }
 
   listRequests(route: string): FakeRequest[] {
@@ -168,6 +180,8 @@ export class FakeServer implements Transport {
         return Object.assign(user, { hasPassword: true });
       case 'GET /config':
         return { tileSource: null };
+      case 'GET /last-restore':
+        return { restoredAt: this.restoredAt };
       case 'GET /projects':
         return this.rows.listProjects(user);
       case 'GET /projects/:id/sync':
