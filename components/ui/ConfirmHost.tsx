@@ -1,8 +1,9 @@
-import { useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { shadows } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 
 import { Button } from './Button';
 import {
@@ -15,15 +16,7 @@ import { Text } from './Text';
 
 function ConfirmDialog({ title, message, confirmLabel, cancelLabel, destructive }: ConfirmOptions) {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      resolveConfirmation(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(true, () => resolveConfirmation(false));
 
   return (
     <View aria-modal className="absolute inset-0 z-50 items-center justify-center bg-scrim p-6">

@@ -47,10 +47,12 @@ export function listFeatureIds(db: Database, projectId: string): string[] {
 }
 
 export function listMapFeatures(db: Database, projectId: string, ids: string[]): MapFeature[] {
+  // The unary plus keeps SQLite from scanning the project's index instead of looking up the ids.
+  const isInProject = sql`+${features.projectId} = ${projectId}`;
   return db
     .select({ ...listColumns, geometry: features.geometry })
     .from(features)
-    .where(and(inArray(features.id, ids), eq(features.projectId, projectId)))
+    .where(and(inArray(features.id, ids), isInProject))
     .all();
 }
 

@@ -13,7 +13,7 @@ export const projects: Translation<typeof english> = {
   count_one: '{{count}} Projekt',
   count_other: '{{count}} Projekte',
   search: 'Projekte suchen',
-  offline: 'Offline. Ihre Arbeit wird später gesendet.',
+  offline: 'Offline. Änderungen werden später gesendet.',
   until: 'bis {{date}}',
   from: 'ab {{date}}',
   progress: 'Fortschritt',
