@@ -3,9 +3,18 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { parsePhotoMetadata } from './exif';
 import type { DocumentPickerAdapter, PhotoLibraryAdapter } from './types';
+
+const IOS_DISMISSAL_DURATION_MS = 500;
+
+/** iOS returns the photos while its picker is still closing, and drops a modal opened meanwhile. */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
 
 export const phonePhotoLibrary: PhotoLibraryAdapter = {
   async pickPhotos({ limit }) {
@@ -19,6 +28,7 @@ export const phonePhotoLibrary: PhotoLibraryAdapter = {
       quality: 1,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
+    await waitForPickerDismissal();
     return (assets ?? []).map((asset) => ({
       uri: asset.uri,
       name: asset.fileName ?? asset.uri.slice(asset.uri.lastIndexOf('/') + 1),
