@@ -40,6 +40,34 @@ const phoneRestriction = {
   message: 'Only device/ imports phone libraries; use the Device adapter.',
 };
 
+const HERMES_MESSAGE = 'Hermes lacks this API, although the preview and Jest have it.';
+const MISSING_INTL_MEMBERS = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+const hermesRules = {
+  files: ['*.ts', '*.tsx', `{${LAYERS.join(',')},device,modules,constants,i18n}/**`],
+  ignores: TEST_FILES,
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...['crypto', 'WebAssembly'].map((name) => ({ name, message: HERMES_MESSAGE })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...[
+        { property: 'toSorted' },
+        { object: 'Array', property: 'fromAsync' },
+        ...MISSING_INTL_MEMBERS.map((property) => ({ object: 'Intl', property })),
+      ].map((member) => ({ ...member, message: HERMES_MESSAGE })),
+    ],
+  },
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -96,4 +124,5 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrictImports(['*.ts', '*.tsx', '{device,modules,constants,i18n}/**'], [devRestriction]),
   ...layerRules,
+  hermesRules,
 ]);
