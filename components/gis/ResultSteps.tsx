@@ -50,7 +50,7 @@ export function AppliedStep({ detail }: { detail: ImportDetail }) {
   async function confirmUndo(result: ImportUndoResult) {
     const isConfirmed = await confirmAction({
       title: t('gis.undo.title'),
-      message: describeUndo(result),
+      message: `${t('gis.undo.effects')}\n${describeUndo(result)}`,
       confirmLabel: t('gis.undo.action'),
       destructive: true,
     });

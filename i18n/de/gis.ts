@@ -122,6 +122,7 @@ export const gis: Translation<typeof english> = {
   undo: {
     action: 'Import zurücknehmen',
     title: 'Diesen Import zurücknehmen?',
+    effects: 'Das hätte diese Folgen:',
     done: 'Import zurückgenommen',
     failed: 'Der Import wurde nicht zurückgenommen',
     nothing: 'Von diesem Import ist nichts mehr zu ändern.',

@@ -117,6 +117,7 @@ export const gis = {
   undo: {
     action: 'Undo import',
     title: 'Undo this import?',
+    effects: 'This is what it will do:',
     done: 'Import undone',
     failed: 'The import was not undone',
     nothing: 'Nothing of this import is left to change.',

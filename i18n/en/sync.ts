@@ -34,7 +34,7 @@ export const sync = {
   entity: {
     project: 'Project',
     membership: 'Member',
-    feature: 'Map item',
+    feature: 'Map feature',
     unit: 'Unit',
     workPackage: 'Work package',
     task: 'Task',
