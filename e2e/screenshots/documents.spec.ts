@@ -1,0 +1,116 @@
+import { createDocument } from '@/dev/demo/apiClient';
+import { createTextPdf } from '@/dev/demo/files';
+import { renderTrenchWalk } from '@/dev/fakes/depth/syntheticTrench';
+import { fuseFrames } from '@/dev/testing/scanFixtures';
+import { encodeGlb } from '@/domain/scan/glb';
+
+import {
+  addFiles,
+  createLargeDrawing,
+  createTextFile,
+  getButton,
+  openDocumentsTab,
+  openFileMenu,
+} from '../support/documents';
+import { openProject, restartApp, setPhone } from '../support/phone';
+import { expect, getDemoAccount, test } from '../support/screenshots';
+import { createRouteTask } from '../support/work';
+
+test('browsing documents', async ({ openPhone, demoProject, t, saveScreenshot }) => {
+  const page = await openPhone(getDemoAccount('manager'));
+  await openProject(page, demoProject);
+  await openDocumentsTab(page, t);
+  const pdfRow = page.getByRole('button').getByText(/\.pdf$/);
+  await expect(pdfRow.first()).toBeVisible();
+  await saveScreenshot(page, 'documents-tab');
+
+  await page.getByRole('searchbox').fill('trnech');
+  await saveScreenshot(page, 'documents-search');
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText(t('documents.search.emptyTitle'))).toBeVisible();
+  await saveScreenshot(page, 'documents-search-empty');
+  await page.getByRole('searchbox').clear();
+
+  await getButton(page, t('common.folder.plans')).click();
+  await saveScreenshot(page, 'documents-plans');
+  await pdfRow.last().click();
+  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
+  await saveScreenshot(page, 'documents-pdf');
+  await getButton(page, t('common.more')).click();
+  await saveScreenshot(page, 'documents-menu');
+  await getButton(page, t('documents.edit.action')).click();
+  await expect(page.getByText(t('documents.edit.tagsHint'))).toBeVisible();
+  await saveScreenshot(page, 'documents-edit');
+
+  await restartApp(page, `/projects/${demoProject.id}/folders/photos`);
+  const photo = page.getByRole('button', { name: /\.jpg/ }).first();
+  await expect(photo.locator('img')).toBeVisible();
+  await saveScreenshot(page, 'documents-photos');
+  await photo.click();
+  await getButton(page, t('common.more')).click();
+  await saveScreenshot(page, 'documents-photo-menu');
+  await getButton(page, t('common.delete')).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await saveScreenshot(page, 'documents-delete-evidence');
+});
+
+test('adding and transferring', async ({ openPhone, team, project, t, saveScreenshot }) => {
+  const { taskId } = await createRouteTask(team, project.id);
+  const page = await openPhone(team.field, { network: 'cellular' });
+  await openProject(page, project);
+  await openDocumentsTab(page, t);
+  await saveScreenshot(page, 'documents-empty');
+  await getButton(page, t('documents.add.title')).click();
+  await saveScreenshot(page, 'documents-add');
+  await getButton(page, t('common.close')).click();
+
+  const minutes = await createTextPdf('Site meeting 8 Jan', ['Attendees']);
+  await createDocument(team.manager, project.id, minutes, { folder: 'minutes' });
+  const model = encodeGlb(fuseFrames(renderTrenchWalk(2)));
+  await addFiles(page, t, [
+    { name: 'Pit 4.glb', mime: 'model/gltf-binary', bytes: model },
+    createTextFile('Damaged permit.pdf', '%PDF-1.7'),
+    createTextFile('setup.exe', 'MZ'),
+    createTextFile('Plan.pdf', '<html>'),
+    createLargeDrawing('Lindenallee east.dwg'),
+  ]);
+  await expect(page.getByText(t('documents.add.refused', { count: 2 }))).toBeVisible();
+  await saveScreenshot(page, 'documents-refused');
+  await getButton(page, t('common.ok')).click();
+  await expect(getButton(page, minutes.name)).toBeVisible();
+  await page.route('**/files', (route) =>
+    route.fulfill({
+      status: 415,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'unsupported_file_type', message: 'Refused by the test' },
+    }),
+  );
+  await addFiles(page, t, [createTextFile('Splice list.csv', 'fibre;tray')]);
+  await expect(
+    page.getByText(t('documents.transfer.failed'), { exact: true }).last(),
+  ).toBeVisible();
+  await saveScreenshot(page, 'documents-transfers');
+  await openFileMenu(page, t, 'Splice list.csv');
+  await saveScreenshot(page, 'documents-menu-failed');
+  await getButton(page, t('common.close')).click();
+  await openFileMenu(page, t, 'Lindenallee east.dwg');
+  await saveScreenshot(page, 'documents-menu-wifi');
+  await getButton(page, t('common.close')).click();
+
+  await setPhone(page, { network: 'none' });
+  for (const [fileName, screenshotName, text] of [
+    ['Lindenallee east.dwg', 'external', t('documents.preview.externalTitle')],
+    ['Damaged permit.pdf', 'pdf-failed', t('documents.preview.pdfFailedTitle')],
+    [minutes.name, 'offline', t('download.missingTitle')],
+    ['Pit 4.glb', 'model', t('model.viewer')],
+  ] as const) {
+    await getButton(page, fileName).click();
+    await expect(page.getByText(text).or(page.getByLabel(text))).toBeVisible();
+    await saveScreenshot(page, `documents-${screenshotName}`);
+    await page.goBack();
+  }
+
+  await restartApp(page, `/projects/${project.id}/files?taskId=${taskId}`);
+  await expect(page.getByText(t('documents.empty.title'))).toBeVisible();
+  await saveScreenshot(page, 'documents-linked-empty');
+});
