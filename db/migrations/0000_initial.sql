@@ -240,7 +240,7 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE INDEX `tasks_package` ON `tasks` (`projectId`,`workPackageId`,`status`,`dueDate`,`assigneeId`,`progress`,`weight`);--> statement-breakpoint
-CREATE INDEX `tasks_assignee` ON `tasks` (`projectId`,`assigneeId`);--> statement-breakpoint
+CREATE INDEX `tasks_assignee` ON `tasks` (`projectId`,`assigneeId`,`status`);--> statement-breakpoint
 CREATE INDEX `tasks_order` ON `tasks` (`projectId`,`workPackageId`,status = 'done',`order`,`title`);--> statement-breakpoint
 CREATE INDEX `tasks_feature` ON `tasks` (`featureId`);--> statement-breakpoint
 CREATE TABLE `units` (

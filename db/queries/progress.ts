@@ -109,12 +109,12 @@ function selectRouteLengths(db: Database, projectId: string, filter: BuiltLength
   const current = selectCurrentLengths(db, projectId, filter);
   return db
     .select({
-      featureId: features.id,
+      featureId: sql<string>`${current.featureId}`.as('featureId'),
       builtLengthM: sql<number>`max(${current.builtLengthM})`.as('routeLengthM'),
     })
     .from(current)
-    .innerJoin(features, and(eq(features.id, current.featureId), eq(features.kind, 'route')))
-    .groupBy(current.featureId);
+    .groupBy(current.featureId)
+    .having(sql`(select kind from features where id = currentLengths.featureId) = 'route'`);
 }
 
 export function listRouteBuiltLengths(

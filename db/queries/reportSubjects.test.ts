@@ -12,10 +12,10 @@ async function setUpChoices() {
     projectId,
     createTask: (task: Parameters<typeof createRouteTask>[2]) =>
       createRouteTask(user, projectId, { assigneeId: userId, ...task }),
-    listTitles: ({ search = '', limit = 20 } = {}) =>
+    listTitles: ({ search = '', limit = 20, isAssigned = true } = {}) =>
       listTaskChoices(db, projectId, {
         userId,
-        isAssigned: true,
+        isAssigned,
         origin: ROUTE_START,
         search,
         limit,
@@ -40,6 +40,18 @@ it('keeps the nearest task when the list is cut', async () => {
   createTask({ title: 'B near', start: moveNorth(20) });
 
   expect(listTitles({ limit: 1 })).toEqual(['B near']);
+});
+
+it.each([
+  [1, ['B near']],
+  [3, ['B near', 'A far', 'C office']],
+])("lists other people's nearest tasks up to limit %d", async (limit, expectedTitles) => {
+  const { createTask, listTitles } = await setUpChoices();
+  createTask({ title: 'A far', start: moveNorth(500), assigneeId: null });
+  createTask({ title: 'B near', start: moveNorth(20), assigneeId: null });
+  createTask({ title: 'C office', featureId: null, assigneeId: null });
+
+  expect(listTitles({ limit, isAssigned: false })).toEqual(expectedTitles);
 });
 
 it('leaves out done and unassigned tasks', async () => {

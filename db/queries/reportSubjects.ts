@@ -4,10 +4,12 @@ import { getDistanceToGeometryM } from '@/domain/geometry/proximity';
 import type { Geometry, Position } from '@/domain/geometry/types';
 import type { ReportSubject, ReportTarget } from '@/domain/report';
 
-import { findRow } from '../rows';
+import { findRow, listRows } from '../rows';
 import { features, keyValues, tasks } from '../schema';
 import type { Database, Task } from '../types';
 import { getLatestBuiltLength } from './progress';
+
+const NEARBY_FEATURE_COUNT = 200;
 
 export interface TaskChoice extends Pick<Task, 'id' | 'title' | 'status'> {
   featureName: string | null;
@@ -83,26 +85,32 @@ function getBoxDistance([lon, lat]: Position): SQL {
   return sql`${east} * ${east} + ${north} * ${north}`;
 }
 
-/** Nearest first, or by due date without an `origin`. Tasks without a feature come last. */
-export function listTaskChoices(
+/** Scans only the bounding box index, which is far cheaper than looking up each task's feature. */
+function matchNearbyFeatures(projectId: string, origin: Position): SQL {
+  return sql`${tasks.featureId} in (select id from features where rowid in (
+    select rowid from features where projectId = ${projectId}
+    order by ${getBoxDistance(origin)} limit ${NEARBY_FEATURE_COUNT}))`;
+}
+
+function listCandidates(
   db: Database,
-  projectId: string,
+  scope: SQL,
   { userId, isAssigned, origin, search, limit }: TaskChoiceFilter,
-): TaskChoice[] {
+) {
   const pattern = createGlobPattern(search);
-  const rows = db
+  return db
     .select({
       id: tasks.id,
       title: tasks.title,
       status: tasks.status,
-      featureId: features.id,
+      featureId: tasks.featureId,
       featureName: features.name,
     })
     .from(tasks)
     .leftJoin(features, eq(features.id, tasks.featureId))
     .where(
       and(
-        eq(tasks.projectId, projectId),
+        scope,
         isAssigned
           ? eq(tasks.assigneeId, userId)
           : or(isNull(tasks.assigneeId), ne(tasks.assigneeId, userId)),
@@ -114,11 +122,31 @@ export function listTaskChoices(
     .orderBy(sql`${origin ? getBoxDistance(origin) : tasks.dueDate} nulls last`, tasks.title)
     .limit(limit)
     .all();
+}
+
+/** Nearest first, or by due date without an `origin`. Tasks without a feature come last. */
+export function listTaskChoices(
+  db: Database,
+  projectId: string,
+  filter: TaskChoiceFilter,
+): TaskChoice[] {
+  const { origin, isAssigned, limit } = filter;
+  // One user's tasks are few, and rarely all nearby.
+  const nearbyRows =
+    origin && !isAssigned ? listCandidates(db, matchNearbyFeatures(projectId, origin), filter) : [];
+  const rows =
+    nearbyRows.length === limit
+      ? nearbyRows
+      : listCandidates(db, eq(tasks.projectId, projectId), filter);
 
   // The box distance selects the candidates; only those get the exact distance to their geometry.
+  const featureIds = origin ? rows.flatMap(({ featureId }) => featureId ?? []) : [];
+  const geometries = new Map(
+    listRows(db, 'feature', featureIds).map(({ id, geometry }) => [id, geometry as Geometry]),
+  );
   return rows
     .map(({ featureId, ...task }) => {
-      const geometry = origin && featureId ? findFeatureGeometry(db, featureId) : null;
+      const geometry = (featureId && geometries.get(featureId)) || null;
       return { ...task, distanceM: origin && geometry && getDistanceToGeometryM(origin, geometry) };
     })
     .sort((a, b) => (a.distanceM ?? Number.MAX_VALUE) - (b.distanceM ?? Number.MAX_VALUE));

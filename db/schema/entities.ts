@@ -161,7 +161,7 @@ export const tasks = sqliteTable(
       table.progress,
       table.weight,
     ),
-    index('tasks_assignee').on(table.projectId, table.assigneeId),
+    index('tasks_assignee').on(table.projectId, table.assigneeId, table.status),
     index('tasks_order').on(
       table.projectId,
       table.workPackageId,
