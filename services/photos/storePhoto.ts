@@ -3,6 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { CameraPhoto } from '@/device/camera/types';
 import type { LocationFix } from '@/device/location/types';
 import type { PhotoMetadata, PickedFile } from '@/device/pickers/types';
+import { isRasterImage } from '@/domain/documents/fileKind';
 import { MAX_FILE_BYTES } from '@/domain/fileLimits';
 import { toRecordedPosition } from '@/domain/position';
 
@@ -10,7 +11,6 @@ import type { FileStore, StoredFile } from '../files/fileStore';
 import type { DocumentFields, Writer } from '../writes/writer';
 
 const PHOTO_EXTENSION_PATTERN = /\.(jpe?g|png|hei[cf]|webp|tiff?)$/i;
-const PHOTO_MIME_PATTERN = /^image\/(jpeg|png|hei[cf]|webp|tiff)$/;
 
 /** A temporary photo from the camera or the library. */
 export type PhotoSource = PickedFile & PhotoMetadata;
@@ -49,7 +49,7 @@ export function describeCameraPhoto(
 function isSupportedPhoto({ name, mime, sizeBytes }: PickedFile): boolean {
   if (sizeBytes === 0) return false;
   const hasExtension = /\.[a-z][a-z0-9]*$/i.test(name);
-  return hasExtension ? PHOTO_EXTENSION_PATTERN.test(name) : PHOTO_MIME_PATTERN.test(mime ?? '');
+  return hasExtension ? PHOTO_EXTENSION_PATTERN.test(name) : isRasterImage(mime ?? '');
 }
 
 /** Moves the unchanged original into the app's storage, where it survives a restart. */
