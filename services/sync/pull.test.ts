@@ -107,6 +107,17 @@ describe('pulling', () => {
     ]);
   });
 
+  it('asks for smaller pages after a timeout', async () => {
+    const { user, server } = await createSyncFixture();
+    server.injectFault('/sync', 'timeout');
+    server.requests.length = 0;
+
+    await user.sync.syncNow();
+
+    const limits = server.listRequests('/sync').map(({ url }) => url.searchParams.get('limit'));
+    expect(limits).toEqual(['2000', '200', '20']);
+  });
+
   it('reports a full disk, and completes the pull once there is space', async () => {
     const { user, server, colleague, projectId, workPackageId } = await createSyncFixture();
     for (let index = 0; index < 50; index += 1) {

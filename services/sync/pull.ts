@@ -6,8 +6,9 @@ import { findProjectState, updateProjectState } from '@/db/projectStates';
 import { upsertRows } from '@/db/rows';
 import { historyEntries, projectStates, removalNotices } from '@/db/schema';
 import type { Store } from '@/db/store';
-import type { TableName } from '@/db/types';
+import type { ProjectState, TableName } from '@/db/types';
 
+import { ErrorCode, hasErrorCode } from '../api/errors';
 import { getHistoryPage, getSyncPage, listProjects, type ProjectListItem } from '../api/generated';
 import { zProjectListItem } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
@@ -18,6 +19,8 @@ import { confirmPage, pageSchema, rowsSchema, storePage } from './storePage';
 
 /** During a long pull, screens re-run their queries at most this often. */
 const REFRESH_INTERVAL_MS = 2_000;
+const MAX_PAGE_ROW_COUNT = 2_000;
+const MIN_PAGE_ROW_COUNT = 20;
 
 const projectListSchema = z.array(zProjectListItem);
 const historyPageSchema = z.object({
@@ -66,14 +69,34 @@ export async function pullProjectList(context: UserContext): Promise<Set<string>
   return new Set(projects.map((project) => project.id));
 }
 
+/** Resolves to null after a timeout that a smaller `limit` may avoid, as on a slow connection. */
+async function fetchPage(
+  { client }: UserContext,
+  { projectId, cursor }: ProjectState,
+  limit: number,
+) {
+  try {
+    const { data } = await getSyncPage({
+      client,
+      path: { project_id: projectId },
+      query: { since: cursor, limit },
+    });
+    return validateResponse(pageSchema, data);
+  } catch (error) {
+    if (hasErrorCode(error, ErrorCode.timeout) && limit > MIN_PAGE_ROW_COUNT) return null;
+    throw error;
+  }
+}
+
 /** `betweenPages` lets the caller send new work during a long pull. */
 export async function pullRows(
   context: UserContext,
   projectId: string,
   betweenPages: () => Promise<void>,
 ): Promise<void> {
-  const { client, store } = context;
+  const { store } = context;
   const changedTables = new Set<TableName>();
+  let pageRowCount = MAX_PAGE_ROW_COUNT;
   let refreshedAt = Date.now();
   const refreshScreens = () => {
     store.markChanged(...changedTables);
@@ -85,12 +108,12 @@ export async function pullRows(
     for (;;) {
       const state = findProjectState(store.db, projectId);
       if (!state) return;
-      const { data } = await getSyncPage({
-        client,
-        path: { project_id: projectId },
-        query: { since: state.cursor },
-      });
-      const page = validateResponse(pageSchema, data);
+      const page = await fetchPage(context, state, pageRowCount);
+      if (!page) {
+        pageRowCount = Math.ceil(pageRowCount / 10);
+        await betweenPages();
+        continue;
+      }
       await storePage(context, page, changedTables);
       store.transaction(() => {
         updateProjectState(store, projectId, {
