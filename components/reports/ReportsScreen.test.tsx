@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createRowFactory, getPastDay } from '@/dev/testing/evaluationFixtures';
+import { pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import type { Role } from '@/domain/entities';
 import { i18n } from '@/i18n';
@@ -22,10 +23,6 @@ async function setUpScreen(role?: Role) {
   await renderScreen(<ReportsScreen />, context);
   await screen.findByText(/worked on/);
   return context;
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function exportPdf() {

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import {
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -21,6 +22,7 @@ import { getCutoff } from '@/domain/period';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useProjectEvidence } from '@/hooks/useEvidence';
 import { useBuiltTrend, useProjectFigures } from '@/hooks/useFigures';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useToday } from '@/hooks/useToday';
 
@@ -69,6 +71,7 @@ export function ReportsScreen() {
   const today = useToday();
   const bottomSpace = useTabBarSpace();
   const manualSync = useManualSync();
+  const isFirstSync = useIsFirstSync();
   const [choice, setChoice] = useState<PeriodChoice>('month');
   const [isExporting, setIsExporting] = useState(false);
   const [taskList, setTaskList] = useState<{ title: string; selection: TaskSelection } | null>(
@@ -100,11 +103,13 @@ export function ReportsScreen() {
   }
 
   function renderContent() {
-    if (figuresQuery.error)
+    if (figuresQuery.error) {
       return <ErrorState error={figuresQuery.error} onRetry={figuresQuery.refetch} />;
+    }
     if (!figures) return <ReportsSkeleton />;
-    if (figures.taskCount === 0 && figures.routeCount === 0)
-      return <EmptyReports isPast={isPast} />;
+    if (figures.taskCount === 0 && figures.routeCount === 0) {
+      return isFirstSync ? <ReportsSkeleton /> : <EmptyReports isPast={isPast} />;
+    }
     return (
       <>
         <KeyFigures figures={figures} onSelect={showTasks} />
@@ -130,6 +135,7 @@ export function ReportsScreen() {
         <PeriodFilter choice={choice} today={today} onChange={setChoice} />
       </View>
       <ScreenScroll {...manualSync} bottomSpace={bottomSpace}>
+        {isFirstSync && <Banner message={t('reports.incomplete')} />}
         {renderContent()}
       </ScreenScroll>
       {taskList && (

@@ -64,7 +64,7 @@ export function SelectedTasksSheet({ title, period, selection, onClose }: Select
                 trailing={<StatusPill status={task.status} />}
                 onPress={() => {
                   onClose();
-                  router.push(`/projects/${projectId}/tasks/${task.id}`);
+                  router.navigate(`/projects/${projectId}/tasks/${task.id}`);
                 }}
               />
             )}

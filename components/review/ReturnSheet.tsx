@@ -5,8 +5,7 @@ import { FormSheet, showToast, TextField } from '@/components/ui';
 import type { FieldReport } from '@/db/types';
 import { MAX_NOTE_LENGTH } from '@/domain/report';
 import { useUserServices } from '@/hooks/useServices';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 import { createTextSchema } from '@/i18n/validation';
 
 const returnSchema = z.object({
@@ -16,16 +15,13 @@ const returnSchema = z.object({
 export function ReturnSheet({ report, onClose }: { report: FieldReport; onClose(): void }) {
   const { t } = useTranslation();
   const { writer } = useUserServices();
-  const { control, handleSubmit, setError } = useZodForm(returnSchema, { reviewNote: '' });
+  const form = useZodForm(returnSchema, { reviewNote: '' });
+  const { control } = form;
 
-  const submitForm = handleSubmit(({ reviewNote }) => {
-    try {
-      writer.update('fieldReport', report.id, { reviewState: 'returned', reviewNote }, report);
-      showToast(t('review.returned'));
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submitForm = createSubmitHandler(form, ({ reviewNote }) => {
+    writer.update('fieldReport', report.id, { reviewState: 'returned', reviewNote }, report);
+    showToast(t('review.returned'));
+    onClose();
   });
 
   return (

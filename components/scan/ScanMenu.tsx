@@ -14,7 +14,7 @@ import type { ScanDetails } from '@/db/queries/scans';
 import { canEditUpload } from '@/domain/permissions';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useUserServices } from '@/hooks/useServices';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler } from '@/hooks/useZodForm';
 import { getScanName, updateScanDetails } from '@/services/scans/savedScan';
 
 import { ScanFields } from './ScanFields';
@@ -26,13 +26,9 @@ function ScanEditSheet({ original, onClose }: { original: ScanDetails; onClose()
   const { projectId, featureId, taskId } = original.scan;
   const form = useScanForm({ name: getScanName(original), link: { featureId, taskId } });
 
-  const submitForm = form.handleSubmit((values) => {
-    try {
-      updateScanDetails(services, original, values);
-      onClose();
-    } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
-    }
+  const submitForm = createSubmitHandler(form, (values) => {
+    updateScanDetails(services, original, values);
+    onClose();
   });
 
   return (

@@ -20,8 +20,7 @@ import type { WorkPackage } from '@/db/types';
 import { createFeatureTaskTitle } from '@/domain/tasks';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useUserServices } from '@/hooks/useServices';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 import { createFeatureTasks } from '@/services/tasks/createFeatureTasks';
 
 import { FeatureChecklist, type FeatureSelection } from './FeatureChecklist';
@@ -42,12 +41,13 @@ function FeatureTasksForm({ workPackages, initialPackageId }: FeatureTasksFormPr
   const [selection, setSelection] = useState<FeatureSelection>(new Map());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [percent, setPercent] = useState(0);
-  const { control, handleSubmit, setError, formState } = useZodForm(featureTasksSchema, {
+  const form = useZodForm(featureTasksSchema, {
     workPackageId: initialPackageId ?? workPackages[0]?.id,
     titlePrefix: '',
     assigneeId: null,
     dueDate: null,
   });
+  const { control, formState } = form;
   const { isSubmitting, errors } = formState;
   const [workPackageId, titlePrefix] = useWatch({
     control,
@@ -56,17 +56,13 @@ function FeatureTasksForm({ workPackages, initialPackageId }: FeatureTasksFormPr
   const [firstName = ''] = selection.values();
   const allowLeaving = useDiscardGuard(selection.size > 0);
 
-  const submitForm = handleSubmit(async (values) => {
-    try {
-      const request = { ...values, projectId, featureIds: new Set(selection.keys()) };
-      const count = await createFeatureTasks(services, request, setPercent);
-      showToast(t('work.bulk.created', { count }));
-      setIsSheetOpen(false);
-      allowLeaving();
-      goBack();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submitForm = createSubmitHandler(form, async (values) => {
+    const request = { ...values, projectId, featureIds: new Set(selection.keys()) };
+    const count = await createFeatureTasks(services, request, setPercent);
+    showToast(t('work.bulk.created', { count }));
+    setIsSheetOpen(false);
+    allowLeaving();
+    goBack();
   });
 
   return (

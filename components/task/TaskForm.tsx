@@ -22,8 +22,7 @@ import type { Task, WorkPackage } from '@/db/types';
 import { TASK_STATUSES } from '@/domain/entities';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useUserServices } from '@/hooks/useServices';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 
 import { taskSchema, type TaskValues } from './taskSchema';
 import { useAssigneeOptions } from './useAssigneeOptions';
@@ -45,7 +44,7 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
   // The base of the edit: a colleague's change that arrives meanwhile is merged, not overwritten.
   const [original] = useState(task);
   const assigneeOptions = useAssigneeOptions(projectId, original?.assigneeId);
-  const { control, handleSubmit, setError, formState } = useZodForm(taskSchema, {
+  const form = useZodForm(taskSchema, {
     title: original?.title ?? '',
     description: original?.description ?? '',
     workPackageId: original?.workPackageId ?? initialLinks.workPackageId ?? workPackages[0]?.id,
@@ -56,6 +55,7 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
     progress: String(original?.progress ?? 0),
     weight: String(original?.weight ?? 1),
   });
+  const { control, formState } = form;
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = formState;
   const isDone = useWatch({ control, name: 'status' }) === 'done';
   const allowLeaving = useDiscardGuard(isDirty);
@@ -75,22 +75,16 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
     else writer.create('task', projectId, { ...values, order });
   }
 
-  const submitForm = handleSubmit(async (values) => {
+  const submitForm = createSubmitHandler(form, async (values) => {
     if (!workPackages.some(({ id }) => id === values.workPackageId)) {
-      return setError(
-        'workPackageId',
-        { message: t('task.form.packageDeleted') },
-        { shouldFocus: true },
-      );
+      // A dropdown whose value is gone shows its first option, which cannot be chosen again.
+      form.setValue('workPackageId', workPackages[0]?.id ?? '');
+      return form.setError('workPackageId', { message: t('task.form.packageDeleted') });
     }
-    try {
-      saveTask(await applyProgressRules(values));
-      showToast(t(original ? 'task.form.saved' : 'task.form.created'));
-      allowLeaving();
-      goBack();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+    saveTask(await applyProgressRules(values));
+    showToast(t(original ? 'task.form.saved' : 'task.form.created'));
+    allowLeaving();
+    goBack();
   });
 
   return (

@@ -8,8 +8,7 @@ import { MAX_NAME_LENGTH } from '@/domain/tasks';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUserServices } from '@/hooks/useServices';
-import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 import { createDecimalSchema, createTextSchema } from '@/i18n/validation';
 
 const MAX_PLANNED_LENGTH_M = 10_000_000;
@@ -31,24 +30,21 @@ export function PackageFormSheet({ original, onCreated, onClose }: PackageFormSh
   const { formatDecimalInput } = useFormatter();
   const { projectId } = useCurrentProject();
   const { db, writer } = useUserServices();
-  const { control, handleSubmit, setError } = useZodForm(packageSchema, {
+  const form = useZodForm(packageSchema, {
     name: original?.name ?? '',
     plannedLengthM: formatDecimalInput(original?.plannedLengthM),
   });
+  const { control } = form;
 
-  const submitForm = handleSubmit((values) => {
-    try {
-      if (original) {
-        writer.update('workPackage', original.id, values, original);
-      } else {
-        const order = (listWorkPackages(db, projectId).at(-1)?.order ?? 0) + 1;
-        const id = writer.create('workPackage', projectId, { ...values, order });
-        onCreated?.(id);
-      }
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
+  const submitForm = createSubmitHandler(form, (values) => {
+    if (original) {
+      writer.update('workPackage', original.id, values, original);
+    } else {
+      const order = (listWorkPackages(db, projectId).at(-1)?.order ?? 0) + 1;
+      const id = writer.create('workPackage', projectId, { ...values, order });
+      onCreated?.(id);
     }
+    onClose();
   });
 
   return (

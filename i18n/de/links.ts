@@ -7,7 +7,7 @@ export const links: Translation<typeof english> = {
   truncated: 'Die ersten {{count}} Treffer. Weitere finden Sie über die Suche.',
   title: {
     any: 'Element oder Aufgabe wählen',
-    feature: 'Kartenelement wählen',
+    feature: 'Element wählen',
     task: 'Aufgabe wählen',
   },
   target: { feature: 'Auf der Karte', task: 'Aufgaben' },

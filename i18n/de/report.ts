@@ -94,7 +94,7 @@ export const report: Translation<typeof english> = {
   downloadingTitle: 'Das Projekt wird noch geladen',
   downloadingMessage: 'Die Meldung öffnet sich, sobald ihre Aufgabe auf dem Telefon ist.',
   missingTitle: 'Nicht mehr vorhanden',
-  missingMessage: 'Die Aufgabe oder das Kartenelement wurde gelöscht. Wählen Sie etwas anderes.',
+  missingMessage: 'Die Aufgabe oder das Element wurde gelöscht. Wählen Sie etwas anderes.',
   chooseTask: 'Aufgabe wählen',
   readOnlyTitle: 'Sie können dieses Projekt nur ansehen',
   readOnlyMessage: 'Bitten Sie die Projektleitung um eine Rolle, mit der Sie melden können.',

@@ -3,16 +3,17 @@ import type { Translation } from '../types';
 
 export const reports: Translation<typeof english> = {
   title: 'Berichte',
+  incomplete: 'Das Projekt wird noch geladen. Die Zahlen sind daher unvollständig.',
   period: {
     week: '7 Tage',
     month: '30 Tage',
     all: 'Gesamt',
-    custom: 'Zeitraum',
+    custom: 'Von–bis',
     customTitle: 'Zeitraum wählen',
     start: 'Erster Tag',
     end: 'Letzter Tag',
     apply: 'Zeitraum anzeigen',
-    inFuture: 'Der letzte Tag darf nicht nach heute liegen.',
+    inFuture: 'Der letzte Tag darf nicht in der Zukunft liegen.',
     endBeforeStart: 'Der letzte Tag darf nicht vor dem ersten liegen.',
     until: 'Gesamt bis {{day}}',
     asOfToday: 'Stand heute',
@@ -50,13 +51,12 @@ export const reports: Translation<typeof english> = {
   },
   evidence: {
     title: 'Dokumentierter Anteil',
-    lengths: '{{documented}} der bearbeiteten {{required}} haben ein Foto oder einen Scan',
+    lengths: '{{documented}} von {{required}} sind mit Foto oder Scan belegt',
     missing: '{{length}} fehlen',
-    moreRoutes_one: 'Bei 1 weiteren Trasse fehlen Nachweise.',
+    moreRoutes_one: 'Bei einer weiteren Trasse fehlen Nachweise.',
     moreRoutes_other: 'Bei {{count}} weiteren Trassen fehlen Nachweise.',
     showOnMap: 'Lücken auf der Karte zeigen',
-    empty:
-      'Sobald an einer Trasse gebaut wird, sehen Sie hier, wie viel davon Fotos oder Scans hat.',
+    empty: 'Sobald an einer Trasse gebaut wird, sehen Sie hier, wie viel davon belegt ist.',
   },
   tasks: {
     asOf: 'Aufgaben, {{cutoff}}',

@@ -38,7 +38,8 @@ export const task: Translation<typeof english> = {
     created: 'Aufgabe angelegt',
     saved: 'Aufgabe gespeichert',
     taskDeleted: 'Jemand hat diese Aufgabe gerade gelöscht. Speichern legt sie neu an.',
-    packageDeleted: 'Das Arbeitspaket wurde gelöscht. Wählen Sie ein anderes.',
+    packageDeleted:
+      'Ihr Arbeitspaket wurde gelöscht. Behalten Sie dieses oder wählen Sie ein anderes.',
     noPackageTitle: 'Zuerst ein Arbeitspaket',
     noPackageMessage: 'Jede Aufgabe gehört zu einem, etwa Tiefbau oder Verteiler.',
   },

@@ -79,7 +79,7 @@ export const work: Translation<typeof english> = {
     selectNone: 'Auswahl aufheben',
     emptyTitle: 'Nichts zur Auswahl',
     emptyMessage:
-      'Kartenelemente, die in diesem Arbeitspaket schon eine Aufgabe haben, werden nicht angezeigt.',
+      'Elemente, die in diesem Arbeitspaket schon eine Aufgabe haben, werden nicht angezeigt.',
     next_zero: 'Aus der Liste wählen',
     next_one: 'Weiter mit {{count}} Element',
     next_other: 'Weiter mit {{count}} Elementen',

@@ -1,5 +1,6 @@
 export const reports = {
   title: 'Reports',
+  incomplete: 'The project is still downloading, so these figures are incomplete.',
   period: {
     week: '7 days',
     month: '30 days',

@@ -34,7 +34,7 @@ export const task = {
     created: 'Task created',
     saved: 'Task saved',
     taskDeleted: 'Someone has just deleted this task. Saving creates it again.',
-    packageDeleted: 'That work package was deleted. Choose another one.',
+    packageDeleted: 'Your work package was deleted. Keep this one or choose another.',
     noPackageTitle: 'Start with a work package',
     noPackageMessage: 'Every task belongs to one, such as civil works or cabinets.',
   },

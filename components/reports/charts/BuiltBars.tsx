@@ -74,7 +74,7 @@ export function BuiltBars({ packages, width, onSelect }: BuiltBarsProps) {
         <Text variant="micro" color="muted" numberOfLines={1} adjustsFontSizeToFit>
           {plannedLengthM > 0 ? t('reports.built.ofPlanned', { planned }) : ' '}
         </Text>
-        <Text variant="micro" numberOfLines={2} className="mt-1 text-center">
+        <Text variant="micro" numberOfLines={2} className="mt-1 px-1 text-center">
           {name}
         </Text>
       </Pressable>

@@ -1,70 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  Divider,
-  ListRow,
-  SectionHeading,
-  Sheet,
-  showErrorToast,
-} from '@/components/ui';
+import { Banner, Button, Divider, ListRow, SectionHeading, Sheet } from '@/components/ui';
 import type { ExportJob } from '@/db/types';
 import type { Period } from '@/domain/period';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useExportJobs } from '@/hooks/useExportJobs';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useDevice } from '@/hooks/useServices';
-import { useProjectSyncStatus } from '@/hooks/useSync';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { describePeriod } from '@/i18n/describePeriod';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import type { ExportedPdf } from '@/services/export/exportReport';
 
 import { ExportJobStatus } from './ExportJobStatus';
 import { ExportStatus } from './ExportStatus';
+import { FinishedPdf } from './FinishedPdf';
 import { PrintedCharts } from './PrintedCharts';
 import { useReportExport } from './useReportExport';
 
 const ZIP_KINDS = ['zip'] as const;
-
-function FinishedPdf({ pdf, onOpen }: { pdf: ExportedPdf; onOpen(documentId: string): void }) {
-  const { t } = useTranslation();
-  const { formatBytes } = useFormatter();
-  const { sharing } = useDevice();
-  const share = useMutation({
-    mutationFn: () => sharing.shareFile(pdf.file),
-    onError: showErrorToast,
-  });
-  const { documentId } = pdf;
-  const location = t(documentId ? 'exportJob.stored' : 'reports.export.notStored');
-  return (
-    <ExportStatus
-      state="ready"
-      title={pdf.file.name}
-      message={`${formatBytes(pdf.file.sizeBytes)} · ${location}`}
-    >
-      {documentId && (
-        <Button
-          className="flex-1"
-          icon="document-text-outline"
-          label={t('reports.export.openPdf')}
-          onPress={() => onOpen(documentId)}
-        />
-      )}
-      <Button
-        className="flex-1"
-        variant={documentId ? 'tinted' : 'filled'}
-        icon="share-outline"
-        label={t('common.share')}
-        loading={share.isPending}
-        onPress={share.mutate}
-      />
-    </ExportStatus>
-  );
-}
 
 /** Open while mounted. */
 export function ExportSheet({ period, onClose }: { period: Period; onClose(): void }) {
@@ -72,13 +26,13 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
   const formatter = useFormatter();
   const { projectId } = useCurrentProject();
   const { mutation, percent, captureRequest, cancelExport } = useReportExport();
-  const isIncomplete = useProjectSyncStatus(projectId).firstSyncProgress !== null;
+  const isIncomplete = useIsFirstSync();
   const latestJob = useExportJobs(projectId, ZIP_KINDS).data?.[0];
   const isZipUnderway = latestJob?.state === 'queued' || latestJob?.state === 'running';
 
   function openRoute(path: string) {
     onClose();
-    router.push(`/projects/${projectId}/${path}`);
+    router.navigate(`/projects/${projectId}/${path}`);
   }
 
   function renderJob(job: ExportJob) {
