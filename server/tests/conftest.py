@@ -7,6 +7,9 @@ from fastapi import FastAPI
 from fastapi.testclient import TestClient
 
 from tests.environment import create_temporary_environment
+from trenchline.accounts.passwords import password_context
+
+MIN_BCRYPT_ROUNDS = 4
 
 pytest_plugins = ["tests.mail.mailbox", "tests.device_fixtures"]
 
@@ -15,6 +18,11 @@ pytest_plugins = ["tests.mail.mailbox", "tests.device_fixtures"]
 def environment() -> Iterator[None]:
     with create_temporary_environment():
         yield
+
+
+@pytest.fixture(scope="session", autouse=True)
+def fast_password_hashing() -> None:
+    password_context.update(bcrypt_sha256__rounds=MIN_BCRYPT_ROUNDS)
 
 
 @pytest.fixture(scope="session")

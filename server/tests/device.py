@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import uuid4
 
-from fastapi.testclient import TestClient
-from httpx2 import Response
+from httpx2 import Client, Response
 
 from tests.factories import get_auth_headers
 from trenchline.users.models import User
@@ -44,7 +43,7 @@ def create_id() -> str:
 
 @dataclass
 class Device:
-    client: TestClient
+    client: Client
     user: User
     project_id: str
 
@@ -82,12 +81,14 @@ class Device:
             "/outbox/batch", json={"items": items}, headers=get_auth_headers(self.user)
         )
         assert response.status_code == 200, response.text
-        return response.json()["results"]
+        results: list[Json] = response.json()["results"]
+        return results
 
     def apply(self, item: Json) -> Json:
         response = self.send(item)
         assert response.status_code == 200, response.text
-        return response.json()["row"]
+        row: Json = response.json()["row"]
+        return row
 
     def create(self, entity: str, **overrides: Any) -> Json:
         return self.apply(self.build_create(entity, **overrides))
@@ -108,17 +109,18 @@ class Device:
     def pull(self, **parameters: Any) -> Json:
         response = self.get("sync", **parameters)
         assert response.status_code == 200, response.text
-        return response.json()
+        page: Json = response.json()
+        return page
 
     def pull_rows(self, entity: str) -> list[Json]:
-        return self.pull()["changes"][f"{entity}s"]
+        return list(self.pull()["changes"][f"{entity}s"])
 
     def pull_row(self, entity: str, row: Json) -> Json:
         [current] = [pulled for pulled in self.pull_rows(entity) if pulled["id"] == row["id"]]
         return current
 
     def pull_history(self) -> list[Json]:
-        return self.get("history").json()["entries"]
+        return list(self.get("history").json()["entries"])
 
 
 def get_error(response: Response) -> tuple[int, str]:

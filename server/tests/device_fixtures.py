@@ -1,13 +1,13 @@
 """One device per role in a new project."""
 
 import pytest
-from fastapi.testclient import TestClient
+from httpx2 import Client
 
 from tests.device import Device, create_id
 from tests.factories import create_user
 
 
-def create_manager_device(client: TestClient) -> Device:
+def create_manager_device(client: Client) -> Device:
     device = Device(client, create_user(can_create_projects=True), create_id())
     device.create("project")
     return device
@@ -20,7 +20,7 @@ def invite_device(manager: Device, role: str) -> Device:
 
 
 @pytest.fixture
-def manager_device(client: TestClient) -> Device:
+def manager_device(client: Client) -> Device:
     return create_manager_device(client)
 
 

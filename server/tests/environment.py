@@ -33,8 +33,10 @@ def create_temporary_environment() -> Iterator[None]:
             PUBLIC_URL="http://testserver",
         )
         command.upgrade(Config(toml_file=SERVER_DIRECTORY / "pyproject.toml"), "head")
-        yield
-        get_engine().dispose()
-    with Redis.from_url(redis_url) as redis:
-        for key in redis.scan_iter(f"{redis_key_prefix}*"):
-            redis.delete(key)
+        try:
+            yield
+        finally:
+            get_engine().dispose()
+            with Redis.from_url(redis_url) as redis:
+                for key in redis.scan_iter(f"{redis_key_prefix}*"):
+                    redis.delete(key)

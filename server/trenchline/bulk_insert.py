@@ -2,7 +2,7 @@ from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any
 
-from pydantic_core import to_json
+import msgspec
 from sqlalchemy import Insert, Text, bindparam, cast, func, insert, literal_column, select
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import Session
@@ -19,7 +19,7 @@ def insert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str,
     parameter per value.
     """
     for start in range(0, len(rows), ROWS_PER_STATEMENT):
-        rows_json = to_json(rows[start : start + ROWS_PER_STATEMENT]).decode()
+        rows_json = msgspec.json.encode(rows[start : start + ROWS_PER_STATEMENT]).decode()
         session.connection().execute(_build_statement(model), {"rows_json": rows_json})
 
 

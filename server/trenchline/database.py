@@ -1,4 +1,4 @@
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Collection, Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
@@ -7,24 +7,27 @@ from hashlib import blake2b
 from typing import Any
 from uuid import UUID
 
+import msgspec
 from sqlalchemy import (
-    ARRAY,
     JSON,
+    BindParameter,
     ColumnElement,
     DateTime,
+    Dialect,
     Double,
     Engine,
     Enum,
     MetaData,
     SQLColumnExpression,
     Text,
-    Uuid,
     any_,
+    bindparam,
     create_engine,
     literal,
     make_url,
 )
 from sqlalchemy.orm import DeclarativeBase, Session
+from sqlalchemy.types import UserDefinedType
 
 from trenchline.settings import DatabaseSettings
 
@@ -54,6 +57,19 @@ class Base(DeclarativeBase):
     }
 
 
+class UuidArray(UserDefinedType[Collection[UUID]]):
+    """Binds ids as an array literal, which is several times faster than psycopg's list adapter."""
+
+    cache_ok = True
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[Collection[UUID] | None], str]:
+        return lambda ids: "{" + ",".join(row_id.hex for row_id in ids or ()) + "}"
+
+
+# For statements that are built once. Building one costs about as much as running it.
+IDS_PARAMETER = bindparam("ids", type_=UuidArray())
+
+
 @cache
 def get_engine() -> Engine:
     settings = DatabaseSettings()
@@ -63,6 +79,7 @@ def get_engine() -> Engine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
+        json_deserializer=msgspec.json.decode,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
@@ -93,12 +110,17 @@ def get_advisory_lock_key(row_id: UUID) -> int:
     return int.from_bytes(blake2b(row_id.bytes, digest_size=8).digest(), signed=True)
 
 
-def match_any(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+def match_any(
+    column: SQLColumnExpression[Any], ids: Collection[UUID] | BindParameter[Any]
+) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one array parameter however many ids there are."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+    parameter = ids if isinstance(ids, BindParameter) else literal(ids, UuidArray())
+    return column == any_(parameter)
 
 
-def match_without_index(column: SQLColumnExpression[UUID], value: UUID) -> ColumnElement[bool]:
+def match_without_index(
+    column: SQLColumnExpression[UUID], value: UUID | BindParameter[Any]
+) -> ColumnElement[bool]:
     """Like `column == value`, but PostgreSQL cannot use an index for it.
 
     Use it beside `match_any`. With outdated statistics the planner may otherwise prefer an

@@ -1,6 +1,7 @@
 """Base classes and field types of all request and response bodies."""
 
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Annotated
 
 import email_validator
@@ -41,6 +42,8 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+# All rows of a batch share their creation and update time.
+@lru_cache(maxsize=64)
 def format_timestamp(value: datetime) -> str:
     """Return the format of JavaScript's `toISOString`, whose values sort as strings."""
     return value.isoformat(timespec="milliseconds").replace("+00:00", "Z")

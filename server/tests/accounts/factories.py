@@ -1,8 +1,7 @@
 from datetime import timedelta
 from typing import Any
 
-from fastapi.testclient import TestClient
-from httpx2 import Response
+from httpx2 import Client, Response
 
 from tests.factories import create_user
 from trenchline.accounts.magic_links import create_magic_link
@@ -22,15 +21,15 @@ def create_magic_code(user: User, lifetime: timedelta = timedelta(minutes=5)) ->
         return create_magic_link(session, user, user.language, lifetime).rpartition("code=")[2]
 
 
-def post_login(client: TestClient, email: str, password: str = PASSWORD) -> Response:
+def post_login(client: Client, email: str, password: str = PASSWORD) -> Response:
     return client.post("/auth/login", json={"email": email, "password": password})
 
 
-def post_refresh(client: TestClient, tokens: dict[str, Any]) -> Response:
+def post_refresh(client: Client, tokens: dict[str, Any]) -> Response:
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
 
-def post_magic_code(client: TestClient, code: str) -> Response:
+def post_magic_code(client: Client, code: str) -> Response:
     return client.post("/auth/magic/verify", json={"code": code})
 
 

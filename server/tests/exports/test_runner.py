@@ -69,7 +69,7 @@ def test_progress_reaches_the_phone_through_sync(
     assert [(row["state"], row["progress"]) for row in pulled_rows] == [("running", 50)]
 
 
-def test_unknown_crs_is_refused_by_the_outbox(manager_device: Device) -> None:
+def test_unknown_crs_is_rejected_by_the_outbox(manager_device: Device) -> None:
     response = manager_device.send(manager_device.build_create("export", crs="EPSG:999999"))
 
     assert get_error(response) == (422, "unknown_crs")

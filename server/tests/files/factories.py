@@ -3,7 +3,6 @@ from io import BytesIO
 from typing import Any
 from uuid import UUID, uuid4
 
-from fastapi.testclient import TestClient
 from httpx2 import Client, Response
 from PIL import Image
 
@@ -65,7 +64,7 @@ class Upload:
 
 
 def upload_file(
-    client: TestClient, user: User, project: Project, content: bytes, **overrides: Any
+    client: Client, user: User, project: Project, content: bytes, **overrides: Any
 ) -> UUID:
     upload = Upload(client, user, project, content, **overrides)
     upload.send_all().raise_for_status()

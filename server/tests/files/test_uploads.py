@@ -70,7 +70,7 @@ def test_upload_resumes_after_server_is_killed_during_chunk(upload: Upload) -> N
                 f"Authorization: {upload.headers['Authorization']}\r\nContent-Length: 5000\r\n"
                 "Content-Type: multipart/form-data; boundary=end\r\n\r\n--end\r\n".encode()
             )
-            api.process.kill()
+            api.kill()
 
     with run_api() as api, Client(base_url=api.url) as upload.client:
         offset = upload.start().json()["offset"]

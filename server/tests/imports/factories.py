@@ -62,7 +62,7 @@ class ImportClient:
         return send_import_request(self.device, method, f"/{self.id}{path}", **body)
 
     def get(self, path: str = "") -> Json:
-        return self.send("GET", path).raise_for_status().json()
+        return dict(self.send("GET", path).raise_for_status().json())
 
     def run_worker(self) -> Json:
         run_import(UUID(self.id))

@@ -122,7 +122,7 @@ def test_changing_crs_replaces_the_preview(manager_device: Device) -> None:
 
 
 @pytest.mark.parametrize("crs", ["EPSG:999999", "EPSG:5783", "EPSG:4978", "+proj=utm +zone=32"])
-def test_unusable_crs_is_refused(manager_device: Device, crs: str) -> None:
+def test_unusable_crs_is_rejected(manager_device: Device, crs: str) -> None:
     file_id = upload_plan(manager_device, UTM_CSV, "plan.csv")
 
     response = send_import_request(manager_device, "POST", fileId=file_id, crs=crs)
@@ -184,7 +184,7 @@ def test_import_is_not_found_through_another_project(
     assert ImportClient(other_project_device, import_id).send("GET").status_code == 404
 
 
-def test_file_of_another_project_is_refused(
+def test_file_of_another_project_is_rejected(
     manager_device: Device, other_project_device: Device
 ) -> None:
     file_id = upload_plan(other_project_device, UTM_CSV, "plan.csv")

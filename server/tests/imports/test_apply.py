@@ -70,7 +70,7 @@ def test_each_feature_gets_a_task(manager_device: Device) -> None:
     assert [task["workPackageId"] for task in tasks] == [work_package["id"]] * 2
 
 
-def test_work_package_of_another_project_is_refused(
+def test_work_package_of_another_project_is_rejected(
     manager_device: Device, other_project_device: Device
 ) -> None:
     work_package = other_project_device.create("workPackage")
@@ -112,7 +112,7 @@ def test_second_apply_with_other_options_conflicts(manager_device: Device) -> No
     assert get_error(response) == (409, "import_state_conflict")
 
 
-def test_unknown_column_is_refused(manager_device: Device) -> None:
+def test_unknown_column_is_rejected(manager_device: Device) -> None:
     response = analyse_plan(manager_device, build_geojson(build_route())).send(
         "POST", "/apply", nameColumn="x"
     )

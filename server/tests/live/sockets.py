@@ -15,7 +15,8 @@ RECEIVE_TIMEOUT_SECONDS = 20
 
 
 def connect_socket(api: ApiProcess) -> ClientConnection:
-    return connect(f"ws://127.0.0.1:{api.port}/live")
+    # With a bounded queue, a socket that is not being read stops answering pings.
+    return connect(f"ws://127.0.0.1:{api.port}/live", max_queue=None)
 
 
 @contextmanager

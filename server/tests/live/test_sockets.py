@@ -28,7 +28,7 @@ def api() -> Iterator[ApiProcess]:
 
 
 @pytest.mark.parametrize("role", Role)
-def test_member_is_told_of_change_in_other_process(
+def test_member_is_notified_of_change_in_other_process(
     api: ApiProcess, manager_device: Device, role: Role
 ) -> None:
     with connect_user(api, invite_device(manager_device, role).user) as socket:
@@ -37,7 +37,7 @@ def test_member_is_told_of_change_in_other_process(
         assert wait_for_message(socket, "projectChanged")["projectId"] == manager_device.project_id
 
 
-def test_non_member_is_not_told_of_change(
+def test_non_member_is_not_notified_of_change(
     api: ApiProcess, client: TestClient, manager_device: Device
 ) -> None:
     own_device = create_manager_device(client)
@@ -49,7 +49,7 @@ def test_non_member_is_not_told_of_change(
         assert wait_for_message(socket, "projectChanged")["projectId"] == own_device.project_id
 
 
-def test_new_member_is_told_of_joined_project(api: ApiProcess, manager_device: Device) -> None:
+def test_new_member_is_notified_of_joined_project(api: ApiProcess, manager_device: Device) -> None:
     user = create_user()
 
     with connect_user(api, user) as socket:
@@ -58,7 +58,9 @@ def test_new_member_is_told_of_joined_project(api: ApiProcess, manager_device: D
         assert wait_for_message(socket, "projectChanged")["projectId"] == manager_device.project_id
 
 
-def test_removed_member_is_told_and_disconnected(api: ApiProcess, manager_device: Device) -> None:
+def test_removed_member_is_notified_and_disconnected(
+    api: ApiProcess, manager_device: Device
+) -> None:
     user = create_user()
     membership = manager_device.create("membership", invitedEmail=user.email)
 
@@ -69,7 +71,7 @@ def test_removed_member_is_told_and_disconnected(api: ApiProcess, manager_device
         assert receive_close_code(socket) == router.CLOSE_CODE_MEMBERSHIP_REMOVED
 
 
-def test_member_is_told_of_deleted_project(
+def test_member_is_notified_of_deleted_project(
     api: ApiProcess, manager_device: Device, viewer_device: Device
 ) -> None:
     with connect_user(api, viewer_device.user) as socket:

@@ -41,7 +41,9 @@ def list_members(client: TestClient, user: User, project: Project) -> Response:
     return client.get(f"/projects/{project.id}/members", headers=get_auth_headers(user))
 
 
-def resend(client: TestClient, user: User, project: Project, membership: Membership) -> Response:
+def post_resend(
+    client: TestClient, user: User, project: Project, membership: Membership
+) -> Response:
     url = f"/projects/{project.id}/members/{membership.id}/resend"
     return client.post(url, headers=get_auth_headers(user))
 
@@ -75,13 +77,13 @@ def test_only_managers_resend(
 ) -> None:
     user = create_member(project, role) if role else create_user()
 
-    assert resend(client, user, project, invitation).json()["code"] == expected_code
+    assert post_resend(client, user, project, invitation).json()["code"] == expected_code
 
 
 def test_resend_sends_invitation(
     client: TestClient, mailbox: Mailbox, manager: User, project: Project, invitation: Membership
 ) -> None:
-    resend(client, manager, project, invitation)
+    post_resend(client, manager, project, invitation)
 
     [message] = mailbox.deliver_messages(invitation.email)
     assert message["Subject"] == "Invitation to “Pipe Lane” on Trenchline"
@@ -90,7 +92,7 @@ def test_resend_sends_invitation(
 def test_resend_is_rate_limited(
     client: TestClient, manager: User, project: Project, invitation: Membership
 ) -> None:
-    statuses = [resend(client, manager, project, invitation).status_code for _ in range(6)]
+    statuses = [post_resend(client, manager, project, invitation).status_code for _ in range(6)]
 
     assert statuses == [204] * 5 + [429]
 
@@ -98,4 +100,4 @@ def test_resend_is_rate_limited(
 def test_resend_rejects_membership_of_another_project(
     client: TestClient, manager: User, invitation: Membership
 ) -> None:
-    assert resend(client, manager, create_project(manager), invitation).status_code == 404
+    assert post_resend(client, manager, create_project(manager), invitation).status_code == 404

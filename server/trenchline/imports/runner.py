@@ -5,6 +5,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
+import psycopg
 from celery.exceptions import SoftTimeLimitExceeded
 from sqlalchemy import delete, select, update
 from sqlalchemy.exc import OperationalError
@@ -51,7 +52,7 @@ def run_import(import_id: UUID) -> None:
             _store_failure(import_id, error)
         except SoftTimeLimitExceeded:
             _store_failure(import_id, _create_time_limit_error())
-        except OperationalError as error:
+        except (OperationalError, psycopg.OperationalError) as error:
             logger.warning("Leaving import %s to the scheduler: %s", import_id, error)
         except Exception as error:
             logger.exception("Import %s failed", import_id)

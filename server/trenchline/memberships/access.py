@@ -1,20 +1,20 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from trenchline.errors import MembershipRequiredError, PermissionDeniedError
 from trenchline.memberships.models import Membership, MembershipState, Role
 
+ACTIVE_MEMBERSHIP_QUERY = select(Membership).where(
+    Membership.project_id == bindparam("project_id"),
+    Membership.user_id == bindparam("user_id"),
+    Membership.state == MembershipState.ACTIVE,
+)
+
 
 def find_active_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership | None:
-    return session.scalar(
-        select(Membership).where(
-            Membership.project_id == project_id,
-            Membership.user_id == user_id,
-            Membership.state == MembershipState.ACTIVE,
-        )
-    )
+    return session.scalar(ACTIVE_MEMBERSHIP_QUERY, {"project_id": project_id, "user_id": user_id})
 
 
 def require_membership(session: Session, project_id: UUID, user_id: UUID) -> Membership:

@@ -3,9 +3,9 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
-from trenchline.database import match_any, match_without_index
+from trenchline.database import IDS_PARAMETER, match_any, match_without_index
 from trenchline.errors import NotFoundError, ReferenceNotFoundError
 from trenchline.memberships.models import Membership
 from trenchline.outbox.dispatch import create_row, delete_row, update_row
@@ -25,6 +25,11 @@ from trenchline.sync.entities import Entity
 from trenchline.sync.models import Tombstone
 from trenchline.sync.references import REFERENCES_BY_CHILD
 from trenchline.sync.registry import ENTITY_BY_MODEL, ENTITY_TYPES
+
+TOMBSTONES_QUERY = select(Tombstone.entity, Tombstone.id).where(
+    match_without_index(Tombstone.project_id, bindparam("project_id")),
+    match_any(Tombstone.id, IDS_PARAMETER),
+)
 
 
 class ItemApplier:
@@ -123,10 +128,6 @@ class ItemApplier:
                 values[reference.column_name] = None
 
     def _load_tombstones(self) -> None:
-        rows = self.changes.session.execute(
-            select(Tombstone.entity, Tombstone.id).where(
-                match_without_index(Tombstone.project_id, self.changes.project.id),
-                match_any(Tombstone.id, self._named_ids),
-            )
-        )
+        parameters = {"project_id": self.changes.project.id, "ids": self._named_ids}
+        rows = self.changes.session.execute(TOMBSTONES_QUERY, parameters)
         self._tombstones = {(entity, row_id) for entity, row_id in rows}

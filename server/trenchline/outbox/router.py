@@ -1,8 +1,8 @@
 from typing import Annotated
 
+import msgspec
 from fastapi import APIRouter, Body, Request, Response
 from pydantic import SkipValidation
-from pydantic_core import to_json
 
 from trenchline.authentication import CurrentUserId
 from trenchline.compression import create_json_response
@@ -23,7 +23,7 @@ def apply_outbox_item(
     user_id: CurrentUserId, item: Annotated[SkipValidation[OutboxItem], Body()]
 ) -> Response:
     [result] = apply_items(user_id, [item])
-    return Response(to_json(result.body), result.status, media_type="application/json")
+    return Response(msgspec.json.encode(result.body), result.status, media_type="application/json")
 
 
 @router.post("/outbox/batch", response_model=OutboxBatchResponse)
@@ -33,4 +33,4 @@ def apply_outbox_batch(request: Request, user_id: CurrentUserId, batch: OutboxBa
         {"id": result.id, "status": result.status, **result.body}
         for result in apply_items(user_id, batch.items)
     ]
-    return create_json_response(request, to_json({"results": results}))
+    return create_json_response(request, msgspec.json.encode({"results": results}))

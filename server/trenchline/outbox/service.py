@@ -7,12 +7,12 @@ from typing import Any
 from uuid import UUID
 
 from psycopg.errors import DeadlockDetected, UniqueViolation
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from trenchline.bulk_insert import insert_rows
-from trenchline.database import match_any, match_without_index, open_transaction
+from trenchline.database import IDS_PARAMETER, match_any, match_without_index, open_transaction
 from trenchline.errors import ApiError, MembershipRequiredError, ProjectBusyError
 from trenchline.memberships.access import find_active_membership
 from trenchline.outbox.applier import ItemApplier
@@ -30,6 +30,12 @@ from trenchline.sync.registry import serialize_row
 
 # An item of these entities may change the caller's access, so it gets its own transaction.
 ACCESS_ENTITIES = {Entity.PROJECT, Entity.MEMBERSHIP}
+
+STORED_ROWS_QUERY = select(AppliedItem.id, AppliedItem.row).where(
+    match_without_index(AppliedItem.project_id, bindparam("project_id")),
+    AppliedItem.user_id == bindparam("user_id"),
+    match_any(AppliedItem.id, IDS_PARAMETER),
+)
 
 
 @dataclass(frozen=True)
@@ -135,11 +141,10 @@ def _create_applier(session: Session, project: Project, user_id: UUID) -> ItemAp
 def _load_stored_rows(
     session: Session, user_id: UUID, items: list[Item]
 ) -> dict[UUID, dict[str, Any] | None]:
-    rows = session.execute(
-        select(AppliedItem.id, AppliedItem.row).where(
-            match_without_index(AppliedItem.project_id, items[0].project_id),
-            AppliedItem.user_id == user_id,
-            match_any(AppliedItem.id, (item.id for item in items)),
-        )
-    )
+    parameters = {
+        "project_id": items[0].project_id,
+        "user_id": user_id,
+        "ids": [item.id for item in items],
+    }
+    rows = session.connection().execute(STORED_ROWS_QUERY, parameters)
     return {row.id: row.row for row in rows}

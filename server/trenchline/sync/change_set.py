@@ -5,12 +5,12 @@ from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.orm import Session
 
 from trenchline.bulk_insert import insert_rows
 from trenchline.clock import get_current_time
-from trenchline.database import match_any, match_without_index
+from trenchline.database import IDS_PARAMETER, match_any, match_without_index
 from trenchline.history.models import HistoryEntry
 from trenchline.memberships.models import ProjectUser
 from trenchline.projects.models import Project
@@ -31,6 +31,16 @@ COLUMNS_WITHOUT_HISTORY = {"status_changed_at", "reviewed_at", "reviewed_by"}
 @cache
 def get_column_names(model: type[ProjectRow]) -> list[str]:
     return model.__table__.columns.keys()
+
+
+@cache
+def build_rows_query(model: type[ProjectRow]) -> Select[ProjectRow]:
+    return select(model).where(match_any(model.id, IDS_PARAMETER))
+
+
+def _get_column_values(row: ProjectRow) -> Values:
+    attributes = vars(row)
+    return {name: attributes[name] for name in get_column_names(type(row))}
 
 
 class ChangeSet:
@@ -62,7 +72,7 @@ class ChangeSet:
         if not missing_ids:
             return
         self._cached_rows.update({(model, row_id): None for row_id in missing_ids})
-        for row in self.session.scalars(select(model).where(match_any(model.id, missing_ids))):
+        for row in self.session.scalars(build_rows_query(model), {"ids": missing_ids}):
             self._cached_rows[model, row.id] = row
 
     def is_id_in_use(self, model: type[ProjectRow], row_id: UUID) -> bool:
@@ -145,9 +155,7 @@ class ChangeSet:
     def flush(self) -> None:
         self.session.flush()
         for model, rows in self._new_rows.items():
-            names = get_column_names(model)
-            values = [{name: vars(row)[name] for name in names} for row in rows]
-            insert_rows(self.session, model, values)
+            insert_rows(self.session, model, [_get_column_values(row) for row in rows])
             # The session does not track these objects, so a later lookup must load its own.
             for row in rows:
                 del self._cached_rows[model, row.id]
@@ -156,9 +164,11 @@ class ChangeSet:
         self._history_entries.clear()
 
     def _find_in_any_project(self, model: type[ProjectRow], row_id: UUID) -> ProjectRow | None:
-        if (model, row_id) not in self._cached_rows:
+        try:
+            return self._cached_rows[model, row_id]
+        except KeyError:
             self.prefetch(model, [row_id])
-        return self._cached_rows[model, row_id]
+            return self._cached_rows[model, row_id]
 
     def _detach_children(self, parent: type[ProjectRow], parent_ids: list[UUID]) -> None:
         for reference in REFERENCES_BY_PARENT[parent]:

@@ -8,13 +8,24 @@ takes a number of its own, so a page can end inside a large transaction.
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import BigInteger, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from trenchline.database import get_advisory_lock_key, run_after_commit
 from trenchline.errors import MembershipRequiredError, ProjectBusyError
 from trenchline.live.publisher import publish_project_change
 from trenchline.projects.models import Project
+
+PROJECT_LOCK_QUERY = (
+    select(Project)
+    .where(Project.id == bindparam("project_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+# An import holds this advisory lock exclusively.
+SHARED_LOCK_QUERY = select(
+    func.pg_try_advisory_xact_lock_shared(bindparam("key", type_=BigInteger))
+)
 
 
 class SequencedRow(Protocol):
@@ -45,9 +56,7 @@ def lock_project_if_exists(
     session.flush()
     if not wait_for_import:
         _require_no_import(session, project_id)
-    project = session.get(
-        Project, project_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    project = session.scalar(PROJECT_LOCK_QUERY, {"project_id": project_id})
     if project is not None:
         _publish_after_commit(session, project)
     return project
@@ -66,8 +75,7 @@ def record_change(project: Project, row: SequencedRow) -> None:
 
 
 def _require_no_import(session: Session, project_id: UUID) -> None:
-    try_lock = func.pg_try_advisory_xact_lock_shared(get_advisory_lock_key(project_id))
-    if not session.scalar(select(try_lock)):
+    if not session.scalar(SHARED_LOCK_QUERY, {"key": get_advisory_lock_key(project_id)}):
         raise ProjectBusyError(project_id)
 
 

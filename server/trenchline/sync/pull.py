@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from pydantic_core import to_json
+import msgspec
 from sqlalchemy import select, text, update
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
@@ -36,7 +36,7 @@ class CursorAheadError(ApiError):
 class Page:
     cursor: int
     latest_cursor: int
-    json_arrays: dict[str, bytes]
+    json_arrays: dict[str, msgspec.Raw]
 
 
 class ChangeStream:
@@ -51,7 +51,7 @@ class ChangeStream:
         if since > latest:
             raise CursorAheadError(f"since: {since} exceeds the project's cursor {latest}")
         if since == latest:
-            return Page(latest, latest, dict.fromkeys(self.names, b"[]"))
+            return Page(latest, latest, dict.fromkeys(self.names, msgspec.Raw("[]")))
 
         # Until autovacuum has analysed a large import, the planner underestimates the remaining
         # rows and would read and sort all of them for each page.
@@ -59,7 +59,7 @@ class ChangeStream:
         parameters = {"project_id": project_id, "since": since}
         until = session.scalar(self.page_end_query, parameters | {"limit": limit}) or latest
         arrays = session.execute(self.rows_query, parameters | {"until": until}).one()
-        return Page(until, latest, dict(zip(self.names, map(str.encode, arrays), strict=True)))
+        return Page(until, latest, dict(zip(self.names, map(msgspec.Raw, arrays), strict=True)))
 
 
 ROW_STREAM = ChangeStream(
@@ -86,12 +86,12 @@ def read_sync_page(project_id: UUID, user_id: UUID, since: int, limit: int) -> b
     _record_sync_time(membership)
 
     removed = page.json_arrays.pop("removed")
-    return _join_json_object(
+    return msgspec.json.encode(
         {
-            "cursor": to_json(page.cursor),
-            "latestCursor": to_json(page.latest_cursor),
-            "hasMore": to_json(page.cursor < page.latest_cursor),
-            "changes": _join_json_object(page.json_arrays),
+            "cursor": page.cursor,
+            "latestCursor": page.latest_cursor,
+            "hasMore": page.cursor < page.latest_cursor,
+            "changes": page.json_arrays,
             "removed": removed,
         }
     )
@@ -103,10 +103,10 @@ def read_history_page(project_id: UUID, user_id: UUID, since: int, limit: int) -
         require_membership(session, project_id, user_id)
         page = HISTORY_STREAM.read_page(session, project_id, since, limit)
 
-    return _join_json_object(
+    return msgspec.json.encode(
         {
-            "cursor": to_json(page.cursor),
-            "hasMore": to_json(page.cursor < page.latest_cursor),
+            "cursor": page.cursor,
+            "hasMore": page.cursor < page.latest_cursor,
             **page.json_arrays,
         }
     )
@@ -124,7 +124,3 @@ def _record_sync_time(membership: Membership) -> None:
         session.execute(
             update(Membership).where(Membership.id == membership.id).values(last_synced_at=now)
         )
-
-
-def _join_json_object(members: dict[str, bytes]) -> bytes:
-    return b"{%b}" % b",".join(b"%b:%b" % (to_json(key), value) for key, value in members.items())

@@ -52,7 +52,7 @@ ENTITY_BY_MODEL = {entity_type.model: entity for entity, entity_type in ENTITY_T
 
 
 def serialize_row(row: VersionedRow) -> dict[str, Any]:
-    """Return a snapshot of the row schema's fields for `to_json`, without validating them."""
+    """Return a snapshot of the row schema's fields for JSON encoding, without validating them."""
     values = vars(row)
     fields = {}
     for name, alias in _get_aliases(type(row)).items():

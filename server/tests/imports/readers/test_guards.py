@@ -171,5 +171,5 @@ def test_exceeded_limit_is_named(
     assert (error.code, error.parameters) == (code, {"limit": 1})
 
 
-def test_deeply_nested_json_is_refused(reader: PlanReader) -> None:
+def test_deeply_nested_json_is_rejected(reader: PlanReader) -> None:
     assert reader.read_error("plan.geojson", "[" * 100_000).code == "unreadable_file"
