@@ -20,10 +20,12 @@ from tests.sample_project import create_sample_rows
 from trenchline.api import create_api
 from trenchline.database import open_transaction
 from trenchline.models import metadata
+from trenchline.sync.commands import resync_devices
 
 
 def populate_database(client: TestClient) -> dict[str, object]:
     """Return what the API answered, for comparison after a migration."""
+    resync_devices.main([], standalone_mode=False)
     manager = create_user_with_password(email="manager@example.com", can_create_projects=True)
     post_login(client, manager.email).raise_for_status()
     create_magic_code(manager)
