@@ -1,4 +1,4 @@
-"""Each test has a Redis server of its own, which it starts and stops."""
+"""Redis is down, except while a test runs its own server on `redis_port`."""
 
 import shutil
 from collections.abc import Iterator
@@ -7,7 +7,7 @@ from pathlib import Path
 
 import pytest
 from httpx2 import Client
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from tests.accounts.factories import create_user_with_password, post_login
 from tests.device import Device
@@ -18,6 +18,7 @@ from tests.mail.mailbox import Mailbox
 from tests.processes import ApiProcess, find_free_port, run_api, run_celery, run_redis, wait_until
 from trenchline.database import open_transaction
 from trenchline.files.models import File
+from trenchline.mail.models import PendingMail
 
 pytestmark = pytest.mark.skipif(
     shutil.which("redis-server") is None, reason="redis-server is not on PATH"
@@ -26,17 +27,17 @@ pytestmark = pytest.mark.skipif(
 WORKER_ARGUMENTS = ["worker", "--pool", "solo", "--without-mingle"]
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def redis_port() -> int:
     return find_free_port()
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def redis_url(redis_port: int) -> str:
     return f"redis://127.0.0.1:{redis_port}"
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def api(redis_url: str) -> Iterator[ApiProcess]:
     with run_api(REDIS_URL=redis_url) as api:
         yield api
@@ -76,6 +77,9 @@ def test_open_socket_works_after_redis_restart(
 def test_mail_requested_during_outage_is_sent(
     mailbox: Mailbox, redis_port: int, redis_url: str, tmp_path: Path
 ) -> None:
+    with open_transaction() as session:
+        # The worker would first send the hundreds of invitations that other tests left.
+        session.execute(delete(PendingMail))
     email = create_user().email
     with run_api(REDIS_URL=redis_url) as api, Client(base_url=api.url) as client:
         client.post("/auth/magic", json={"email": email}).raise_for_status()
@@ -91,7 +95,9 @@ def test_mail_requested_during_outage_is_sent(
     assert len(mailbox.get_messages(email)) == 1
 
 
-def test_thumbnail_job_lost_during_outage_is_requeued(redis_port: int, redis_url: str) -> None:
+def test_thumbnail_job_lost_during_outage_is_requeued(
+    client: Client, redis_port: int, redis_url: str
+) -> None:
     manager = create_user()
     with run_api(REDIS_URL=redis_url) as api, Client(base_url=api.url) as client:
         upload = Upload(client, manager, create_project(manager), create_image("PNG"), name="a.png")
@@ -106,9 +112,8 @@ def test_thumbnail_job_lost_during_outage_is_requeued(redis_port: int, redis_url
         run_redis(redis_port),
         run_celery(*WORKER_ARGUMENTS, REDIS_URL=redis_url),
         run_celery("call", "files.requeue_thumbnails", REDIS_URL=redis_url),
-        run_api(REDIS_URL=redis_url) as api,
-        Client(base_url=api.url) as upload.client,
     ):
+        upload.client = client
         wait_until(lambda: upload.download_thumbnail().is_success)
 
         assert upload.download_thumbnail().headers["Content-Type"] == "image/jpeg"
