@@ -22,9 +22,7 @@ export type HistoryEntry = typeof schema.historyEntries.$inferSelect;
 
 export type ProjectState = typeof schema.projectStates.$inferSelect;
 export type OutboxItem = typeof schema.outboxItems.$inferSelect;
-export type RowPatch = typeof schema.rowPatches.$inferSelect;
 export type Upload = typeof schema.uploads.$inferSelect;
-export type RemovalNotice = typeof schema.removalNotices.$inferSelect;
 
 export interface EntityRows {
   project: Project;

@@ -1,25 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { MAX_FILE_BYTES } from '@/domain/fileLimits';
-import { ApiError } from '@/services/api/errors';
 import { createImport } from '@/services/api/generated';
 import type { StoredFile } from '@/services/files/fileStore';
+import { storePickedFile } from '@/services/files/pickedFiles';
 
 import { useCurrentProject } from './useCurrentProject';
 import { useDevice, useServices, useUserServices } from './useServices';
-
-const SHAPEFILE_PART_PATTERN = /\.(shp|shx|dbf|prj|cpg)$/i;
-
-function checkPlanFile({ name, sizeBytes }: StoredFile): void {
-  if (SHAPEFILE_PART_PATTERN.test(name)) {
-    throw new ApiError('shapefile_not_zipped', `${name} is one part of a Shapefile`);
-  }
-  if (sizeBytes === 0) throw new ApiError('empty_file', `${name} is empty`);
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new ApiError('file_too_large', `${name} exceeds ${MAX_FILE_BYTES} bytes`);
-  }
-}
 
 /** Picks a plan, uploads it and starts its analysis. Resolves to null if no file was picked. */
 export function usePlanUpload() {
@@ -32,7 +19,6 @@ export function usePlanUpload() {
 
   async function uploadFile(file: StoredFile) {
     try {
-      checkPlanFile(file);
       writer.queueUpload(projectId, file, 'import');
       setActiveFile(file);
       await uploads.waitForUpload(file.fileId);
@@ -47,8 +33,7 @@ export function usePlanUpload() {
     async mutationFn() {
       const [pickedFile] = await documentPicker.pickFiles({ allowsMultiple: false });
       if (!pickedFile) return null;
-      const mime = pickedFile.mime ?? 'application/octet-stream';
-      const file = await fileStore.importFile(projectId, { ...pickedFile, mime });
+      const file = await storePickedFile(fileStore, projectId, pickedFile);
       await uploadFile(file);
       const body = { fileId: file.fileId };
       return (await createImport({ client, path: { project_id: projectId }, body })).data;

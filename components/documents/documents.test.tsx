@@ -26,7 +26,7 @@ async function createOfflineContext(role: Role) {
     seedDocument: (fields: Partial<Document> = {}) =>
       String(seedDocuments(user, projectId, [fields])[0]),
     addOwnFile: async (name = 'Plan.pdf', content?: string) =>
-      addDocument({ ...user, files }, await createPickedFile(files, name, content), { projectId }),
+      addDocument(user, await createPickedFile(files, name, content), { projectId }),
     listRows: () => user.db.select().from(documents).all(),
   };
 }

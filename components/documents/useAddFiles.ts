@@ -15,7 +15,7 @@ const MAX_LIBRARY_PHOTO_COUNT = 100;
 export function useAddFiles(destination: Destination) {
   const { t } = useTranslation();
   const { role } = useCurrentProject();
-  const { files, documentPicker, photoLibrary } = useDevice();
+  const { documentPicker, photoLibrary } = useDevice();
   const { fileStore, writer } = useUserServices();
   const [isOpen, setIsOpen] = useState(false);
   const [pickedCount, setPickedCount] = useState(0);
@@ -26,7 +26,7 @@ export function useAddFiles(destination: Destination) {
         ? documentPicker.pickFiles({ allowsMultiple: true })
         : photoLibrary.pickPhotos({ limit: MAX_LIBRARY_PHOTO_COUNT }));
       setPickedCount(sources.length);
-      return addDocuments({ files, fileStore, writer }, sources, { ...destination, folder });
+      return addDocuments({ fileStore, writer }, sources, { ...destination, folder });
     },
     onSuccess({ addedCount, failures }) {
       if (addedCount > 0 && failures.length === 0) {

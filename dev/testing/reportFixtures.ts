@@ -5,6 +5,8 @@ import type { UserServices } from '@/services/createUserServices';
 import type { PhotoSource } from '@/services/photos/storePhoto';
 import type { CreatePayload } from '@/services/writes/payloads';
 
+import { createJpegBytes } from './jpegBytes';
+
 export const ROUTE_START: Position = [9.6, 52.6];
 
 const EAST = 90;
@@ -41,7 +43,7 @@ export async function createPhotoSource(
   overrides: Partial<PhotoSource> = {},
 ): Promise<PhotoSource> {
   const name = overrides.name ?? 'trench.jpg';
-  await files.writeText(`library/${name}`, name);
+  await files.writeBytes(`library/${name}`, createJpegBytes(name));
   return {
     uri: files.getUri(`library/${name}`),
     name,

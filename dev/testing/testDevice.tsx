@@ -14,6 +14,7 @@ import {
   type HeadlessControls,
   type HeadlessDeviceOptions,
 } from './headlessDevice';
+import { createJpegBytes } from './jpegBytes';
 import { createTestDepthCapture } from './testDepthCapture';
 import { TestMapView } from './TestMapView';
 
@@ -80,7 +81,7 @@ export function createTestDevice(options?: HeadlessDeviceOptions): TestDevice {
 
   async function takePhoto(): Promise<CameraPhoto> {
     const path = `camera/${ids.createUuid()}.jpg`;
-    await files.writeText(path, path);
+    await files.writeBytes(path, createJpegBytes(path));
     return { uri: files.getUri(path), width: 1600, height: 1200 };
   }
 

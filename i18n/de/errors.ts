@@ -45,7 +45,6 @@ export const errors: Translation<typeof english> = {
     'Der Speicher des Telefons ist voll. Schaffen Sie Platz und versuchen Sie es erneut. Bereits Gespeichertes bleibt erhalten.',
   unsupported_photo:
     'Dieses Foto kann Trenchline nicht verwenden. Wählen Sie eine JPEG-, PNG-, HEIC-, WebP- oder TIFF-Datei.',
-  photo_too_large: 'Dieses Foto ist größer als 200 MB.',
   series_too_large: 'Diese Serie hat 2 GB erreicht. Speichern Sie sie und beginnen Sie eine neue.',
   empty_file: 'Die Datei ist leer.',
   shapefile_not_zipped: 'Ein Shapefile besteht aus mehreren Dateien. Packen Sie alle in ein ZIP.',

@@ -40,7 +40,6 @@ export const errors = {
     'Your phone’s storage is full. Free up some space and try again. Nothing you already saved is lost.',
   unsupported_photo:
     'This is not a photo that Trenchline can use. Choose a JPEG, PNG, HEIC, WebP or TIFF file.',
-  photo_too_large: 'This photo is larger than 200 MB.',
   series_too_large: 'This series has reached 2 GB. Save it and start another.',
   empty_file: 'The file is empty.',
   shapefile_not_zipped: 'A Shapefile consists of several files. Pack them all into one ZIP.',

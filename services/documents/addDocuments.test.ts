@@ -4,7 +4,6 @@ import { documents, uploads } from '@/db/schema';
 import { createPickedFile } from '@/dev/testing/documentFixtures';
 import { createSignedInServices } from '@/dev/testing/services';
 import type { PickedFile } from '@/device/pickers/types';
-import { MAX_FILE_BYTES } from '@/domain/fileLimits';
 
 import { addDocuments, type Destination } from './addDocuments';
 
@@ -17,7 +16,7 @@ async function createFixture() {
     pickFile: (name: string, content?: string | Uint8Array) =>
       createPickedFile(files, name, content),
     addFiles: (sources: PickedFile[], destination: Partial<Destination> = {}) =>
-      addDocuments({ ...user, files }, sources, { projectId, ...destination }),
+      addDocuments(user, sources, { projectId, ...destination }),
     listRows: () => user.db.select().from(documents).all(),
     listUploads: () => user.db.select().from(uploads).all(),
     listStoredFiles: () =>
@@ -87,7 +86,7 @@ test('allows more than 200 MB only for a model', async () => {
   const { addFiles, pickFile } = await createFixture();
   const sources = [await pickFile('Plan.pdf'), await pickFile('Pit.glb', 'glTF')];
   const { failures } = await addFiles(
-    sources.map((source) => ({ ...source, sizeBytes: MAX_FILE_BYTES + 1 })),
+    sources.map((source) => ({ ...source, sizeBytes: 200 * 1024 * 1024 + 1 })),
   );
   expect(failures).toMatchObject([{ name: 'Plan.pdf', error: { code: 'file_too_large' } }]);
 });

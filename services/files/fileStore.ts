@@ -25,7 +25,7 @@ export class FileStore {
   private readonly createdPaths = new Set<string>();
 
   constructor(
-    private readonly device: Pick<HeadlessDevice, 'files' | 'ids'>,
+    readonly device: Pick<HeadlessDevice, 'files' | 'ids'>,
     private readonly userId: string,
   ) {}
 

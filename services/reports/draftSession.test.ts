@@ -131,10 +131,17 @@ it('deletes the photos of a discarded draft', async () => {
 
 it.each([
   ['a GIF', { name: 'animation.gif', mime: 'image/gif' }, 'unsupported_photo'],
-  ['an empty file', { sizeBytes: 0 }, 'unsupported_photo'],
-  ['a photo over 200 MB', { sizeBytes: 200 * 1024 * 1024 + 1 }, 'photo_too_large'],
+  ['an empty file', { sizeBytes: 0 }, 'empty_file'],
+  ['a photo over 200 MB', { sizeBytes: 200 * 1024 * 1024 + 1 }, 'file_too_large'],
 ])('refuses %s', async (_description, overrides, code) => {
   const { session, photo } = await setUpSession();
 
   await expect(session.addPhoto({ ...photo, ...overrides })).rejects.toMatchObject({ code });
+});
+
+it('refuses a file that is only named like a photo', async () => {
+  const { session, photo, device } = await setUpSession();
+  await device.files.writeText(`library/${photo.name}`, 'Not found');
+
+  await expect(session.addPhoto(photo)).rejects.toMatchObject({ code: 'file_content_mismatch' });
 });
