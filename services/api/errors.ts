@@ -14,6 +14,7 @@ export const ErrorCode = {
   fileDamaged: 'file_damaged',
   alreadyExists: 'already_exists',
   checksumMismatch: 'checksum_mismatch',
+  diskFull: 'disk_full',
   entityDeleted: 'entity_deleted',
   fileNotFound: 'file_not_found',
   membershipRequired: 'membership_required',

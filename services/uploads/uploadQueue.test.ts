@@ -1,6 +1,7 @@
 import { findUpload } from '@/db/uploads';
 import { getUserServices, launchServices } from '@/dev/testing/services';
 import { createSyncFixture, enableFakeClock, waitUntil } from '@/dev/testing/syncFixtures';
+import { DiskFullError } from '@/device/files/errors';
 
 const MEGABYTE = 1024 * 1024;
 const CHUNK = 'PUT /files';
@@ -167,6 +168,16 @@ describe('failures', () => {
     await runAfterBackoff();
 
     expect(listOffsets().map((offset) => offset / MEGABYTE)).toEqual([0, 0, 0.25, 0.5, 0.75]);
+  });
+
+  it('names a full disk as the reason and keeps the file queued', async () => {
+    const { user, device, addDocument, getPending } = await createCellularFixture();
+    device.transfer.uploadChunk = ({ path }) => Promise.reject(new DiskFullError(path));
+    await addDocument(1000);
+
+    await user.sync.syncWithFiles();
+
+    expect(getPending()).toMatchObject({ state: 'waiting', errorCode: 'disk_full' });
   });
 
   it('sends a failed file again after Retry', async () => {

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { uploads } from '@/db/schema';
 import type { Upload } from '@/db/types';
 import { findUpload, listSendableUploads } from '@/db/uploads';
+import { DiskFullError } from '@/device/files/errors';
 import { getRetryState, INITIAL_RETRY_STATE, isRetryDue } from '@/domain/backoff';
 
 import { ChunkSize } from '../api/chunkSize';
@@ -27,6 +28,7 @@ const DEFERRED_DELAY_MS = 30_000;
 const TRANSIENT_CODES: string[] = [
   ErrorCode.checksumMismatch,
   ErrorCode.connectionLost,
+  ErrorCode.diskFull,
   ErrorCode.fileNotFound,
   ErrorCode.payloadTooLarge,
   ErrorCode.unexpected,
@@ -176,6 +178,8 @@ export class UploadQueue {
         (await files.computeSha256(path)) !== sha256);
     if (isDamaged) return new ApiError(ErrorCode.fileDamaged, `${path} is missing or has changed`);
     if (cause instanceof ApiError) return cause;
+    // The phone copies each chunk to a temporary file. A smaller chunk may still fit.
+    if (cause instanceof DiskFullError) return new ApiError(ErrorCode.diskFull, cause.message);
     crashReporter.captureError(cause);
     return new ApiError(ErrorCode.unexpected, String(cause));
   }
