@@ -75,6 +75,7 @@ export function useDocumentSearch(projectId: string, text: string, folder?: Fold
   });
   return {
     data: results.data,
+    isPending: !results.data,
     error: index.error ?? results.error,
     refetch: () => (index.isError ? index.refetch() : results.refetch()),
   };

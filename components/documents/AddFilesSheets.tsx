@@ -48,7 +48,7 @@ function SourceSheet({ adding }: { adding: AddFiles }) {
           icon: 'camera-outline',
           tone: 'success',
           onPress: () =>
-            router.push({
+            router.navigate({
               pathname: `/projects/${projectId}/photo`,
               params: { folder, featureId, taskId },
             }),

@@ -12,9 +12,8 @@ import { formatTags, MAX_TAG_COUNT, MAX_TAG_LENGTH, parseTags } from '@/domain/d
 import { FOLDERS } from '@/domain/entities';
 import { countCodePoints } from '@/domain/text';
 import { useUserServices } from '@/hooks/useServices';
-import { useZodForm } from '@/hooks/useZodForm';
+import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
 import { i18n } from '@/i18n';
-import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { createTextSchema } from '@/i18n/validation';
 import { updateDocument } from '@/services/documents/updateDocument';
 
@@ -42,21 +41,18 @@ export function DocumentFormSheet({ entry, onClose }: { entry: DocumentEntry; on
   const { projectId, folder, featureId, taskId } = document;
   const [scan] = useState(() => (scanId ? getScanDetails(db, projectId, scanId) : null));
   const { stem, suffix } = splitFileName(document.name);
-  const { control, handleSubmit, setError } = useZodForm(createDocumentSchema(suffix), {
+  const form = useZodForm(createDocumentSchema(suffix), {
     stem,
     tags: formatTags(document.tags),
     folder,
     link: { featureId, taskId },
   });
+  const { control } = form;
   const isEvidence = document.fieldReportId !== null;
 
-  const submitForm = handleSubmit((values) => {
-    try {
-      updateDocument(writer, { document, scan }, values);
-      onClose();
-    } catch (error) {
-      setError('root', { message: getErrorMessage(error) });
-    }
+  const submitForm = createSubmitHandler(form, (values) => {
+    updateDocument(writer, { document, scan }, values);
+    onClose();
   });
 
   return (

@@ -16,6 +16,7 @@ import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDocument } from '@/hooks/useDocuments';
 import { useLocalFile } from '@/hooks/useFiles';
+import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 
 import { FILE_ICONS, FOLDER_STYLES } from './appearance';
 import { DocumentMenuButton } from './DocumentMenu';
@@ -97,6 +98,8 @@ function FileScreen({ document }: { document: Document }) {
 
 function MissingDocumentScreen() {
   const { t } = useTranslation();
+  const isFirstSync = useIsFirstSync();
+  if (isFirstSync) return <PendingScreen title={t('documents.title')} />;
   return (
     <Screen>
       <StackHeader title={t('documents.title')} />

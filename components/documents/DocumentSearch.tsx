@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { EmptyState, SearchField, SectionHeading } from '@/components/ui';
 import type { Folder } from '@/domain/entities';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -9,7 +10,6 @@ import { useDocumentSearch } from '@/hooks/useDocuments';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { DocumentList } from './DocumentList';
-import { ListPlaceholder } from './ListPlaceholder';
 
 interface SearchScope {
   /** Without one, all folders are searched. */

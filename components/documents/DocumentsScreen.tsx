@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { IconButton, Screen, SectionHeading, Text } from '@/components/ui';
@@ -11,7 +12,6 @@ import { AddFilesSheets, AddingNotice } from './AddFilesSheets';
 import { DocumentList } from './DocumentList';
 import { DocumentSearch } from './DocumentSearch';
 import { FolderTiles } from './FolderTiles';
-import { ListPlaceholder } from './ListPlaceholder';
 import { useAddFiles } from './useAddFiles';
 
 export function DocumentsScreen() {

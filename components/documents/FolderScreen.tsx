@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { ListSection, Screen, SwitchRow } from '@/components/ui';
 import type { Folder } from '@/domain/entities';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
@@ -10,7 +11,6 @@ import { useUserServices } from '@/hooks/useServices';
 import { AddFilesHeader } from './AddFilesHeader';
 import { DocumentList } from './DocumentList';
 import { DocumentSearch } from './DocumentSearch';
-import { ListPlaceholder } from './ListPlaceholder';
 import { NoFilesState } from './NoFilesState';
 import { PhotoDayGrid } from './PhotoDayGrid';
 import { useAddFiles } from './useAddFiles';

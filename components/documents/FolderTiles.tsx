@@ -21,7 +21,7 @@ export function FolderTiles({ counts }: { counts?: { folder: Folder; count: numb
         return (
           <Card
             key={folder}
-            onPress={() => router.push(`/projects/${projectId}/folders/${folder}`)}
+            onPress={() => router.navigate(`/projects/${projectId}/folders/${folder}`)}
             className="min-h-16 grow basis-[40%] flex-row items-center gap-2.5 p-3"
           >
             <IconTile {...FOLDER_STYLES[folder]} />

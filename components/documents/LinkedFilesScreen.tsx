@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { Screen, SectionHeading } from '@/components/ui';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -8,7 +9,6 @@ import { useLinkLabel, useLinkTargets } from '@/hooks/useLinks';
 
 import { AddFilesHeader } from './AddFilesHeader';
 import { DocumentList } from './DocumentList';
-import { ListPlaceholder } from './ListPlaceholder';
 import { NoFilesState } from './NoFilesState';
 import { useAddFiles } from './useAddFiles';
 

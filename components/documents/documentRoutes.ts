@@ -4,5 +4,5 @@ import type { DocumentEntry } from '@/db/queries/documents';
 
 export function openDocument({ document, scanId }: DocumentEntry): void {
   const path = scanId ? `scans/${scanId}` : `files/${document.id}`;
-  router.push(`/projects/${document.projectId}/${path}`);
+  router.navigate(`/projects/${document.projectId}/${path}`);
 }

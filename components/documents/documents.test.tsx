@@ -160,7 +160,7 @@ describe('a photo series', () => {
   test('opens its scan', async () => {
     const { projectId, scanId } = await openScansFolder();
     await pressButton(/2 photos/);
-    expect(router.push).toHaveBeenCalledWith(`/projects/${projectId}/scans/${scanId}`);
+    expect(router.navigate).toHaveBeenCalledWith(`/projects/${projectId}/scans/${scanId}`);
   });
 
   test('is renamed as a whole', async () => {

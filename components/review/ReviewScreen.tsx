@@ -4,16 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ReportCard } from '@/components/activity/ReportCard';
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { ManagersOnlyScreen } from '@/components/navigation/ManagersOnlyScreen';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  Screen,
-  StackHeader,
-} from '@/components/ui';
+import { Chip, ChipRow, EmptyState, Screen, StackHeader } from '@/components/ui';
 import type { FieldReport } from '@/db/types';
 import { getPermissions } from '@/domain/permissions';
 import { usePendingReportCount, useReviewList } from '@/hooks/useActivity';
@@ -36,18 +29,16 @@ function ReviewList({ filter }: { filter: ReviewFilter }) {
   const paddingBottom = useBottomPadding();
   const [reportToReturn, setReportToReturn] = useState<FieldReport | null>(null);
 
-  function renderEmptyState() {
-    if (reports.error) return <ErrorState error={reports.error} onRetry={reports.refetch} />;
-    if (reports.isPending) return <ListSkeleton />;
-    return (
+  const emptyState = (
+    <ListPlaceholder query={reports}>
       <EmptyState
         icon={filter === 'pending' ? 'checkmark-done' : 'document-text-outline'}
         tone={filter === 'pending' ? 'success' : 'primary'}
         title={t(`review.empty.${filter}.title`)}
         message={t(`review.empty.${filter}.message`)}
       />
-    );
-  }
+    </ListPlaceholder>
+  );
 
   return (
     <>
@@ -56,7 +47,7 @@ function ReviewList({ filter }: { filter: ReviewFilter }) {
         keyExtractor={({ report }) => report.id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingTop: 6, paddingBottom }}
-        ListEmptyComponent={<View className="px-gutter">{renderEmptyState()}</View>}
+        ListEmptyComponent={<View className="px-gutter">{emptyState}</View>}
         onEndReached={reports.loadMore}
         renderItem={({ item }) => (
           <ReportCard

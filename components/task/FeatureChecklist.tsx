@@ -4,17 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { getFeatureTypeName } from '@/components/map/featureAppearance';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  EmptyState,
-  ErrorState,
-  Icon,
-  ListSkeleton,
-  SearchField,
-  Text,
-} from '@/components/ui';
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
+import { Button, Chip, ChipRow, EmptyState, Icon, SearchField, Text } from '@/components/ui';
 import type { FeatureListItem } from '@/db/queries/features';
 import { listTaskCandidates, type FeatureType } from '@/db/queries/featureTasks';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -89,17 +80,15 @@ export function FeatureChecklist(props: FeatureChecklistProps) {
     onChange(newSelection);
   }
 
-  function renderEmptyState() {
-    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    if (query.isPending) return <ListSkeleton />;
-    return (
+  const emptyState = (
+    <ListPlaceholder query={query}>
       <EmptyState
         icon="map-outline"
         title={t('work.bulk.emptyTitle')}
         message={t('work.bulk.emptyMessage')}
       />
-    );
-  }
+    </ListPlaceholder>
+  );
 
   return (
     <FlashList
@@ -109,7 +98,7 @@ export function FeatureChecklist(props: FeatureChecklistProps) {
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => setLimit(candidates.length + PAGE_SIZE)}
-      ListEmptyComponent={<View className="px-gutter">{renderEmptyState()}</View>}
+      ListEmptyComponent={<View className="px-gutter">{emptyState}</View>}
       ListHeaderComponent={
         <View className="px-gutter pt-1.5">
           {header}

@@ -2,13 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FILE_ICONS, FOLDER_STYLES } from '@/components/documents/appearance';
+import { openDocument } from '@/components/documents/documentRoutes';
 import { getFeatureIcon, getFeatureTypeName } from '@/components/map/featureAppearance';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { ListRow, ListSection } from '@/components/ui';
 import { statusTones } from '@/constants/statusTones';
 import type { TaskDetails } from '@/db/queries/taskDetails';
 import type { Feature } from '@/db/types';
-import { isRasterImage } from '@/domain/documents/fileKind';
+import { getFileKind, isRasterImage } from '@/domain/documents/fileKind';
 import { useFormatter } from '@/hooks/useFormatter';
 
 export function FeatureLink({ feature }: { feature: Feature }) {
@@ -30,11 +32,10 @@ export function FeatureLink({ feature }: { feature: Feature }) {
 
 function AttachmentRow({ document, scanId }: TaskDetails['attachments'][number]) {
   const { formatBytes, formatShortDate } = useFormatter();
-  const path = scanId ? `scans/${scanId}` : `files/${document.id}`;
   return (
     <ListRow
-      icon={scanId ? 'cube-outline' : 'document-text-outline'}
-      tone={scanId ? 'scan' : 'primary'}
+      icon={FILE_ICONS[getFileKind(document)]}
+      tone={FOLDER_STYLES[document.folder].tone}
       leading={
         isRasterImage(document.mime) ? (
           <View className="h-10 w-10 overflow-hidden rounded-control">
@@ -44,7 +45,7 @@ function AttachmentRow({ document, scanId }: TaskDetails['attachments'][number])
       }
       title={document.name}
       subtitle={`${formatShortDate(document.createdAt)} · ${formatBytes(document.sizeBytes)}`}
-      onPress={() => router.navigate(`/projects/${document.projectId}/${path}`)}
+      onPress={() => openDocument({ document, scanId })}
     />
   );
 }

@@ -16,7 +16,14 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
           <Text variant="caption" color="muted" numberOfLines={1}>
             {label}
           </Text>
-          <Text variant="headline" weight="bold" color={color} tabular>
+          <Text
+            variant="headline"
+            weight="bold"
+            color={color}
+            tabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {value}
           </Text>
         </View>

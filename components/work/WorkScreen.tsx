@@ -3,14 +3,14 @@ import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { ErrorState, IconButton, ListSkeleton, Screen, SearchField } from '@/components/ui';
+import { IconButton, Screen, SearchField } from '@/components/ui';
 import { INITIAL_ROW_LIMIT, type RowLimits } from '@/db/queries/work';
 import { getPermissions } from '@/domain/permissions';
 import { isFilterActive, type TaskFilter } from '@/domain/tasks';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
-import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useUserNames } from '@/hooks/useMembers';
 import { useUserServices } from '@/hooks/useServices';
@@ -47,7 +47,6 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
   const { projectId, role } = useCurrentProject();
   const { canManage } = getPermissions(role);
   const { userId } = useUserServices();
-  const isFirstSync = useIsFirstSync();
   const manualSync = useManualSync();
   const paddingBottom = useTabBarSpace();
   const userNames = useUserNames();
@@ -78,19 +77,16 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
     onParamsChange(createWorkParams(newFilter));
   }
 
-  function renderEmptyState() {
-    const failedQuery = [summaries, groups].find((query) => query.isError);
-    if (failedQuery) return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
-    if (summaries.isPending || groups.isPending || isFirstSync) return <ListSkeleton />;
-    return (
+  const emptyState = (
+    <ListPlaceholder query={summaries.isSuccess ? groups : summaries}>
       <WorkEmptyState
         hasPackages={packageCount > 0}
         filter={filter}
         onClearFilter={() => changeFilter({})}
         onAddPackage={() => setSheet({ kind: 'packageForm' })}
       />
-    );
-  }
+    </ListPlaceholder>
+  );
 
   return (
     <Screen>
@@ -139,7 +135,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingTop: 4, paddingBottom }}
         ListHeaderComponent={search ? null : WorkInbox}
-        ListEmptyComponent={<View className="px-gutter">{renderEmptyState()}</View>}
+        ListEmptyComponent={<View className="px-gutter">{emptyState}</View>}
         renderItem={({ item }) => (
           <WorkListRow
             row={item}

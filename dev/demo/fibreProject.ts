@@ -213,7 +213,7 @@ async function documentOpenRoute(
     accuracyM: 4,
     capturedAt: getPastTimestamp(1),
   });
-  const depth = createMeasurement('depth', [0.6, 0, -3], [-0.1, -0.6, -3]);
+  const depth = createMeasurement('depth', [0.6, 0, -4], [-0.1, -0.6, -4]);
   await createRow(crewLeader, projectId, 'measurement', { scanId, ...depth });
   await createRow(viewer, projectId, 'comment', {
     taskId,

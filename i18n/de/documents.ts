@@ -25,7 +25,7 @@ export const documents: Translation<typeof english> = {
     remote: 'Nicht heruntergeladen',
   },
   search: {
-    label: 'Name oder Schlagwort suchen',
+    label: 'Name oder Schlagwort',
     resultCount_one: '{{count}} Treffer',
     resultCount_other: '{{count}} Treffer',
     best: 'Die besten {{count}} von {{total}}',
@@ -107,7 +107,7 @@ export const documents: Translation<typeof english> = {
     externalTitle: 'Keine Vorschau für diese Datei',
     external: 'Trenchline kann {{extension}}-Dateien nicht anzeigen. Wählen Sie eine passende App.',
     unknown: 'Trenchline kann diesen Dateityp nicht anzeigen. Wählen Sie eine passende App.',
-    missingTitle: 'Diese Datei ist nicht da',
+    missingTitle: 'Datei nicht gefunden',
     missing: 'Sie wurde gelöscht oder ist noch nicht auf diesem Telefon angekommen.',
   },
 };

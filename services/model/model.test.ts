@@ -11,6 +11,22 @@ import { encodeGlb } from '@/domain/scan/glb';
 
 import { decodeModel, pickModelPoint } from './model';
 
+const TEXTURED_PLY = `ply
+format ascii 1.0
+element vertex 3
+property float x
+property float y
+property float z
+element face 1
+property list uchar int vertex_indices
+property list uchar float texcoord
+end_header
+0 0 0
+1 0 0
+0 0 1
+3 0 1 2 6 0 0 1 0 0 1
+`;
+
 const TEXTURED_USDA = `#usda 1.0
 def Xform "Root"
 {
@@ -79,6 +95,12 @@ describe('decodeModel', () => {
     expect(await decodeModel(new Uint8Array(usdz), 'usdz')).toMatchObject({
       model: { hasTextures: true },
     });
+  });
+
+  it('reads a PLY with textured faces as a mesh', async () => {
+    const result = await decodeModel(new TextEncoder().encode(TEXTURED_PLY), 'ply');
+
+    expect(result).toMatchObject({ isDecoded: true, model: { clouds: [], hasTextures: true } });
   });
 
   it('refuses a GLB whose buffer is another file', async () => {

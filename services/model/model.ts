@@ -1,7 +1,9 @@
 import {
   Box3,
+  BufferAttribute,
   Color,
   DoubleSide,
+  MathUtils,
   Mesh,
   MeshLambertMaterial,
   Points,
@@ -35,6 +37,19 @@ export type ModelResult =
 
 /** three scales points as if the field of view were 90°, and discs need to overlap a little. */
 const POINT_SIZE_PER_SPACING = 3;
+/** Keeps the points of a sparse cloud apart, so that its shape can be seen. */
+const MAX_POINT_SIZE_PER_LENGTH = 0.03;
+
+/** Shades a cloud from blue at the bottom to white at the top; in one colour it has no depth. */
+function addHeightColors({ geometry }: Points, { min, max }: Box3): void {
+  const positions = geometry.getAttribute('position');
+  const colors = new BufferAttribute(new Float32Array(positions.count * 3), 3);
+  for (let index = 0; index < positions.count; index++) {
+    const height = MathUtils.inverseLerp(min.y, max.y, positions.getY(index));
+    colors.setXYZ(index, MathUtils.lerp(0.03, 1, height), MathUtils.lerp(0.15, 1, height), 1);
+  }
+  geometry.setAttribute('color', colors);
+}
 
 function createPointsMaterial({ geometry }: Points, bounds: Box3): Material {
   const [length = 0, width = 0] = bounds
@@ -43,8 +58,8 @@ function createPointsMaterial({ geometry }: Points, bounds: Box3): Material {
     .sort((left, right) => right - left);
   const spacing = Math.sqrt((length * width) / geometry.getAttribute('position').count);
   const material = new PointsMaterial({
-    size: spacing * POINT_SIZE_PER_SPACING,
-    vertexColors: geometry.hasAttribute('color'),
+    size: Math.min(spacing * POINT_SIZE_PER_SPACING, length * MAX_POINT_SIZE_PER_LENGTH),
+    vertexColors: true,
   });
   material.onBeforeCompile = (shader) => {
     shader.fragmentShader = shader.fragmentShader.replace(
@@ -68,6 +83,7 @@ function createMeshMaterial({ geometry }: Mesh, source: Material): Material {
 function replaceMaterials(root: Object3D, bounds: Box3): void {
   root.traverse((object) => {
     if (object instanceof Points) {
+      if (!object.geometry.hasAttribute('color')) addHeightColors(object, bounds);
       object.material = createPointsMaterial(object, bounds);
     } else if (object instanceof Mesh) {
       object.material = Array.isArray(object.material)

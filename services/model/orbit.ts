@@ -35,10 +35,11 @@ const MIN_TRENCH_LENGTH_M = 3;
 
 /** Looks along a trench from its start; shows any other model whole, from a corner. */
 export function createInitialOrbit({ bounds, clouds }: Model): Orbit {
-  const modelRadius = bounds.getSize(new Vector3()).length() / 2;
+  const size = bounds.getSize(new Vector3());
+  const modelRadius = size.length() / 2;
   const target = bounds.getCenter(new Vector3()).toArray();
   const footprint = clouds[0] && getFootprint(getCloudPositions(clouds[0]));
-  if (!footprint || footprint.lengthM < MIN_TRENCH_LENGTH_M) {
+  if (!footprint || footprint.lengthM < Math.max(MIN_TRENCH_LENGTH_M, size.y * 2)) {
     return { target, modelRadius, distance: modelRadius * 4, azimuthRad: 0.6, elevationRad: 0.45 };
   }
   const [directionX, , directionZ] = footprint.direction;

@@ -69,9 +69,17 @@ async function parseUsdz(buffer: ArrayBuffer): Promise<ParsedModel> {
   return { root, hasTextures };
 }
 
+const MAX_PLY_HEADER_BYTES = 4096;
+
+/** The geometry does not tell: PLYLoader drops the index if faces have texture coordinates. */
+function hasPlyFaces(buffer: ArrayBuffer): boolean {
+  const header = String.fromCharCode(...new Uint8Array(buffer.slice(0, MAX_PLY_HEADER_BYTES)));
+  return /^element face [1-9]/m.test(header);
+}
+
 async function parsePly(buffer: ArrayBuffer): Promise<ParsedModel> {
   const geometry = new PLYLoader().parse(buffer);
-  const root = geometry.index ? new Mesh(geometry) : new Points(geometry);
+  const root = hasPlyFaces(buffer) ? new Mesh(geometry) : new Points(geometry);
   return { root, hasTextures: geometry.hasAttribute('uv') };
 }
 
