@@ -6,6 +6,12 @@ import { listMembers } from '@/db/queries/members';
 import { findRow } from '@/db/rows';
 import { historyEntries, removalNotices, tasks } from '@/db/schema';
 import { HttpError } from '@/dev/testing/fakeServer/http';
+import {
+  createDisposableDevice,
+  getUserServices,
+  launchServices,
+  signInServices,
+} from '@/dev/testing/services';
 import { createSyncFixture } from '@/dev/testing/syncFixtures';
 
 describe('pulling', () => {
@@ -116,6 +122,20 @@ describe('pulling', () => {
 
     const limits = server.listRequests('/sync').map(({ url }) => url.searchParams.get('limit'));
     expect(limits).toEqual(['2000', '200', '20']);
+  });
+
+  it('remembers an empty project list although the rest of the run failed', async () => {
+    const { server } = await createSyncFixture();
+    const device = createDisposableDevice();
+    server.injectFault('GET /me', 'dropRequest');
+    const { user } = await signInServices(device, server, server.auth.addAccount());
+    await user.stop();
+    device.controls.setNetwork('none');
+    server.injectFault('/', 'dropRequest');
+
+    const { sync } = getUserServices(await launchServices(device, server));
+
+    expect(sync.status.getState().hasLoadedProjects).toBe(true);
   });
 
   it('reports a full disk, and completes the pull once there is space', async () => {

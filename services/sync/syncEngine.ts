@@ -17,6 +17,7 @@ import { pushOutbox } from './push';
 import { handleLostAccess, isProjectUnsent } from './removal';
 
 const LAST_SYNCED_KEY = 'sync.lastSyncedAt';
+const HAS_LOADED_PROJECTS_KEY = 'sync.hasLoadedProjects';
 /** Catches changes that live updates missed. */
 const POLL_INTERVAL_MS = 300_000;
 /** Leaving a dead zone or signing in to a captive portal raises no event, so the app probes. */
@@ -59,7 +60,9 @@ export class SyncEngine {
     this.status = createStore<SyncStatus>(() => ({
       isSyncing: false,
       isReachable: true,
-      hasLoadedProjects: lastSyncedAt !== null || listProjectStates(context.store.db).length > 0,
+      hasLoadedProjects:
+        this.keyValues.get(HAS_LOADED_PROJECTS_KEY) !== null ||
+        listProjectStates(context.store.db).length > 0,
       lastSyncedAt,
       lastErrorCode: null,
     }));
@@ -106,6 +109,8 @@ export class SyncEngine {
     await push();
     const { db } = this.context.store;
     const listedIds = await pullProjectList(this.context);
+    if (this.keyValues.get(HAS_LOADED_PROJECTS_KEY) === null)
+      this.keyValues.set(HAS_LOADED_PROJECTS_KEY, true);
     this.status.setState({ hasLoadedProjects: true, isReachable: true });
     for (const projectId of listedIds) {
       // Items were refused while the user was not a member, and the user is one again.
