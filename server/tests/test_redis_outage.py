@@ -15,7 +15,15 @@ from tests.factories import create_project, create_user
 from tests.files.factories import Upload, create_image
 from tests.live.sockets import connect_user, wait_for_message
 from tests.mail.mailbox import Mailbox
-from tests.processes import ApiProcess, find_free_port, run_api, run_celery, run_redis, wait_until
+from tests.processes import (
+    START_TIMEOUT_SECONDS,
+    ApiProcess,
+    find_free_port,
+    run_api,
+    run_celery,
+    run_redis,
+    wait_until,
+)
 from trenchline.database import open_transaction
 from trenchline.files.models import File
 from trenchline.mail.models import PendingMail
@@ -90,7 +98,7 @@ def test_mail_requested_during_outage_is_sent(
         run_celery(*WORKER_ARGUMENTS, REDIS_URL=redis_url, **smtp),
         run_celery("beat", "--schedule", str(tmp_path / "schedule"), REDIS_URL=redis_url),
     ):
-        wait_until(lambda: mailbox.get_messages(email))
+        wait_until(lambda: mailbox.get_messages(email), START_TIMEOUT_SECONDS)
 
     assert len(mailbox.get_messages(email)) == 1
 
@@ -99,8 +107,10 @@ def test_thumbnail_job_lost_during_outage_is_requeued(
     client: Client, redis_port: int, redis_url: str
 ) -> None:
     manager = create_user()
-    with run_api(REDIS_URL=redis_url) as api, Client(base_url=api.url) as client:
-        upload = Upload(client, manager, create_project(manager), create_image("PNG"), name="a.png")
+    with run_api(REDIS_URL=redis_url) as api, Client(base_url=api.url) as uploader:
+        upload = Upload(
+            uploader, manager, create_project(manager), create_image("PNG"), name="a.png"
+        )
         upload.send_all().raise_for_status()
     with open_transaction() as session:
         earlier_time = File.updated_at - timedelta(hours=1)
