@@ -17,7 +17,8 @@ import {
   StackHeader,
   Text,
 } from '@/components/ui';
-import type { ExportKind } from '@/domain/entities';
+import { listRecentExportJobs } from '@/db/queries/exportJobs';
+import type { ExportJob } from '@/db/types';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useExportJobs } from '@/hooks/useExportJobs';
 import { useDevice, useUserServices } from '@/hooks/useServices';
@@ -28,30 +29,35 @@ import { CrsSheet, type SelectedCrs } from './CrsPicker';
 const GIS_KINDS = ['geopackage', 'shapefile', 'geojson'] as const;
 const WGS84: SelectedCrs = { code: 'EPSG:4326', name: 'WGS 84' };
 
+type ExportFormat = Pick<ExportJob, 'kind' | 'crs'>;
+
+function hasUnfinishedJob(jobs: ExportJob[], { kind, crs }: ExportFormat): boolean {
+  return jobs.some(
+    (job) => job.kind === kind && job.crs === crs && ['queued', 'running'].includes(job.state),
+  );
+}
+
 export function GisExportScreen() {
   const { t, i18n } = useTranslation();
   const { locale } = useDevice();
-  const { writer } = useUserServices();
+  const { db, userId, writer } = useUserServices();
   const { projectId } = useCurrentProject();
   const { data: jobs = [] } = useExportJobs(projectId, GIS_KINDS);
   const [kind, setKind] = useState<(typeof GIS_KINDS)[number]>('geopackage');
   const [crs, setCrs] = useState(WGS84);
   const [isChoosingCrs, setIsChoosingCrs] = useState(false);
   const requestExport = useMutation({
-    mutationFn: async (format: { kind: ExportKind; crs: string | null }) =>
+    async mutationFn(format: ExportFormat) {
+      // A second tap can arrive before `jobs` includes the first one's request.
+      if (hasUnfinishedJob(listRecentExportJobs(db, projectId, userId, GIS_KINDS), format)) return;
       writer.create('export', projectId, {
         ...format,
         language: resolveLanguage(i18n.language),
         timeZone: locale.getTimeZone(),
-      }),
+      });
+    },
     onError: showErrorToast,
   });
-  const isRequested = jobs.some(
-    (job) =>
-      job.kind === kind &&
-      job.crs === crs.code &&
-      (job.state === 'queued' || job.state === 'running'),
-  );
 
   return (
     <Screen
@@ -59,7 +65,7 @@ export function GisExportScreen() {
         <Button
           icon="share-outline"
           label={t('gis.export.submit')}
-          disabled={isRequested || requestExport.isPending}
+          disabled={hasUnfinishedJob(jobs, { kind, crs: crs.code })}
           onPress={() => requestExport.mutate({ kind, crs: crs.code })}
         />
       }

@@ -13,7 +13,7 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
     <View className="flex-row">
       {figures.map(({ label, value, color }, index) => (
         <View key={label} className={`flex-1 ${index > 0 ? 'border-l border-border pl-3.5' : ''}`}>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
             {label}
           </Text>
           <Text

@@ -77,6 +77,13 @@ export interface ListRowProps {
   flush?: boolean;
 }
 
+/** An address or file name is shortened in the middle instead of being split across lines. */
+function getTruncationProps(text: string, maxLineCount: number) {
+  return text.includes(' ')
+    ? { numberOfLines: maxLineCount }
+    : ({ numberOfLines: 1, ellipsizeMode: 'middle' } as const);
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -91,8 +98,6 @@ export function ListRow({
   flush = false,
 }: ListRowProps) {
   const hasChevron = onPress !== undefined && !destructive && !action;
-  // An address or file name is shortened in the middle instead of being split across lines.
-  const isTitleBreakable = title.includes(' ');
   const contentClassName = 'min-h-16 flex-1 flex-row items-center gap-3 py-2.5';
   const content = (
     <>
@@ -101,13 +106,12 @@ export function ListRow({
         <Text
           weight="semibold"
           color={destructive ? 'danger' : 'ink'}
-          numberOfLines={isTitleBreakable ? 2 : 1}
-          ellipsizeMode={isTitleBreakable ? 'tail' : 'middle'}
+          {...getTruncationProps(title, 2)}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={3}>
+          <Text variant="caption" color={subtitleColor} {...getTruncationProps(subtitle, 3)}>
             {subtitle}
           </Text>
         ) : null}

@@ -24,7 +24,8 @@ interface FeaturePanelProps {
   onClose(): void;
 }
 
-function FeatureHeading({ details, onEditShape, onClose }: FeaturePanelProps) {
+function FeatureHeading(props: FeaturePanelProps & { isExpanded: boolean }) {
+  const { details, isExpanded, onEditShape, onClose } = props;
   const { t } = useTranslation();
   const { feature, asBuilt, units } = details;
   const { canManage } = usePermissions(feature.projectId);
@@ -34,9 +35,14 @@ function FeatureHeading({ details, onEditShape, onClose }: FeaturePanelProps) {
       <View className="pt-1">
         <IconTile icon={getFeatureIcon(feature)} tone={statusTones[feature.status]} size={48} />
       </View>
-      <View className="flex-1 gap-0.5">
+      <View className="min-w-0 flex-1 gap-0.5">
         <View className="flex-row items-start">
-          <Text role="heading" variant="heading" numberOfLines={2} className="flex-1 py-px">
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={isExpanded ? 6 : 2}
+            className="min-w-0 flex-1 py-px"
+          >
             {feature.name}
           </Text>
           <View className="-my-2.5 -mr-2.5 flex-row">
@@ -92,7 +98,7 @@ export function FeaturePanel(props: FeaturePanelProps) {
         onResponderRelease={({ nativeEvent }) => endSwipe(nativeEvent.pageY - swipeStartY.current)}
       >
         <SheetHandle />
-        <FeatureHeading {...props} />
+        <FeatureHeading {...props} isExpanded={isExpanded} />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
