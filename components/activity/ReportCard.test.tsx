@@ -13,13 +13,13 @@ import { ReportCard } from './ReportCard';
 
 type Context = Awaited<ReturnType<typeof createTaskContext>>;
 
-/** Files a report with one photo and renders its card after one sync. */
-async function renderFiledReport(context: Context) {
+/** Files a report that announces `photoCount` photos and has one, and renders its card after one sync. */
+async function renderFiledReport(context: Context, photoCount = 1) {
   const { device, user, projectId, taskId } = context;
   const photo = await storePhoto(user.fileStore, projectId, await createPhotoSource(device.files));
-  const fieldReportId = user.writer.create('fieldReport', projectId, { taskId, photoCount: 1 });
+  const fieldReportId = user.writer.create('fieldReport', projectId, { taskId, photoCount });
   createPhotoDocument(user.writer, projectId, photo, { fieldReportId });
-  await user.sync.syncNow();
+  await user.sync.syncWithFiles();
   const cards = listReportDetails(user.db, undefined, 1).map((details) => (
     <ReportCard key={details.report.id} details={details} />
   ));
@@ -34,6 +34,15 @@ test('counts the photos that are still uploading', async () => {
 
   expect(await screen.findByText('Uploading')).toBeOnTheScreen();
   expect(screen.getByText('1 photo has not arrived yet')).toBeOnTheScreen();
+});
+
+test('does not call a report synced while one of its photos is missing', async () => {
+  const context = await createTaskContext('field');
+
+  await renderFiledReport(context, 2);
+
+  expect(await screen.findByText(/1 photo is missing/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Synced|Uploading/)).not.toBeOnTheScreen();
 });
 
 test('leads from a failed report to the reason', async () => {

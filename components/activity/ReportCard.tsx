@@ -99,6 +99,8 @@ export function ReportCard({ details, showsSubject, actions, className = '' }: R
   const { lat, accuracyM } = report;
   const uploadingPhotoCount = photos.filter((photo) => !photo.isUploaded).length;
   const missingPhotoCount = report.photoCount - photos.length;
+  // The row may reach the server before its photos' rows do.
+  const isIncomplete = syncState === 'synced' && missingPhotoCount > 0;
 
   return (
     <Card testID="report-card" className={`gap-2.5 p-3.5 ${className}`}>
@@ -110,7 +112,7 @@ export function ReportCard({ details, showsSubject, actions, className = '' }: R
           lat === null && t('activity.report.noPosition'),
           accuracyM !== null && !isLowAccuracy(accuracyM) && `±${formatLength(accuracyM, 0)}`,
         ]}
-        trailing={<SyncStatePill state={syncState} />}
+        trailing={!isIncomplete && <SyncStatePill state={syncState} />}
       />
       <ReportValues report={report} />
       <AsBuiltValues report={report} />
