@@ -71,6 +71,8 @@ class ApiProcess(ServerProcess):
         options = f"--port {self.port} --workers {worker_count} --log-level warning"
         # On a busy machine, Uvicorn would otherwise restart workers that are still importing.
         options += f" --timeout-worker-healthcheck {START_TIMEOUT_SECONDS}"
+        # Longer than the clients' keep-alive, so that no request meets a closing connection.
+        options += " --timeout-keep-alive 75"
         command = [sys.executable, "-m", "uvicorn", "trenchline.main:app", *options.split()]
         super().__init__(command, environment, lambda: _is_listening(self.port))
 
