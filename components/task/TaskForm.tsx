@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LinkField } from '@/components/links/LinkField';
+import { SegmentedControl } from '@/components/report/SegmentedControl';
 import {
   Banner,
   Button,
-  ChipField,
   DateField,
+  Field,
   FormScreen,
   goBack,
   NumberField,
@@ -142,11 +143,22 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
         name="description"
         label={t('task.form.description')}
       />
-      <ChipField
+      <Controller
         control={control}
         name="status"
-        label={t('task.form.status')}
-        options={TASK_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
+        render={({ field }) => (
+          <Field label={t('task.form.status')}>
+            <SegmentedControl
+              label={t('task.form.status')}
+              options={TASK_STATUSES.map((value) => ({
+                value,
+                label: t(`common.status.${value}`),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
       />
       <View className="flex-row gap-2.5">
         {!isDone && (
