@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FeatureFormSheet } from '@/components/map/feature/FeatureFormSheet';
 import { findRow } from '@/db/rows';
 import { createRowFactory, getRoutePosition } from '@/dev/testing/evaluationFixtures';
+import { pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import { i18n } from '@/i18n';
 
@@ -58,8 +59,7 @@ describe('marking a route documented', () => {
     await fireEvent.press(
       await screen.findByRole('radio', { name: t('common.status.documented') }),
     );
-    // The press stays pending while the question is open.
-    void fireEvent.press(screen.getByRole('button', { name: t('common.save') }));
+    await pressButton(t('common.save'));
     return onSubmit;
   }
 
