@@ -93,7 +93,8 @@ const layerRules = LAYERS.map((layer, index) =>
 module.exports = defineConfig([
   globalIgnores([
     'server',
-    'dist',
+    '**/dist',
+    'dev/public',
     'ios',
     'android',
     '.data',
