@@ -15,15 +15,13 @@ function getSequenceAfterSwap(orders: number[], index: number): string {
     .join('');
 }
 
-test.each([
-  [[1, 2, 3, 4, 5]],
-  [[0, 0, 0, 0, 0]],
-  [[1, 2, 2, 2, 3]],
-  [[0, 0, 5, 5, 9]],
-])('swaps only the chosen pair of %j', (orders) => {
-  const sequences = [0, 1, 2, 3].map((index) => getSequenceAfterSwap(orders, index));
-  expect(sequences).toEqual(['bacde', 'acbde', 'abdce', 'abced']);
-});
+test.each([[[1, 2, 3, 4, 5]], [[0, 0, 0, 0, 0]], [[1, 2, 2, 2, 3]], [[0, 0, 5, 5, 9]]])(
+  'swaps only the chosen pair of %j',
+  (orders) => {
+    const sequences = [0, 1, 2, 3].map((index) => getSequenceAfterSwap(orders, index));
+    expect(sequences).toEqual(['bacde', 'acbde', 'abdce', 'abced']);
+  },
+);
 
 test('changes two rows when all orders differ', () => {
   expect(swapWithNext(createRows([1, 2, 3, 4]), 2)).toEqual([

@@ -56,7 +56,10 @@ describe('EditProjectScreen', () => {
     await pressButton('Save changes');
 
     await waitFor(() => expect(router.back).toHaveBeenCalled());
-    expect(findProject(user.db, projectId)).toMatchObject({ name: 'Pipe Lane east', description: 'Phase 2' });
+    expect(findProject(user.db, projectId)).toMatchObject({
+      name: 'Pipe Lane east',
+      description: 'Phase 2',
+    });
   });
 
   test('rejects an end date before the start date', async () => {

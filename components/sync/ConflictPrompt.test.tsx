@@ -11,8 +11,13 @@ import { ConflictPrompt } from './ConflictPrompt';
 async function renderCollision(mine: UpdatePayload<'task'>, theirs: UpdatePayload<'task'> | null) {
   const context = await createScreenContext();
   const { server, colleague, projectId, user, device } = context;
-  const workPackageId = server.rows.create(colleague, 'workPackage', projectId, { name: 'North' }).id;
-  const taskId = server.rows.create(colleague, 'task', projectId, { workPackageId, title: 'Dig' }).id;
+  const workPackageId = server.rows.create(colleague, 'workPackage', projectId, {
+    name: 'North',
+  }).id;
+  const taskId = server.rows.create(colleague, 'task', projectId, {
+    workPackageId,
+    title: 'Dig',
+  }).id;
   await user.sync.syncNow();
   device.controls.setNetwork('none');
   user.writer.update('task', taskId, mine);
@@ -33,7 +38,10 @@ test('shows both values and who made the other change', async () => {
 });
 
 test('shows statuses and dates in the user’s words', async () => {
-  await renderCollision({ status: 'in_progress', dueDate: '2027-02-01' }, { status: 'blocked', dueDate: '2027-03-01' });
+  await renderCollision(
+    { status: 'in_progress', dueDate: '2027-02-01' },
+    { status: 'blocked', dueDate: '2027-03-01' },
+  );
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
   expect(await screen.findByText('1 Mar 2027')).toBeOnTheScreen();

@@ -18,9 +18,11 @@ async function setUpTask() {
     returnReport: (id: string) =>
       user.writer.update('fieldReport', id, { reviewState: 'returned', reviewNote: 'Measure' }),
     listKinds: (entity: 'task' | 'feature' = 'task') =>
-      getActivityPage(user.db, { entity, id: entity === 'task' ? taskId : featureId }, 20).items.map(
-        ({ kind }) => kind,
-      ),
+      getActivityPage(
+        user.db,
+        { entity, id: entity === 'task' ? taskId : featureId },
+        20,
+      ).items.map(({ kind }) => kind),
   };
 }
 
