@@ -9,15 +9,22 @@ export interface Credentials {
   password: string;
 }
 
+/** The dev entry point installs its API asynchronously, possibly after the load event. */
+async function waitForPreviewApi(page: Page): Promise<void> {
+  await page.waitForFunction(() => 'trenchlinePreview' in window);
+}
+
 /** Starts the app at `route`, as a cold start or a deep link does. */
 export async function launchApp(page: Page, route = '/'): Promise<void> {
   await page.goto(getEnvironment().previewUrl + route);
+  await waitForPreviewApi(page);
 }
 
 /** Ends the app and starts it again, at `route` or on the screen it showed. */
 export async function restartApp(page: Page, route?: string): Promise<void> {
   await page.evaluate(() => window.trenchlinePreview.flush());
   await (route ? launchApp(page, route) : page.reload());
+  await waitForPreviewApi(page);
 }
 
 /** Sets the phone's network, permissions, position or sensors. */
