@@ -71,7 +71,9 @@ textarea:focus {
   display: block;
   border: 0;
   background: #f5f7fa;
-  clip-path: inset(0 round 36px);
+  border-radius: 36px;
+  /* An opaque mask makes Chromium blend the system bars before it rounds the corners. */
+  mask: linear-gradient(black, black);
 }
 
 .shell aside {
