@@ -14,15 +14,6 @@ import type { Database } from '@/db/types';
 import { useLocalQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
 
-/** The data is null without `featureId`, and after the feature was deleted. */
-export function useFeature(featureId: string | null | undefined) {
-  return useLocalQuery({
-    queryKey: ['mapFeature', featureId],
-    tables: ['features'],
-    queryFn: (db) => (featureId ? findFeature(db, featureId) : null),
-  });
-}
-
 export function useFeatureSearch(projectId: string, text: string, limit = 100) {
   return useLocalQuery({
     queryKey: ['featureNameSearch', projectId, text, limit],
