@@ -1,5 +1,6 @@
 import { waitForMailLink } from '@/dev/demo/accounts';
 
+import { pressButton } from './support/controls';
 import { getEnvironment } from './support/environment';
 import { createAccountDetails, expect, test } from './support/fixtures';
 import { launchApp, restartApp, setPhone, signIn } from './support/phone';
@@ -13,22 +14,22 @@ test('an invited person signs in by link, and later with the password they chose
   const managerPage = await openPhone(team.manager);
   await managerPage.getByRole('button', { name: 'Project menu' }).click();
   await managerPage.getByRole('button', { name: 'Members' }).click();
-  await managerPage.getByRole('button', { name: 'Invite a member' }).click();
+  await pressButton(managerPage, 'Invite a member');
   await managerPage.getByRole('textbox', { name: 'Email' }).fill(` ${invitee.email.toUpperCase()}`);
-  await managerPage.getByRole('button', { name: 'Send invitation' }).click();
+  await pressButton(managerPage, 'Send invitation');
   const link = await waitForMailLink(getEnvironment(), invitee.email);
 
   const page = await openPhone();
   await launchApp(page, `/magic-link${link.search}`);
   await page.getByRole('textbox', { name: 'Your name' }).fill(invitee.displayName);
   await page.getByLabel('New password').fill(invitee.password);
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await expect(page.getByRole('button', { name: project.name })).toBeVisible();
   await expect(managerPage.getByRole('button', { name: invitee.displayName })).toBeVisible();
 
   await page.getByRole('button', { name: 'Sync & settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('alertdialog'), 'Sign out');
   await signIn(page, invitee);
   await expect(page.getByRole('button', { name: project.name })).toBeVisible();
 });

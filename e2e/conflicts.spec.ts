@@ -1,8 +1,10 @@
 import type { Account } from '@/dev/demo/apiClient';
 import { i18n } from '@/i18n';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openProject, setPhone } from './support/phone';
+import { pullRows } from './support/server';
 import { createTasks, editTask, promoteViewer } from './support/taskEdits';
 
 test('acceptance 8: the second of two offline edits of a task title opens the conflict dialog', async ({
@@ -23,8 +25,8 @@ test('acceptance 8: the second of two offline edits of a task title opens the co
   }
 
   async function getServerTitle() {
-    const { data } = await team.manager.http.get(`/projects/${project.id}/sync?since=0`);
-    return data.changes.tasks[0].title;
+    const { tasks } = await pullRows(team.manager, project.id);
+    return tasks[0].title;
   }
 
   const firstPage = await editTitleOffline(colleague, 'Cross at no. 12');
@@ -38,7 +40,7 @@ test('acceptance 8: the second of two offline edits of a task title opens the co
   await expect(dialog.getByText('Cross at no. 12', { exact: true })).toBeVisible();
   await expect(dialog).toContainText(colleague.displayName);
 
-  await dialog.getByRole('button', { name: 'Keep mine' }).click();
+  await pressButton(dialog, 'Keep mine');
   await expect(firstPage.getByRole('heading', { name: 'Cross by drilling' })).toBeVisible();
   await expect(dialog).toBeHidden();
 });

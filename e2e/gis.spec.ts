@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createRow } from '@/dev/demo/apiClient';
 import { TOWN_CENTER } from '@/dev/town/streetGrid';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openProject, restartApp, setPhone } from './support/phone';
 import {
@@ -13,10 +14,7 @@ import {
   createGeoJsonPlan,
   type PlanFile,
 } from './support/plans';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
+import { pullRows } from './support/server';
 
 async function openOptions(page: Page, plan: PlanFile) {
   await choosePlan(page, 'Choose a file', plan);
@@ -58,8 +56,8 @@ test('a revised plan updates its features instead of adding them again', async (
   await page.getByLabel('Revised plan: match by column').selectOption('code');
   await applyImport(page);
 
-  const { data } = await team.manager.http.get(`/projects/${project.id}/sync?since=0`);
-  expect(data.changes.features).toHaveLength(3);
+  const { features } = await pullRows(team.manager, project.id);
+  expect(features).toHaveLength(3);
 });
 
 test('undoing an import empties the map again', async ({ openPhone, team, project }) => {
@@ -69,7 +67,7 @@ test('undoing an import empties the map again', async ({ openPhone, team, projec
   await applyImport(page);
 
   await pressButton(page, 'Undo import');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Undo import' }).click();
+  await pressButton(page.getByRole('alertdialog'), 'Undo import');
   await expect(page.getByText('Import undone')).toBeVisible();
   await pressButton(page, 'Show the map');
 
@@ -106,7 +104,7 @@ test('a GIS export requested offline is built once the network returns', async (
   await openProject(page, project, 'gis-export');
   await setPhone(page, { network: 'none' });
   await page.getByRole('radio', { name: 'GeoJSON' }).click();
-  await pressButton(page, /^Export$/);
+  await pressButton(page, 'Export');
 
   await setPhone(page, { network: 'wifi' });
   const download = page.waitForEvent('download');

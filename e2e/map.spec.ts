@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createRow, createRows, type Account } from '@/dev/demo/apiClient';
+import { createRow, createRows } from '@/dev/demo/apiClient';
 import {
   createLine,
   createNetwork,
@@ -10,9 +10,11 @@ import {
 import { measureWithPyproj } from '@/dev/testing/pyproj';
 import { MAX_OVERLAY_COUNT } from '@/domain/map/overlays';
 
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { drawRoute, getCamera, getPagePoint, tapMap, waitForStreetLevel } from './support/map';
 import { openProject, restartApp, setPhone } from './support/phone';
+import { pullRows } from './support/server';
 
 const CORNERS = [
   getOffsetPosition(-90, 60),
@@ -20,15 +22,6 @@ const CORNERS = [
   getOffsetPosition(60, -20),
 ];
 const STREET = { kind: 'route', name: 'Birkenweg', geometry: createLine([-40, 0], [40, 0]) };
-
-async function pullRows(account: Account, projectId: string, collection: string) {
-  const { data } = await account.http.get(`/projects/${projectId}/sync?since=0`);
-  return data.changes[collection] ?? [];
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** The number of colours on the basemap: the grid has only a few, a street map has many. */
 function countBasemapColors(page: Page): Promise<number> {
@@ -59,10 +52,10 @@ test('acceptance 2: a route of three points is saved with its length', async ({
     .innerText();
   expect(Math.abs(parseFloat(shownLength) / expectedLengthM - 1)).toBeLessThan(0.01);
   await expect
-    .poll(() => pullRows(team.manager, project.id, 'features'))
-    .toMatchObject([
-      { name: 'Birkenweg west', lengthM: expect.closeTo(parseFloat(shownLength), 0) },
-    ]);
+    .poll(() => pullRows(team.manager, project.id))
+    .toMatchObject({
+      features: [{ name: 'Birkenweg west', lengthM: expect.closeTo(parseFloat(shownLength), 0) }],
+    });
 });
 
 test('acceptance 3: an area of two points cannot be finished', async ({
@@ -73,7 +66,7 @@ test('acceptance 3: an area of two points cannot be finished', async ({
   const page = await openPhone(team.manager);
   await openProject(page, project);
   await waitForStreetLevel(page);
-  await getButton(page, 'Draw').click();
+  await pressButton(page, 'Draw');
   await page.getByRole('radio', { name: 'Area' }).click();
 
   await tapMap(page, ...CORNERS.slice(0, 2));
@@ -87,7 +80,7 @@ test('an unfinished drawing survives a restart', async ({ team, project, openPho
   const page = await openPhone(team.manager);
   await openProject(page, project);
   await waitForStreetLevel(page);
-  await getButton(page, 'Draw').click();
+  await pressButton(page, 'Draw');
   await tapMap(page, ...CORNERS);
   await expect(page.getByText('3 points')).toBeVisible();
 
@@ -101,19 +94,19 @@ test('a dragged vertex changes the length on the server', async ({ team, project
   const featureId = await createRow(team.manager, project.id, 'feature', STREET);
   const page = await openPhone(team.manager);
   await openProject(page, project, `map?featureId=${featureId}`);
-  await getButton(page, 'Edit feature').click();
-  await getButton(page, 'Edit shape').click();
+  await pressButton(page, 'Edit feature');
+  await pressButton(page, 'Edit shape');
   await expect(getButton(page, 'Finish')).toBeVisible();
 
   await page.mouse.move(...(await getPagePoint(page, getOffsetPosition(40, 0))));
   await page.mouse.down();
   await page.mouse.move(...(await getPagePoint(page, getOffsetPosition(10, 0))));
   await page.mouse.up();
-  await getButton(page, 'Finish').click();
+  await pressButton(page, 'Finish');
 
   await expect
-    .poll(() => pullRows(team.manager, project.id, 'features'))
-    .toMatchObject([{ lengthM: expect.closeTo(50, 0) }]);
+    .poll(() => pullRows(team.manager, project.id))
+    .toMatchObject({ features: [{ lengthM: expect.closeTo(50, 0) }] });
 });
 
 test('a unit status set offline reaches the server', async ({ team, project, openPhone }) => {
@@ -128,13 +121,13 @@ test('a unit status set offline reaches the server', async ({ team, project, ope
 
   await page.getByText('0 of 1 connected').click();
   await page.getByText('Flat 3').click();
-  await getButton(page, 'Outlet installed').click();
+  await pressButton(page, 'Outlet installed');
   await expect(page.getByRole('dialog').getByText('1 of 1 connected')).toBeVisible();
   await setPhone(page, { network: 'wifi' });
 
   await expect
-    .poll(() => pullRows(team.manager, project.id, 'units'))
-    .toMatchObject([{ status: 'outlet_installed' }]);
+    .poll(() => pullRows(team.manager, project.id))
+    .toMatchObject({ units: [{ status: 'outlet_installed' }] });
 });
 
 test('a downloaded area replaces the grey grid offline', async ({ team, project, openPhone }) => {
@@ -148,11 +141,11 @@ test('a downloaded area replaces the grey grid offline', async ({ team, project,
   const gridColorCount = await countBasemapColors(page);
 
   await setPhone(page, { network: 'wifi' });
-  await getButton(page, 'Layers and legend').click();
-  await page.getByRole('button', { name: /^Offline maps/ }).click();
-  await getButton(page, 'Choose an area').click();
+  await pressButton(page, 'Layers and legend');
+  await pressButton(page, /^Offline maps/);
+  await pressButton(page, 'Choose an area');
   await expect(page.getByText(/^About \d/)).toBeVisible();
-  await getButton(page, 'Download').click();
+  await pressButton(page, 'Download');
   await expect(page.getByText(/^Ready/)).toBeVisible({ timeout: 60_000 });
   await setPhone(page, { network: 'none' });
   await restartApp(page, `/projects/${project.id}/map`);

@@ -1,5 +1,6 @@
 import { createManagerAccount } from '@/dev/demo/accounts';
 
+import { pressButton } from './support/controls';
 import { getEnvironment } from './support/environment';
 import { createAccountDetails, expect, test } from './support/fixtures';
 import { restartApp, setPhone } from './support/phone';
@@ -11,10 +12,10 @@ test('acceptance 1: a new manager sees the empty state and creates a project at 
   const page = await openPhone(manager);
   await expect(page.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
 
-  await page.getByRole('button', { name: 'New project' }).click();
+  await pressButton(page, 'New project');
   await page.getByRole('textbox', { name: 'Name' }).fill('Pipe Lane');
   await page.getByLabel('Sector').selectOption({ label: 'Water' });
-  await page.getByRole('button', { name: 'Create project' }).click();
+  await pressButton(page, 'Create project');
 
   const card = page.getByRole('button', { name: /Pipe Lane/ });
   await expect(card.getByText('0%', { exact: true })).toBeVisible();
@@ -47,12 +48,12 @@ test('an edited project form asks before closing and can still delete the projec
   await page.getByRole('button', { name: 'Project menu' }).click();
   await page.getByRole('button', { name: 'Edit project' }).click();
   await page.getByRole('textbox', { name: 'Description' }).fill('Cancelled by the client');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
 
-  await page.getByRole('button', { name: 'Delete project' }).click();
+  await pressButton(page, 'Delete project');
   await page.getByRole('textbox', { name: /name to confirm/ }).fill(project.name);
-  await page.getByRole('button', { name: 'Delete for everyone' }).click();
+  await pressButton(page, 'Delete for everyone');
 
   await expect(page.getByRole('heading', { name: 'No projects yet' })).toBeVisible();
   await expect.poll(async () => (await team.manager.http.get('/projects')).data).toEqual([]);
@@ -71,11 +72,11 @@ test('an edited project form leaves on Discard and on Save', async ({
   }
 
   await typeProjectName('Discarded name');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
   await expect(page.getByRole('button', { name: project.name })).toBeVisible();
 
   await typeProjectName('Saved name');
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await pressButton(page, 'Save changes');
   await expect(page.getByRole('button', { name: 'Saved name' })).toBeVisible();
 });

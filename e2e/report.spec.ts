@@ -6,9 +6,11 @@ import type { Document, FieldReport } from '@/db/types';
 import type { Account } from '@/dev/demo/apiClient';
 import { createTrenchPhoto } from '@/dev/demo/files';
 
+import { pressButton } from './support/controls';
 import { test as base, expect } from './support/fixtures';
 import { openProject, restartApp, setPhone } from './support/phone';
 import { addLibraryPhotos } from './support/reports';
+import { pullRows } from './support/server';
 import { createRouteTask } from './support/work';
 
 const NOTE = 'Reached the cabinet. Sand bed laid.';
@@ -19,10 +21,6 @@ const test = base.extend<{ taskId: string }>({
     await provide((await createRouteTask(team, project.id)).taskId);
   },
 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openReportFromTabBar(page: Page) {
   await pressButton(page, 'Capture');
@@ -35,13 +33,11 @@ async function openReportFromTabBar(page: Page) {
 }
 
 /** Waits until the server has one report and all of its photos. */
-async function waitForReport({ http }: Account, projectId: string) {
+async function waitForReport(account: Account, projectId: string) {
   let fieldReports: FieldReport[] = [];
   let documents: Document[] = [];
   await expect(async () => {
-    ({ fieldReports = [], documents = [] } = (
-      await http.get(`/projects/${projectId}/sync?since=0`)
-    ).data.changes);
+    ({ fieldReports = [], documents = [] } = await pullRows(account, projectId));
     expect(fieldReports).toHaveLength(1);
     expect(documents.filter(({ isUploaded }) => isUploaded)).toHaveLength(
       fieldReports[0]!.photoCount,
@@ -50,7 +46,7 @@ async function waitForReport({ http }: Account, projectId: string) {
 
   const photos = documents.toSorted((a, b) => a.sortOrder - b.sortOrder);
   const downloads = photos.map(({ fileRef }) =>
-    http.get<Buffer>(`/files/${fileRef}`, { responseType: 'arraybuffer' }),
+    account.http.get<Buffer>(`/files/${fileRef}`, { responseType: 'arraybuffer' }),
   );
   const photoBytes = (await Promise.all(downloads)).map(({ data }) => data);
   return { report: fieldReports[0]!, photos, photoBytes };
@@ -141,7 +137,7 @@ test('a draft survives the app being killed while the camera is open', async ({
   await openReportFromTabBar(page);
   await page.getByLabel('Note').fill(NOTE);
   await page.getByLabel('Built so far').fill('1,5');
-  await page.getByRole('button', { name: /As-built details/ }).click();
+  await pressButton(page, /As-built details/);
   await page.getByLabel('Depth', { exact: true }).fill('1.5');
   await pressButton(page, 'Camera');
   await pressButton(page, 'Take photo');

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 
@@ -8,6 +7,7 @@ import { createTrenchPhoto } from '@/dev/demo/files';
 import { TOWN_CENTER } from '@/dev/town/streetGrid';
 import { getDestination } from '@/domain/geometry/geodesy';
 
+import { openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openProject, setPhone } from './support/phone';
 
@@ -56,10 +56,6 @@ async function createBuiltRoute(manager: Account, projectId: string) {
   }
 }
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
-
 test.beforeEach(({ team, project }) => createBuiltRoute(team.manager, project.id));
 
 test('acceptance 10: an exported PDF appears in Documents/Reports and opens', async ({
@@ -72,14 +68,14 @@ test('acceptance 10: an exported PDF appears in Documents/Reports and opens', as
   await expect(page.getByRole('button', { name: /^Progress: 100%/ })).toBeVisible();
 
   await pressButton(page, 'Export');
-  await pressButton(page, 'PDF report');
+  await pressButton(page, /^PDF report/);
   await expect(page.getByText('in Documents › Reports')).toBeVisible({
     timeout: EXPORT_TIMEOUT_MS,
   });
 
   await pressButton(page, 'Close');
-  await page.getByRole('tab', { name: 'Documents' }).click();
-  await page.getByRole('button', { name: /^Reports 1 file/ }).click();
+  await openTab(page, 'Documents');
+  await pressButton(page, /^Reports 1 file/);
   await pressButton(page, /^Report Fibre Südstadt .*\.pdf/);
   await expect(page.getByTestId('pdf-page').first()).toBeVisible();
 });
@@ -94,7 +90,7 @@ test('a ZIP requested offline is built once the phone is online', async ({
   await expect(page.getByRole('button', { name: /^Progress: 100%/ })).toBeVisible();
   await setPhone(page, { network: 'none' });
   await pressButton(page, 'Export');
-  await pressButton(page, 'ZIP with all evidence');
+  await pressButton(page, /^ZIP with all evidence/);
   await expect(page.getByText('It starts when you have a signal')).toBeVisible({
     timeout: EXPORT_TIMEOUT_MS,
   });
@@ -115,9 +111,9 @@ test('a past period shows the state on its last day', async ({ openPhone, team, 
   await openProject(page, project, 'reports');
 
   await page.getByRole('radio', { name: 'Custom' }).click();
-  await pressButton(page, 'Last day');
+  await pressButton(page, /^Last day/);
   await page.getByTestId('date-picker').fill(getDateInDays(-4));
-  await pressButton(page, /^Done$/);
+  await pressButton(page, 'Done');
   await pressButton(page, 'Show this period');
 
   await expect(page.getByRole('button', { name: /^Progress: 50%/ })).toBeVisible();
@@ -133,7 +129,7 @@ test('a route that lacks evidence opens on the map with its gap', async ({
   const page = await openPhone(team.viewer);
   await openProject(page, project, 'reports');
 
-  await pressButton(page, 'Birkenweg');
+  await pressButton(page, /Birkenweg/);
 
   await expect(page.getByRole('region', { name: 'Birkenweg' })).toContainText(/Gap at 45–155\sm/);
 });

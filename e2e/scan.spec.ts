@@ -5,23 +5,23 @@ import { createRow } from '@/dev/demo/apiClient';
 import { createTrenchScan } from '@/dev/demo/scans';
 import { i18n } from '@/i18n';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openProject, restartApp, setPhone } from './support/phone';
 import {
   measureTrenchDepth,
-  pressButton,
-  pullRows,
   SECTION_TIMEOUT_MS,
   takePhotos,
   waitForProgress,
 } from './support/scan';
+import { pullRows } from './support/server';
 
 const t = i18n.getFixedT('en');
 const TRENCH_DEPTH_TEXT = /^0\.(59|60|61)\sm$/;
 
 async function openScan(page: Page) {
   await pressButton(page, 'Capture');
-  await page.getByRole('button', { name: /^3D scan/ }).click();
+  await pressButton(page, /^3D scan/);
 }
 
 test('acceptance 7: an unsupported device is offered a photo series', async ({
@@ -62,7 +62,7 @@ test('a scan taken offline reaches the server with its link and depth', async ({
   await expect(page.getByText(TRENCH_DEPTH_TEXT)).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Trench at cabinet 4');
   await pressButton(page, 'Linked to');
-  await page.getByRole('button', { name: /^Cabinet 4/ }).click();
+  await pressButton(page, /^Cabinet 4/);
   await pressButton(page, 'Save and continue');
   await expect(page.getByRole('heading', { name: 'Section 2' })).toBeVisible();
   await setPhone(page, { network: 'wifi' });

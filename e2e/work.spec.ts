@@ -4,28 +4,21 @@ import { createDocument, createRow, createRows } from '@/dev/demo/apiClient';
 import { createTrenchPhoto } from '@/dev/demo/files';
 import { createPoint, getOffsetPosition } from '@/dev/testing/mapFeatures';
 
+import { getButton, openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { drawRoute } from './support/map';
 import { openProject, setPhone } from './support/phone';
 import { addLibraryPhotos } from './support/reports';
 import { createRouteTask } from './support/work';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function openWorkTab(page: Page) {
-  return page.getByRole('tab', { name: 'Work' }).click();
-}
-
 async function createPackage(page: Page, name: string) {
-  await getButton(page, 'New work package').click();
+  await pressButton(page, 'New work package');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 }
 
 async function openTaskForm(page: Page, title: string) {
-  await getButton(page, 'Add task').click();
+  await pressButton(page, 'Add task');
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
 }
 
@@ -40,11 +33,11 @@ test('acceptance 4: tasks of weight 1 at 100% and weight 3 at 0% make 25%', asyn
 
   await openTaskForm(page, 'Set cabinet');
   await page.getByRole('textbox', { name: 'Progress' }).fill('100');
-  await getButton(page, 'Create task').click();
-  await getButton(page, 'Mark as done').click();
+  await pressButton(page, 'Create task');
+  await pressButton(page, 'Mark as done');
   await openTaskForm(page, 'Splice cabinet');
   await page.getByRole('textbox', { name: 'Weight' }).fill('3');
-  await getButton(page, 'Create task').click();
+  await pressButton(page, 'Create task');
 
   const workPackage = getButton(page, /^Cabinets/);
   await expect(workPackage).toContainText('1 of 2 done');
@@ -61,9 +54,9 @@ test('acceptance 6: a viewer has no status control and can comment', async ({
   await openProject(worker, project, `tasks/${taskId}`);
   await openProject(viewer, project, 'work');
 
-  await getButton(viewer, /Lay duct bundle/).click();
+  await pressButton(viewer, /Lay duct bundle/);
   await viewer.getByLabel('Add a comment').fill('When does the road reopen?');
-  await getButton(viewer, 'Send').click();
+  await pressButton(viewer, 'Send');
 
   await expect(worker.getByText('When does the road reopen?')).toBeVisible();
   await expect(getButton(worker, /Change status/)).toBeVisible();
@@ -85,24 +78,24 @@ test('a returned report stops counting until its author corrects it', async ({
   const workPackage = getButton(author, /^Civil works/);
   await expect(workPackage).toContainText('131 m built');
 
-  await getButton(manager, /1 report to review/).click();
-  await getButton(manager, 'Return').click();
+  await pressButton(manager, /1 report to review/);
+  await pressButton(manager, 'Return');
   await manager.getByLabel('What needs correcting?').fill('Please measure again.');
-  await getButton(manager, 'Return to author').click();
+  await pressButton(manager, 'Return to author');
 
   await expect(author.getByText('Please measure again.')).toBeVisible();
   await expect(workPackage).not.toContainText('built');
 
-  await getButton(author, 'File a correction').click();
+  await pressButton(author, 'File a correction');
   await author.getByLabel('Built so far').fill('113');
-  await getButton(author, 'Save report').click();
+  await pressButton(author, 'Save report');
 
   await expect(workPackage).toContainText('113 m built');
   await expect(getButton(author, 'File a correction')).toHaveCount(0);
   await expect(manager.getByTestId('report-card')).toContainText('Correction');
 
-  await getButton(manager, 'Approve').click();
-  await getButton(author, /Lay duct bundle/).click();
+  await pressButton(manager, 'Approve');
+  await pressButton(author, /Lay duct bundle/);
 
   await expect(author.getByText('Approved by Jana Weber')).toBeVisible();
 });
@@ -124,13 +117,13 @@ test('a manager creates one task for each matching feature', async ({
   await openProject(page, project, 'work');
   await expect(getButton(page, /^Connections/)).toBeVisible();
 
-  await getButton(page, 'Add work').click();
-  await getButton(page, /Tasks from the map/).click();
+  await pressButton(page, 'Add work');
+  await pressButton(page, /Tasks from the map/);
   await page.getByRole('searchbox').fill('birken');
-  await getButton(page, 'Select all').click();
-  await getButton(page, 'Continue with 2 items').click();
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Continue with 2 items');
   await page.getByLabel('What is to be done?').fill('Connect');
-  await getButton(page, 'Create 2 tasks').click();
+  await pressButton(page, 'Create 2 tasks');
 
   await expect(page.getByText(/^Connect /)).toHaveText([
     'Connect Birkenweg 1',
@@ -143,52 +136,52 @@ test('the whole job: plan a route and its task, report offline, see the report',
   openPhone,
 }) => {
   const manager = await openPhone(team.manager);
-  await getButton(manager, 'New project').click();
+  await pressButton(manager, 'New project');
   await manager.getByRole('textbox', { name: 'Name' }).fill('Pipe Lane');
   await manager.getByLabel('Sector').selectOption({ label: 'Fibre' });
-  await getButton(manager, 'Create project').click();
-  await getButton(manager, /^Pipe Lane/).click();
+  await pressButton(manager, 'Create project');
+  await pressButton(manager, /^Pipe Lane/);
   await drawRoute(manager, [getOffsetPosition(-60, 20), getOffsetPosition(60, 20)], 'Birkenweg');
-  await getButton(manager, 'Close').click();
+  await pressButton(manager, 'Close');
 
-  await getButton(manager, 'Project menu').click();
-  await getButton(manager, /Members/).click();
+  await pressButton(manager, 'Project menu');
+  await pressButton(manager, /Members/);
   await getButton(manager, 'Invite a member').first().click();
   await manager.getByRole('textbox', { name: 'Email' }).fill(team.field.email);
-  await getButton(manager, 'Send invitation').click();
+  await pressButton(manager, 'Send invitation');
   await expect(manager.getByText(team.field.displayName, { exact: true })).toBeVisible();
-  await getButton(manager, 'Back').click();
+  await pressButton(manager, 'Back');
 
-  await openWorkTab(manager);
+  await openTab(manager, 'Work');
   await createPackage(manager, 'Civil works');
   await openTaskForm(manager, 'Lay duct');
-  await getButton(manager, /^On the map/).click();
+  await pressButton(manager, /^On the map/);
   await manager.getByRole('dialog').getByRole('button', { name: 'Birkenweg' }).click();
   await manager.getByLabel('Assignee').selectOption({ label: team.field.displayName });
-  await getButton(manager, 'Create task').click();
+  await pressButton(manager, 'Create task');
 
   const worker = await openPhone(team.field);
-  await getButton(worker, /^Pipe Lane/).click();
-  await openWorkTab(worker);
-  await getButton(worker, /^Lay duct/).click();
+  await pressButton(worker, /^Pipe Lane/);
+  await openTab(worker, 'Work');
+  await pressButton(worker, /^Lay duct/);
   await setPhone(worker, { network: 'none' });
-  await getButton(worker, 'Report').click();
+  await pressButton(worker, 'Report');
   await worker.getByLabel('Built so far').fill('45,5');
   await addLibraryPhotos(worker, [
     await createTrenchPhoto('start.jpg', 1),
     await createTrenchPhoto('end.jpg', 2),
   ]);
   await expect(getButton(worker, 'Photo 2')).toBeVisible();
-  await getButton(worker, 'Save report').click();
+  await pressButton(worker, 'Save report');
   await expect(worker.getByTestId('report-card')).toContainText('Local');
   await setPhone(worker, { network: 'cellular' });
   await expect(worker.getByTestId('report-card')).toContainText('Synced');
-  await getButton(worker, /^Birkenweg/).click();
+  await pressButton(worker, /^Birkenweg/);
   await expect(worker.getByRole('region', { name: 'Birkenweg' })).toContainText('45.5');
 
-  await getButton(manager, /1 report to review/).click();
+  await pressButton(manager, /1 report to review/);
   await expect(manager.getByTestId('report-card')).toContainText('45.5 m built');
-  await getButton(manager, 'Photo 2 of 2').click();
+  await pressButton(manager, 'Photo 2 of 2');
   const viewer = manager.getByRole('dialog', { name: 'Photo viewer' });
   await expect(viewer.getByRole('heading')).toHaveText('Photo 2 of 2');
   await expect(viewer.getByRole('button', { name: 'Share' })).toBeEnabled();
@@ -212,8 +205,8 @@ test('the photo viewer pages, and zooms by double tap and pinch', async ({
   }
   const page = await openPhone(team.viewer);
   await openProject(page, project, `tasks/${taskId}`);
-  await getButton(page, 'Photo 2 of 2').click();
-  await getButton(page, 'Previous photo').click();
+  await pressButton(page, 'Photo 2 of 2');
+  await pressButton(page, 'Previous photo');
   const image = page.getByRole('img', { name: '1.jpg' }).locator('img').last();
   const getImageWidth = async () => Math.round((await image.boundingBox())?.width ?? 0);
   await expect(image).toBeInViewport({ ratio: 1 });

@@ -4,11 +4,11 @@ import { renderTrenchWalk } from '@/dev/fakes/depth/syntheticTrench';
 import { fuseFrames } from '@/dev/testing/scanFixtures';
 import { encodeGlb } from '@/domain/scan/glb';
 
+import { getButtonByPrefix } from '../support/controls';
 import {
   addFiles,
   createLargeDrawing,
   createTextFile,
-  getButton,
   openDocumentsTab,
   openFileMenu,
 } from '../support/documents';
@@ -31,14 +31,14 @@ test('browsing documents', async ({ openPhone, demoProject, t, saveScreenshot })
   await saveScreenshot(page, 'documents-search-empty');
   await page.getByRole('searchbox').clear();
 
-  await getButton(page, t('common.folder.plans')).click();
+  await getButtonByPrefix(page, t('common.folder.plans')).click();
   await saveScreenshot(page, 'documents-plans');
   await pdfRow.last().click();
   await expect(page.getByTestId('pdf-page').first()).toBeVisible();
   await saveScreenshot(page, 'documents-pdf');
-  await getButton(page, t('common.more')).click();
+  await getButtonByPrefix(page, t('common.more')).click();
   await saveScreenshot(page, 'documents-menu');
-  await getButton(page, t('documents.edit.action')).click();
+  await getButtonByPrefix(page, t('documents.edit.action')).click();
   await expect(page.getByText(t('documents.edit.tagsHint'))).toBeVisible();
   await saveScreenshot(page, 'documents-edit');
 
@@ -47,9 +47,9 @@ test('browsing documents', async ({ openPhone, demoProject, t, saveScreenshot })
   await expect(photo.locator('img')).toBeVisible();
   await saveScreenshot(page, 'documents-photos');
   await photo.click();
-  await getButton(page, t('common.more')).click();
+  await getButtonByPrefix(page, t('common.more')).click();
   await saveScreenshot(page, 'documents-photo-menu');
-  await getButton(page, t('common.delete')).click();
+  await getButtonByPrefix(page, t('common.delete')).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await saveScreenshot(page, 'documents-delete-evidence');
 });
@@ -60,9 +60,9 @@ test('adding and transferring', async ({ openPhone, team, project, t, saveScreen
   await openProject(page, project);
   await openDocumentsTab(page, t);
   await saveScreenshot(page, 'documents-empty');
-  await getButton(page, t('documents.add.title')).click();
+  await getButtonByPrefix(page, t('documents.add.title')).click();
   await saveScreenshot(page, 'documents-add');
-  await getButton(page, t('common.close')).click();
+  await getButtonByPrefix(page, t('common.close')).click();
 
   const minutes = await createTextPdf('Site meeting 8 Jan', ['Attendees']);
   await createDocument(team.manager, project.id, minutes, { folder: 'minutes' });
@@ -76,8 +76,8 @@ test('adding and transferring', async ({ openPhone, team, project, t, saveScreen
   ]);
   await expect(page.getByText(t('documents.add.refused', { count: 2 }))).toBeVisible();
   await saveScreenshot(page, 'documents-refused');
-  await getButton(page, t('common.ok')).click();
-  await expect(getButton(page, minutes.name)).toBeVisible();
+  await getButtonByPrefix(page, t('common.ok')).click();
+  await expect(getButtonByPrefix(page, minutes.name)).toBeVisible();
   await page.route('**/files', (route) =>
     route.fulfill({
       status: 415,
@@ -92,10 +92,10 @@ test('adding and transferring', async ({ openPhone, team, project, t, saveScreen
   await saveScreenshot(page, 'documents-transfers');
   await openFileMenu(page, t, 'Splice list.csv');
   await saveScreenshot(page, 'documents-menu-failed');
-  await getButton(page, t('common.close')).click();
+  await getButtonByPrefix(page, t('common.close')).click();
   await openFileMenu(page, t, 'Lindenallee east.dwg');
   await saveScreenshot(page, 'documents-menu-wifi');
-  await getButton(page, t('common.close')).click();
+  await getButtonByPrefix(page, t('common.close')).click();
 
   await setPhone(page, { network: 'none' });
   for (const [fileName, screenshotName, text] of [
@@ -104,7 +104,7 @@ test('adding and transferring', async ({ openPhone, team, project, t, saveScreen
     [minutes.name, 'offline', t('download.missingTitle')],
     ['Pit 4.glb', 'model', t('model.viewer')],
   ] as const) {
-    await getButton(page, fileName).click();
+    await getButtonByPrefix(page, fileName).click();
     await expect(page.getByText(text).or(page.getByLabel(text))).toBeVisible();
     await saveScreenshot(page, `documents-${screenshotName}`);
     await page.goBack();

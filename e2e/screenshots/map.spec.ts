@@ -5,16 +5,13 @@ import { createRows } from '@/dev/demo/apiClient';
 import { createNetwork } from '@/dev/testing/mapFeatures';
 import { town } from '@/dev/town/town';
 
+import { pressButton } from '../support/controls';
 import { getEnvironment } from '../support/environment';
 import { waitForStreetLevel } from '../support/map';
 import { openProject, setPhone } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshots';
 
 const building = town.houses.find(({ street, column }) => street === 'Lindenallee' && column === 6);
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 async function openFeature(page: Page, t: TFunction, name: string): Promise<void> {
   await pressButton(page, t('map.list.open'));

@@ -1,15 +1,11 @@
 import { createRow } from '@/dev/demo/apiClient';
 import { createTrenchScan } from '@/dev/demo/scans';
 
+import { pressButton } from '../support/controls';
 import { openProject, restartApp, setPhone } from '../support/phone';
-import {
-  measureTrenchDepth,
-  pressButton,
-  pullRows,
-  takePhotos,
-  waitForProgress,
-} from '../support/scan';
+import { measureTrenchDepth, takePhotos, waitForProgress } from '../support/scan';
 import { expect, getDemoAccount, test } from '../support/screenshots';
+import { pullRows } from '../support/server';
 
 test('scan capture and preview', async ({ openPhone, demoProject, t, saveScreenshot }) => {
   test.slow();

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getRowPath, type RowStreetName } from '@/dev/town/streetGrid';
 
+import { pickFiles } from './controls';
+
 export interface PlanFile {
   name: string;
   text: string;
@@ -31,9 +33,6 @@ export const ADDRESS_TABLE: PlanFile = {
 };
 
 export async function choosePlan(page: Page, buttonName: string, plan: PlanFile): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: plan.name, mimeType: 'text/plain', buffer: Buffer.from(plan.text) });
+  const file = { name: plan.name, mime: 'text/plain', bytes: Buffer.from(plan.text) };
+  await pickFiles(page.getByRole('button', { name: buttonName }), [file]);
 }

@@ -2,12 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { FileContent } from '@/dev/demo/apiClient';
 
+import { pickFiles } from './controls';
+
 export async function addLibraryPhotos(page: Page, files: FileContent[], label = 'Library') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: label }).click();
-  await (
-    await fileChooser
-  ).setFiles(
-    files.map(({ name, mime, bytes }) => ({ name, mimeType: mime, buffer: Buffer.from(bytes) })),
-  );
+  await pickFiles(page.getByRole('button', { name: label }), files);
 }

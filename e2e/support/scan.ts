@@ -1,14 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { Account } from '@/dev/demo/apiClient';
+import { pressButton } from './controls';
 
 /** The simulated walk along a full section is rendered on the CPU. */
 export const SECTION_TIMEOUT_MS = 60_000;
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 /** Waits until the progress bar of the capture shows at least `percent` of a section. */
 export async function waitForProgress(page: Page, percent: number): Promise<void> {
@@ -36,10 +32,4 @@ export async function takePhotos(page: Page, t: TFunction, photoCount: number): 
     await expect(page.getByLabel(t('camera.photoCount', { count }), { exact: true })).toBeVisible();
   }
   await pressButton(page, t('common.done'));
-}
-
-/** The server's rows of a project, by plural entity name. */
-export async function pullRows(account: Account, projectId: string) {
-  const { data } = await account.http.get(`/projects/${projectId}/sync?since=0`);
-  return data.changes;
 }
