@@ -98,6 +98,13 @@ export const unconfirmedRows = sqliteTable(
   (table) => [primaryKey({ columns: [table.entityId, table.entity] })],
 );
 
+/** New rows that the user discarded. The server may have one whose response was lost. */
+export const discardedRows = sqliteTable('discardedRows', {
+  entityId: text().primaryKey(),
+  entity: text().$type<EntityName>().notNull(),
+  projectId: text().notNull(),
+});
+
 /** Complete files on this device: captured here or downloaded. */
 export const localFiles = sqliteTable(
   'localFiles',
