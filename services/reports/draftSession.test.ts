@@ -129,6 +129,42 @@ it('deletes the photos of a discarded draft', async () => {
   expect(await device.files.getSize(path)).toBeNull();
 });
 
+describe('a form that is opened again while a photo is being stored', () => {
+  it('files that photo with the report', async () => {
+    const { session, openSession, photo, user } = await setUpSession();
+    const photoStored = session.addPhoto(photo);
+    const reopenedSession = openSession();
+    await photoStored;
+
+    reopenedSession.submit(VALUES, NO_POSITION);
+
+    expect(user.db.select().from(documents).all()).toHaveLength(1);
+  });
+
+  it('keeps the text that is typed meanwhile', async () => {
+    const { session, openSession, photo } = await setUpSession();
+    const photoStored = session.addPhoto(photo);
+    const reopenedSession = openSession();
+
+    reopenedSession.setChanges({ note: 'Gas line' });
+    reopenedSession.flush();
+    await photoStored;
+
+    expect(openSession().state.getState().changes).toEqual({ note: 'Gas line' });
+  });
+
+  it('starts a new draft if the earlier one was discarded', async () => {
+    const { session, openSession, photo, user } = await setUpSession();
+    const photoStored = session.addPhoto(photo);
+    await session.discard();
+
+    openSession().submit(VALUES, NO_POSITION);
+    await photoStored;
+
+    expect(user.db.select().from(fieldReports).all()).toMatchObject([{ photoCount: 0 }]);
+  });
+});
+
 it.each([
   ['a GIF', { name: 'animation.gif', mime: 'image/gif' }, 'unsupported_photo'],
   ['an empty file', { sizeBytes: 0 }, 'empty_file'],

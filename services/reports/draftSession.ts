@@ -27,6 +27,9 @@ export function hasDraftContent({ changes, photos }: DraftState): boolean {
 
 /** One open report form. Keeps its text and photos in a draft until it is saved or discarded. */
 export class DraftSession {
+  /** A photo may still be arriving after its form was closed. */
+  private static readonly storingSessions = new Set<DraftSession>();
+
   readonly state;
   readonly isRestored: boolean;
   private readonly key: string;
@@ -35,7 +38,14 @@ export class DraftSession {
 
   /** Null if the subject is gone and no draft remembers it. */
   static open(services: DraftServices, projectId: string, target: ReportTarget) {
-    const draft = services.drafts.get<ReportDraft>(getReportDraftKey(projectId, target));
+    const key = getReportDraftKey(projectId, target);
+    // Two sessions of one draft would overwrite each other's text and photos.
+    const storingSession = [...DraftSession.storingSessions].find(
+      (session) => session.services.db === services.db && session.key === key && !session.isClosed,
+    );
+    if (storingSession) return storingSession;
+
+    const draft = services.drafts.get<ReportDraft>(key);
     const subject = findReportSubject(services.db, projectId, target) ?? draft?.subject;
     return subject ? new DraftSession(services, projectId, target, subject, draft) : null;
   }
@@ -69,13 +79,13 @@ export class DraftSession {
   }
 
   async addPhoto(source: PhotoSource): Promise<void> {
-    this.state.setState((state) => ({ pendingPhotoCount: state.pendingPhotoCount + 1 }));
+    this.changePendingPhotoCount(1);
     try {
       const photo = await storePhoto(this.services.fileStore, this.projectId, source);
       this.state.setState(({ photos }) => ({ photos: [...photos, photo] }));
       this.writeDraft();
     } finally {
-      this.state.setState((state) => ({ pendingPhotoCount: state.pendingPhotoCount - 1 }));
+      this.changePendingPhotoCount(-1);
     }
   }
 
@@ -106,6 +116,13 @@ export class DraftSession {
   /** Whether leaving the form now leaves a draft behind. */
   hasOpenDraft(): boolean {
     return !this.isClosed && hasDraftContent(this.state.getState());
+  }
+
+  private changePendingPhotoCount(difference: number): void {
+    const pendingPhotoCount = this.state.getState().pendingPhotoCount + difference;
+    if (pendingPhotoCount > 0) DraftSession.storingSessions.add(this);
+    else DraftSession.storingSessions.delete(this);
+    this.state.setState({ pendingPhotoCount });
   }
 
   private writeDraft(): void {
