@@ -180,6 +180,16 @@ describe('failures', () => {
     expect(getPending()).toMatchObject({ state: 'waiting', errorCode: 'disk_full' });
   });
 
+  it('names the reason while a proxy blocks uploads but not rows', async () => {
+    const { user, server, addDocument, getPending } = await createCellularFixture();
+    server.injectFault(CHUNK, { status: 403, body: '<html>Forbidden</html>' });
+    await addDocument(1000);
+
+    await user.sync.syncWithFiles();
+
+    expect(getPending()).toMatchObject({ state: 'waiting', errorCode: 'unreachable' });
+  });
+
   it('sends a failed file again after Retry', async () => {
     const { user, server, addDocument, hasArrived, getPending } = await createCellularFixture();
     server.injectFault(CHUNK, { status: 413, body: '<html>Too large</html>' }, 1);

@@ -199,6 +199,9 @@ export class UploadQueue {
       this.updateUpload(fileId, { ...getRetryState(attempts, Date.now()), lastError: error.code });
     } else if (kind === 'permanent') {
       this.updateUpload(fileId, { state: 'failed', lastError: error.code });
+    } else if (error.code === ErrorCode.unreachable) {
+      // A proxy may block uploads while rows sync, so nothing else would show the reason.
+      this.updateUpload(fileId, { lastError: error.code });
     }
     if (error.code === ErrorCode.membershipRequired) this.requestSync();
     return kind;
