@@ -24,6 +24,17 @@ export function findUpload(db: Database, fileId: string): Upload | undefined {
   return db.select().from(uploads).where(eq(uploads.fileId, fileId)).get();
 }
 
+export function hasPendingDocumentUpload(db: Database, projectId: string): boolean {
+  const upload = db
+    .select({ fileId: uploads.fileId })
+    .from(uploads)
+    .innerJoin(documents, eq(documents.fileRef, uploads.fileId))
+    .where(and(eq(uploads.projectId, projectId), eq(uploads.state, 'pending')))
+    .limit(1)
+    .get();
+  return upload !== undefined;
+}
+
 /** Uploads whose rows have reached the server. Small files come first, so no photo waits for a scan. */
 export function listSendableUploads(
   db: Database,

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { deleteItems, findItem, iterateOutbox } from '@/db/outbox';
 import { findServerRow } from '@/db/patches';
-import { uploads } from '@/db/schema';
 import type { Database, OutboxItem } from '@/db/types';
+import { findUpload, hasPendingDocumentUpload } from '@/db/uploads';
 import { findConflictingFields } from '@/domain/merge';
 
 import { ApiError, classifyFailure, ErrorCode } from '../api/errors';
@@ -58,7 +58,9 @@ function storeResult({ store, device }: UserContext, result: Result): void {
   // The user may have discarded the item while its request was under way.
   const item = findItem(store.db, result.id);
   if (!item) return;
-  if (result.status === 200) {
+  // The server may have lost the row in a restore from a backup.
+  const isAlreadyDeleted = item.op === 'delete' && result.code === ErrorCode.notFound;
+  if (result.status === 200 || isAlreadyDeleted) {
     acknowledgeItem(store, item, result.row ?? null, device.ids.createUuid);
   } else if (result.current) {
     mergeItem(store, item, result.current);
@@ -92,13 +94,15 @@ async function sendBatch(context: UserContext, items: OutboxItem[]): Promise<voi
   );
 }
 
-function listQueuedFileIds(db: Database): Set<string> {
-  return new Set(
-    db
-      .select({ fileId: uploads.fileId })
-      .from(uploads)
-      .all()
-      .map(({ fileId }) => fileId),
+/** An export needs its PDF, and leaving a project ends the right to upload its files. */
+function isAwaitingUpload({ store: { db }, userId }: UserContext, item: OutboxItem): boolean {
+  const { pdfFileId } = item.payload;
+  if (typeof pdfFileId === 'string') return findUpload(db, pdfFileId) !== undefined;
+  return (
+    item.entity === 'membership' &&
+    item.op === 'delete' &&
+    findServerRow(db, item)?.row?.userId === userId &&
+    hasPendingDocumentUpload(db, item.projectId)
   );
 }
 
@@ -110,8 +114,11 @@ export async function pushOutbox(context: UserContext): Promise<number | null> {
   const { store } = context;
   let maxSize = MAX_BATCH_SIZE;
   for (;;) {
-    const options = { now: Date.now(), maxSize, queuedFileIds: listQueuedFileIds(store.db) };
-    const { items, nextAttemptAt } = selectBatch(iterateOutbox(store.db), options);
+    const { items, nextAttemptAt } = selectBatch(iterateOutbox(store.db), {
+      now: Date.now(),
+      maxSize,
+      isAwaitingUpload: (item) => isAwaitingUpload(context, item),
+    });
     if (items.length === 0) return nextAttemptAt;
     try {
       await sendBatch(context, items);

@@ -129,6 +129,18 @@ describe('after a restore from a backup', () => {
     expect(listPending()).toEqual([]);
   });
 
+  it('completes a queued deletion of a row that the server lost', async () => {
+    const { user, server, restoreBackup, goOffline, goOnline, listPending } =
+      await createReportAfterBackup();
+    goOffline();
+    user.writer.remove('document', String(server.rows.list('document')[0]?.id));
+
+    restoreBackup();
+    await goOnline();
+
+    expect(listPending()).toEqual([]);
+  });
+
   it('recreates a project that the user created after the backup', async () => {
     const { user, server } = await createSyncFixture();
     const restoreBackup = server.createBackup();

@@ -94,3 +94,37 @@ describe('removal', () => {
     expect(getTask()).toBeDefined();
   });
 });
+
+describe('leaving a project', () => {
+  it('first uploads the photos that were filed before', async () => {
+    const { user, server, membershipId, fileReport, goOffline, goOnline } =
+      await createSyncFixture();
+    goOffline();
+    await fileReport({ photoCount: 2 });
+    user.writer.remove('membership', membershipId);
+
+    await goOnline();
+
+    expect(server.rows.list('document')).toMatchObject([
+      { isUploaded: true },
+      { isUploaded: true },
+    ]);
+    expect(server.rows.find(membershipId)).toBeUndefined();
+  });
+
+  it('does not wait for the photo of a deleted document', async () => {
+    const { user, server, projectId, membershipId, storeFile, goOffline, goOnline } =
+      await createSyncFixture();
+    goOffline();
+    const file = await storeFile();
+    user.writer.remove(
+      'document',
+      user.writer.createDocument(projectId, file, { folder: 'photos' }),
+    );
+    user.writer.remove('membership', membershipId);
+
+    await goOnline();
+
+    expect(server.rows.find(membershipId)).toBeUndefined();
+  });
+});

@@ -10,8 +10,7 @@ const ISOLATION_ATTEMPTS = 2;
 interface BatchOptions {
   now: number;
   maxSize: number;
-  /** An export waits for its PDF. */
-  queuedFileIds: ReadonlySet<unknown>;
+  isAwaitingUpload(item: QueuedItem): boolean;
 }
 
 export interface Batch {
@@ -33,10 +32,7 @@ export function selectBatch(outbox: Iterable<QueuedItem>, options: BatchOptions)
   for (const item of outbox) {
     if (item.state !== 'pending' || stuckItems.isNeededBy(item)) {
       stuckItems.add(item);
-    } else if (
-      delayedItems.mustPrecede(item) ||
-      options.queuedFileIds.has(item.payload.pdfFileId)
-    ) {
+    } else if (delayedItems.mustPrecede(item) || options.isAwaitingUpload(item)) {
       delayedItems.add(item);
     } else if (!isRetryDue(item.nextAttemptAt, options.now)) {
       delayedItems.add(item);

@@ -236,6 +236,7 @@ export class FakeRows {
     }
     this.requireMembership(user, projectId);
     if (item.op === 'delete') {
+      if (!this.storedRows.has(entityId)) throw new HttpError(404, 'not_found');
       this.remove(user, entityId);
       return null;
     }
