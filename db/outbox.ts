@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 
 import { INITIAL_RETRY_STATE } from '@/domain/backoff';
 import type { Operation } from '@/domain/entities';
@@ -53,7 +53,12 @@ export function hasQueuedItem(db: Database, entityId: string, op: Operation): bo
 }
 
 /** Retries the items and uploads that failed with one of `errorCodes`. True if there were any. */
-export function resetFailures(store: Store, projectId: string, errorCodes: string[]): boolean {
+export function resetFailures(
+  store: Store,
+  projectId: string,
+  errorCodes: string[],
+  { excludesDeletions = false } = {},
+): boolean {
   const resetRows = [outboxItems, uploads].flatMap((table) =>
     store.db
       .update(table)
@@ -63,6 +68,7 @@ export function resetFailures(store: Store, projectId: string, errorCodes: strin
           eq(table.projectId, projectId),
           eq(table.state, 'failed'),
           isInList(table.lastError, errorCodes),
+          excludesDeletions && 'op' in table ? ne(table.op, 'delete') : undefined,
         ),
       )
       .returning({ sequence: table.sequence })

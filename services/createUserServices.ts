@@ -10,6 +10,7 @@ import { FileStore } from './files/fileStore';
 import { removeAbandonedFiles } from './files/orphans';
 import { LiveConnection } from './live/liveConnection';
 import type { NetworkState } from './networkState';
+import { deleteDiscardedRows } from './sync/discardedRows';
 import { SyncEngine } from './sync/syncEngine';
 import { SyncService } from './sync/syncService';
 import { OfflineAreas } from './tiles/offlineAreas';
@@ -47,6 +48,7 @@ export function createUserServices(options: UserServicesOptions) {
   const live = new LiveConnection(context, transport, requestSync);
   const engine: SyncEngine = new SyncEngine(context, {
     onPush: () => void uploads.worker.request(),
+    onProjectPull: (projectId) => deleteDiscardedRows(context, writer, projectId),
     onPull: () => void downloads.worker.request(),
     refreshUser,
   });

@@ -19,6 +19,7 @@ export const ErrorCode = {
   fileNotFound: 'file_not_found',
   membershipRequired: 'membership_required',
   notFound: 'not_found',
+  permissionDenied: 'permission_denied',
   referenceNotFound: 'reference_not_found',
   sessionExpired: 'session_expired',
 } as const;

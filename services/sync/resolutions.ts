@@ -13,6 +13,8 @@ import type { Store } from '@/db/store';
 import type { OutboxItem } from '@/db/types';
 import { pickFields } from '@/domain/merge';
 
+import { recordDiscardedRow } from './discardedRows';
+
 /** The server refuses a link to a row that it has never seen. */
 function unlinkItem(store: Store, item: OutboxItem, fields: string[]): void {
   // Without its task, a report's task status would be read as the status of its feature.
@@ -51,7 +53,10 @@ export function discardItems(store: Store, itemIds: string[]): void {
         item.op === 'create' && brokenReferences.some(({ onDelete }) => onDelete === 'cascade');
       if (discardedItemIds.has(item.id) || discardedRowIds.has(item.entityId) || losesParent) {
         discardedItemIds.add(item.id);
-        if (item.op === 'create') discardedRowIds.add(item.entityId);
+        if (item.op === 'create') {
+          discardedRowIds.add(item.entityId);
+          recordDiscardedRow(store.db, item);
+        }
       } else if (brokenReferences.length > 0) {
         unlinkItem(
           store,

@@ -15,6 +15,7 @@ import { Worker } from '../worker';
 import { pullHistory, pullProjectList, pullRows } from './pull';
 import { pushOutbox } from './push';
 import { handleLostAccess, isProjectUnsent } from './removal';
+import { RoleRefusals } from './roleRefusals';
 
 const LAST_SYNCED_KEY = 'sync.lastSyncedAt';
 const HAS_LOADED_PROJECTS_KEY = 'sync.hasLoadedProjects';
@@ -37,6 +38,8 @@ export interface SyncStatus {
 interface SyncListeners {
   /** Rows have reached the server, so their files may follow. */
   onPush(): void;
+  /** The project's rows are up to date. */
+  onProjectPull(projectId: string): void;
   onPull(): void;
   refreshUser(): Promise<void>;
 }
@@ -46,6 +49,7 @@ export class SyncEngine {
   readonly status;
   readonly worker: Worker;
   private readonly keyValues: KeyValues;
+  private readonly roleRefusals: RoleRefusals;
   private isFullSyncRequested = true;
   private failureCount = 0;
   private nextAttemptAt: number | null = null;
@@ -55,6 +59,7 @@ export class SyncEngine {
     private readonly listeners: SyncListeners,
   ) {
     this.keyValues = new KeyValues(context.store);
+    this.roleRefusals = new RoleRefusals(context);
     this.worker = new Worker(() => this.run(), context.device.crashReporter.captureError);
     const lastSyncedAt = this.keyValues.get<string>(LAST_SYNCED_KEY);
     this.status = createStore<SyncStatus>(() => ({
@@ -161,7 +166,9 @@ export class SyncEngine {
       if (await handleLostAccess(this.context, projectId)) void this.worker.request();
       return;
     }
-    if (state.isRecovering) void this.worker.request();
+    const hasRetriedItems = this.roleRefusals.retryIfRoleChanged(projectId);
+    if (state.isRecovering || hasRetriedItems) void this.worker.request();
+    this.listeners.onProjectPull(projectId);
     await removeOrphanedFiles(this.context, projectId);
   }
 

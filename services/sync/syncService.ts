@@ -1,15 +1,16 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { findItem, updateItem } from '@/db/outbox';
 import { findProjectState } from '@/db/projectStates';
 import { isInList } from '@/db/rows';
-import { documents, removalNotices, uploads } from '@/db/schema';
+import { documents, removalNotices } from '@/db/schema';
 import { INITIAL_RETRY_STATE } from '@/domain/backoff';
 
 import type { UserContext } from '../context';
 import { removeOrphanedFiles } from '../files/orphans';
 import type { UploadQueue } from '../uploads/uploadQueue';
 import type { Writer } from '../writes/writer';
+import { deleteDiscardedRows, recordDiscardedRow } from './discardedRows';
 import type { PendingItem } from './pendingItems';
 import { deleteProjectRows, isProjectUnsent } from './removal';
 import { discardItems, keepMine, keepTheirs } from './resolutions';
@@ -94,15 +95,16 @@ export class SyncService {
     }
     store.transaction(() => {
       discardItems(store, itemIds);
-      // A document that reached the server would otherwise wait for its file forever.
       store.db
         .select({ id: documents.id })
         .from(documents)
-        .innerJoin(uploads, eq(uploads.fileId, documents.fileRef))
-        .where(and(isInList(uploads.fileId, fileIds), gt(documents.version, 0)))
+        .where(isInList(documents.fileRef, fileIds))
         .all()
-        .forEach(({ id }) => this.writer.remove('document', id));
+        .forEach(({ id }) =>
+          recordDiscardedRow(store.db, { projectId, entity: 'document', entityId: id }),
+        );
       fileIds.forEach((fileId) => this.uploadQueue.cancel(fileId));
+      deleteDiscardedRows(this.context, this.writer, projectId);
     });
   }
 }
