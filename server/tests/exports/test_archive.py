@@ -162,6 +162,26 @@ def test_text_is_never_a_formula(manager_device: Device, note: str) -> None:
     assert row["Note"] == f"'{note}"
 
 
+@pytest.mark.parametrize(
+    "name", ["007", "1.2", "3/4", "1-2", "12E3", "4006381333931", "10:30", "50%", "Mai 5", "WAHR"]
+)
+def test_text_is_never_converted_to_a_number_or_date(manager_device: Device, name: str) -> None:
+    manager_device.create("feature", name=name)
+
+    [row] = read_table(export_archive(manager_device), "Features")
+
+    assert row["Name"] == f"'{name}"
+
+
+@pytest.mark.parametrize("name", ["12", "12a", "Mai", "E5", "Marktplatz 5", "2027-01-04"])
+def test_text_that_a_spreadsheet_keeps_is_not_marked(manager_device: Device, name: str) -> None:
+    manager_device.create("feature", name=name)
+
+    [row] = read_table(export_archive(manager_device), "Features")
+
+    assert row["Name"] == name
+
+
 def test_negative_number_stays_a_number(manager_device: Device) -> None:
     task_id = manager_device.create("task")["id"]
     manager_device.create("fieldReport", taskId=task_id, lat=51.5, lon=-0.00005)

@@ -1,6 +1,7 @@
 """Writes a table so that Excel opens it correctly on a double click."""
 
 import csv
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -12,6 +13,17 @@ from trenchline.exports.archive.labels import Label, get_label
 from trenchline.users.models import Language
 
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
+_MONTHS = (
+    "jan(uary?)?|feb(ruary?)?|mar(ch)?|mär(z)?|mrz|apr(il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(ust)?"
+    "|sept?(ember)?|o[ck]t(ober)?|nov(ember)?|de[cz](ember)?"
+)
+# What English or German Excel turns into a number, date, time or truth value: 007, 1-2, 12E3.
+_CONVERTED_PATTERN = re.compile(
+    rf"true|false|wahr|falsch|(?=\D*\d)([\d\s.,:/()%€£$+-]|(?<=\d)e(?=[\d+-])|[ap]m|{_MONTHS})+",
+    re.IGNORECASE,
+)
+# Converted too, but without loss. Excel shows numbers of 12 or more digits with an exponent.
+_LOSSLESS_PATTERN = re.compile(r"0|[1-9]\d{0,10}|\d{4}-\d\d-\d\d")
 # One centimetre in degrees.
 _DECIMAL_DIGIT_COUNT = 7
 
@@ -35,9 +47,9 @@ def write_csv(table: Table, path: Path, language: Language, time_zone: ZoneInfo)
 def _format_cell(value: object, language: Language, time_zone: ZoneInfo) -> object:
     match value:
         case StrEnum() | Label():
-            return _escape_formula(get_label(value, language))
+            return _escape_text(get_label(value, language))
         case str():
-            return _escape_formula(value)
+            return _escape_text(value)
         case float():
             number = f"{value:.{_DECIMAL_DIGIT_COUNT}f}".rstrip("0").removesuffix(".")
             return number.replace(".", ",") if language == Language.GERMAN else number
@@ -47,5 +59,10 @@ def _format_cell(value: object, language: Language, time_zone: ZoneInfo) -> obje
             return value
 
 
-def _escape_formula(text: str) -> str:
-    return f"'{text}" if text.lstrip().startswith(_FORMULA_PREFIXES) else text
+def _escape_text(text: str) -> str:
+    """Quotes do not stop a spreadsheet from interpreting a cell; a leading apostrophe does."""
+    content = text.strip()
+    is_converted = _CONVERTED_PATTERN.fullmatch(content) and not _LOSSLESS_PATTERN.fullmatch(
+        content
+    )
+    return f"'{text}" if is_converted or content.startswith(_FORMULA_PREFIXES) else text
