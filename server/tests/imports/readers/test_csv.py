@@ -12,7 +12,10 @@ TABLE = "name;lat;lon\nMühlenstraße;52,5;9,25\n"
         TABLE.encode("utf-8"),
         TABLE.encode("utf-8-sig"),
         TABLE.encode("utf-16"),
+        TABLE.encode("utf-16-le"),
         TABLE.encode("cp1252"),
+        TABLE.encode("cp850"),
+        TABLE.encode("mac_roman"),
         TABLE.replace(";", "\t").replace("\n", "\r\n"),
         TABLE.replace("\n", "\r"),
         "sep=;\n" + TABLE,
@@ -94,3 +97,35 @@ def test_repeated_heading_keeps_both_values(reader: PlanReader) -> None:
     [part] = reader.read_parts("plan.csv", "note,note,lat,lon\na,b,52,9")
 
     assert part.attributes == {"note": "a", "note_2": "b"}
+
+
+@pytest.mark.parametrize("name", ["Ä", "Seán\u2019s Café", "„Fuß“ 5 €"])
+def test_any_windows_1252_text_is_kept(reader: PlanReader, name: str) -> None:
+    content = "name;lat;lon\r\n" + f"{name};52,5;9,25\r\n" * 50
+
+    assert reader.read_parts("plan.csv", content.encode("cp1252"))[0].attributes == {"name": name}
+
+
+def test_mixed_encodings_are_not_garbled(reader: PlanReader) -> None:
+    content = TABLE.encode("utf-8-sig") + "Süd;52;9\n".encode("cp1252")
+
+    assert reader.read_error("plan.csv", content).code == "unreadable_file"
+
+
+@pytest.mark.parametrize("next_row", ["52;9;C", '52;9;2" pipe'])
+def test_unclosed_quote_names_its_line(reader: PlanReader, next_row: str) -> None:
+    error = reader.read_error("plan.csv", f'lat;lon;name\n52;9;A\n52;9;"B\n{next_row}\n')
+
+    assert (error.code, error.parameters) == ("syntax_error", {"line": 3})
+
+
+def test_quoted_cell_may_span_lines(reader: PlanReader) -> None:
+    [part] = reader.read_parts("plan.csv", 'lat;lon;note\r\n52;9;"2"" pipe\nleft"\r\n')
+
+    assert part.attributes == {"note": '2" pipe\nleft'}
+
+
+def test_renamed_workbook_is_an_unsupported_format(reader: PlanReader) -> None:
+    content = bytes.fromhex("d0cf11e0a1b11ae1") + bytes(512)
+
+    assert reader.read_error("plan.csv", content).code == "unsupported_format"

@@ -1,8 +1,10 @@
 import math
+import struct
 
 import pytest
 import shapely
 
+from tests.imports.factories import build_zip
 from tests.imports.readers.plans import PlanReader
 from trenchline.features.geometry import WGS84
 from trenchline.imports.plan import CrsRequiredError
@@ -28,8 +30,9 @@ def build_block(name: str, entities: str) -> str:
     return build_entity("BLOCK", (2, name), (10, 0), (20, 0)) + entities + build_entity("ENDBLK")
 
 
-def build_dxf(entities: str, blocks: str = "") -> str:
-    sections = {"HEADER": "", "BLOCKS": blocks, "ENTITIES": entities}
+def build_dxf(entities: str, blocks: str = "", version: str = "AC1015") -> str:
+    header = f"9\n$ACADVER\n1\n{version}\n9\n$DWGCODEPAGE\n3\nANSI_1252\n"
+    sections = {"HEADER": header, "BLOCKS": blocks, "ENTITIES": entities}
     texts = [f"0\nSECTION\n2\n{name}\n{body}0\nENDSEC\n" for name, body in sections.items()]
     return "".join(texts) + "0\nEOF\n"
 
@@ -98,3 +101,34 @@ def test_stray_entity_at_the_origin_is_skipped(reader: PlanReader) -> None:
 
 def test_dwg_is_named_as_the_cause(reader: PlanReader) -> None:
     assert reader.read_error("plan.dwg", b"AC1032\x00\x00\x00").code == "dwg_not_supported"
+
+
+def test_zipped_dwg_is_named_as_the_cause(reader: PlanReader) -> None:
+    content = build_zip({"Plan/Site.DWG": b"AC1032\x00\x00\x00"})
+
+    assert reader.read_error("plan.zip", content).code == "dwg_not_supported"
+
+
+@pytest.mark.parametrize(
+    ("version", "encoding"),
+    [("AC1015", "cp1252"), ("AC1032", "utf-8"), ("AC1018", "utf-8"), ("AC1032", "cp1252")],
+)
+def test_layer_name_keeps_umlauts(reader: PlanReader, version: str, encoding: str) -> None:
+    content = build_dxf(build_line(layer="Gräben Süd"), version=version).encode(encoding)
+
+    [layer] = reader.read_layers("plan.dxf", content, "25832")
+
+    assert layer.name == "Gräben Süd"
+
+
+@pytest.mark.parametrize(("version", "encoding"), [("AC1015", "cp1252"), ("AC1032", "utf-8")])
+def test_binary_drawing_keeps_umlauts(reader: PlanReader, version: str, encoding: str) -> None:
+    lines = build_dxf(build_line(layer="Gräben Süd"), version=version).splitlines()
+    content = b"AutoCAD Binary DXF\r\n\x1a\x00"
+    for code, value in zip(map(int, lines[::2]), lines[1::2], strict=True):
+        content += struct.pack("<h", code)
+        content += struct.pack("<d", float(value)) if code >= 10 else f"{value}\0".encode(encoding)
+
+    [layer] = reader.read_layers("plan.dxf", content, "25832")
+
+    assert layer.name == "Gräben Süd"

@@ -171,5 +171,23 @@ def test_exceeded_limit_is_named(
     assert (error.code, error.parameters) == (code, {"limit": 1})
 
 
+def test_nested_archives_share_the_size_limit(
+    reader: PlanReader, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(limits, "MAX_UNPACKED_BYTES", 15_000)
+    inner = build_zip({"a.geojson": build_geojson(build_route()).ljust(10_000)})
+
+    error = reader.read_error("plan.zip", build_zip({"a.zip": inner, "b.zip": inner}))
+
+    assert error.code == "unpacked_too_large"
+
+
+def test_archives_nest_only_once(reader: PlanReader) -> None:
+    inner = build_zip({"a.geojson": build_geojson(build_route())})
+    content = build_zip({"a.zip": build_zip({"b.zip": inner})})
+
+    assert reader.read_error("plan.zip", content).code == "no_plan_in_archive"
+
+
 def test_deeply_nested_json_is_rejected(reader: PlanReader) -> None:
     assert reader.read_error("plan.geojson", "[" * 100_000).code == "unreadable_file"

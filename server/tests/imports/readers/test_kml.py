@@ -60,3 +60,29 @@ def test_chosen_crs_does_not_apply(reader: PlanReader) -> None:
     assert reader.read_wkts("plan.kml", build_kml(f"<Placemark>{POINT}</Placemark>"), "25832") == [
         "POINT (9 52)"
     ]
+
+
+def test_kmz_beside_another_plan_is_not_left_out(reader: PlanReader) -> None:
+    kml = build_kml(f"<Placemark>{POINT}</Placemark>").encode()
+    content = build_zip({"north.kml": kml, "south.kmz": build_zip({"doc.kml": kml})})
+
+    assert reader.read_wkts("plan.zip", content) == ["POINT (9 52)"] * 2
+
+
+@pytest.mark.parametrize(
+    ("declared_encoding", "encoding"),
+    [("UTF-8", "cp1252"), ("UTF-8", "utf-16"), ("UTF-16", "utf-8"), ("ISO-8859-2", "iso8859_2")],
+)
+def test_text_is_kept_whatever_the_declaration_says(
+    reader: PlanReader, declared_encoding: str, encoding: str
+) -> None:
+    text = build_kml(f"<Placemark><name>Mühlenstraße</name>{POINT}</Placemark>")
+    content = text.replace("?>", f' encoding="{declared_encoding}"?>').encode(encoding)
+
+    assert reader.read_parts("plan.kml", content)[0].attributes == {"name": "Mühlenstraße"}
+
+
+def test_undeclared_schema_location_of_arcgis_is_ignored(reader: PlanReader) -> None:
+    content = build_kml(f'<Folder xsi:schemaLocation="a b"><Placemark>{POINT}</Placemark></Folder>')
+
+    assert reader.read_wkts("plan.kml", content) == ["POINT (9 52)"]

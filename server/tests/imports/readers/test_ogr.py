@@ -133,3 +133,47 @@ def test_text_cut_inside_a_character_is_still_read(reader: PlanReader, tmp_path:
     [part] = reader.read_parts("plan.zip", build_zip(members))
 
     assert str(part.attributes["name"]).startswith("Mülle")
+
+
+@pytest.mark.parametrize("encoding", ["UTF-8", "CP1252"])
+@pytest.mark.parametrize("cpg", [b"", b"System", b"UTF-8"])
+def test_uninformative_or_wrong_cpg_keeps_umlauts(
+    reader: PlanReader, tmp_path: Path, encoding: str, cpg: bytes
+) -> None:
+    members = create_shapefile(tmp_path, encoding) | {"cabinets.cpg": cpg}
+
+    assert reader.read_parts("plan.zip", build_zip(members))[0].attributes == {"name": "Müller"}
+
+
+def test_column_name_cut_inside_a_character_is_still_read(
+    reader: PlanReader, tmp_path: Path
+) -> None:
+    members = create_shapefile(tmp_path)
+    cut_name = "Leitungslänge".encode()[:10]
+    members["cabinets.dbf"] = members["cabinets.dbf"].replace(b"name".ljust(10, b"\0"), cut_name)
+
+    [part] = reader.read_parts("plan.zip", build_zip(members))
+
+    assert part.attributes == {"Leitungsl?": "Müller"}
+
+
+@pytest.mark.parametrize("entry_name", ["Gra\u0308ben".encode(), "Gräben".encode("cp850")])
+def test_layer_name_from_a_macos_or_windows_archive_keeps_umlauts(
+    reader: PlanReader, tmp_path: Path, entry_name: bytes
+) -> None:
+    # Unlike zipfile, these systems do not set the flag that marks a name as UTF-8.
+    stem = "_" * len(entry_name)
+    members = {
+        name.replace("cabinets", stem): data for name, data in create_shapefile(tmp_path).items()
+    }
+    content = build_zip(members).replace(stem.encode(), entry_name)
+
+    [layer] = reader.read_layers("plan.zip", content)
+
+    assert layer.name == "Gräben"
+
+
+def test_shapefile_is_found_in_a_nested_archive(reader: PlanReader, tmp_path: Path) -> None:
+    content = build_zip({"Export/cabinets.zip": build_zip(create_shapefile(tmp_path))})
+
+    assert reader.read_wkts("plan.zip", content) == ["POINT (9 52)"]

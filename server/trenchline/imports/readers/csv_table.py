@@ -51,9 +51,9 @@ class _Header:
 
 
 def read_csv(path: Path, name: str) -> list[SourceLayer]:
-    text = read_text(path)
-    header = _find_header(text)
-    records = _read_data_records(text, header)
+    lines = io.StringIO(read_text(path), newline="").readlines()
+    header = _find_header(lines)
+    records = _read_data_records(lines, header)
     layer = SourceLayer(name)
     columns = header.geometry_columns
     if isinstance(columns, WktColumn):
@@ -91,22 +91,38 @@ def _find_skip_reason(cells: list[str], column_count: int, is_last: bool) -> Ski
     return SkipReason.TOO_MANY_CELLS if any(cells[column_count:]) else None
 
 
-def _iterate_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
-    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+def _iterate_records(lines: list[str], delimiter: str) -> Iterator[tuple[int, list[str], slice]]:
+    """Yield each non-empty row's number, its cells, and the part of `lines` that it spans."""
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    start = 0
     for number, raw_cells in enumerate(reader, start=1):
         cells = [clean_text(cell) for cell in raw_cells]
         if any(cells):
-            yield number, cells
+            yield number, cells, slice(start, reader.line_num)
+        start = reader.line_num
 
 
-def _find_header(text: str) -> _Header:
+def _check_quotes(lines: list[str], span: slice, delimiter: str) -> None:
+    """A quote that is never closed would silently merge the following rows into one cell."""
+    if span.stop - span.start == 1:
+        return
+    try:
+        next(csv.reader(lines[span], delimiter=delimiter, skipinitialspace=True, strict=True))
+    except csv.Error as error:
+        line = span.start + 1
+        raise PlanError(
+            ImportErrorCode.SYNTAX_ERROR, f"Unclosed quote in line {line}: {error}", line=line
+        ) from error
+
+
+def _find_header(lines: list[str]) -> _Header:
     """Find the delimiter and the row, below any title rows, that name geometry columns."""
     headers: list[_Header] = []
     widest_row: list[str] = []
     for delimiter in _DELIMITERS:
-        records = list(islice(_iterate_records(text, delimiter), _HEADER_SEARCH_ROW_COUNT))
-        for index, (number, cells) in enumerate(records):
-            following_rows = [row for _, row in records[index + 1 :]]
+        records = list(islice(_iterate_records(lines, delimiter), _HEADER_SEARCH_ROW_COUNT))
+        for index, (number, cells, _) in enumerate(records):
+            following_rows = [row for _, row, _ in records[index + 1 :]]
             columns = find_geometry_columns(cells[: limits.MAX_COLUMN_COUNT], following_rows)
             if columns:
                 headers.append(_Header(delimiter, number, cells, columns))
@@ -132,10 +148,11 @@ def _count_headings(header: _Header) -> int:
     return sum(1 for heading in header.headings if heading)
 
 
-def _read_data_records(text: str, header: _Header) -> Records:
+def _read_data_records(lines: list[str], header: _Header) -> Records:
     records: Records = {}
-    for number, cells in _iterate_records(text, header.delimiter):
+    for number, cells, span in _iterate_records(lines, header.delimiter):
         if number > header.row_number:
+            _check_quotes(lines, span, header.delimiter)
             records[number] = cells + [""] * (len(header.headings) - len(cells))
             check_limit(ImportErrorCode.TOO_MANY_FEATURES, len(records), limits.MAX_FEATURE_COUNT)
     return records

@@ -31,6 +31,7 @@ _READERS: dict[str, Callable[[Path, str], Iterable[SourceLayer]]] = {
 # Phones and mail programs rename files, so the first bytes decide before the name does.
 _SUFFIX_BY_SIGNATURE = {
     rb"PK(\x03\x04|\x05\x06)": ".zip",
+    rb"\xd0\xcf\x11\xe0": ".xls",
     rb"SQLite format 3\x00": ".gpkg",
     rb"\x00\x00\x27\x0a": ".shp",
     rb"AC10\d\d\x00": ".dwg",

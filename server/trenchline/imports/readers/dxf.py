@@ -1,6 +1,7 @@
 """Turns the entities of a DXF drawing into one layer per CAD layer."""
 
 import json
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from pathlib import Path
@@ -12,6 +13,7 @@ from trenchline.gis import gdal
 from trenchline.imports import limits
 from trenchline.imports.errors import SkipReason
 from trenchline.imports.readers.ogr import read_layer
+from trenchline.imports.readers.text import is_utf8
 from trenchline.imports.source import (
     Attributes,
     AttributeValue,
@@ -24,6 +26,9 @@ from trenchline.imports.source import (
 _MAX_SYMBOL_SIZE = 10
 _ANNOTATION_SUBCLASSES = ("Text", "Dimension", "Leader")
 _COPIED_COLUMNS = ("Layer", "EntityHandle", "Text", "BlockName")
+_BINARY_VERSION_PATTERN = re.compile(rb"AutoCAD Binary DXF.*?(AC10\d\d)", re.DOTALL)
+_FIRST_UTF8_VERSION = b"AC1021"
+_HEAD_BYTE_COUNT = 128
 
 # By default GDAL drops the entities of a block after the 10,000th.
 gdal.set_gdal_config_options({"DXF_FEATURE_LIMIT_PER_BLOCK": limits.MAX_FEATURE_COUNT + 1})
@@ -52,10 +57,11 @@ def read_dxf(path: Path, name: str) -> list[SourceLayer]:
 
 def _read_entities(path: Path) -> Iterator[SourceRow]:
     """Yield a symbol block as its insertion point, and a larger block as the entities in it."""
-    entities = read_layer(path, "", layer="entities", MERGE_BLOCK_GEOMETRIES=False).rows
+    options = {"layer": "entities"} | ({"ENCODING": "UTF-8"} if _is_utf8_drawing(path) else {})
+    entities = read_layer(path, "", **options, MERGE_BLOCK_GEOMETRIES=False).rows
     block_references = {
         row.attributes["EntityHandle"]: row
-        for row in read_layer(path, "", layer="entities", INLINE_BLOCKS=False).rows
+        for row in read_layer(path, "", **options, INLINE_BLOCKS=False).rows
         if row.attributes.get("BlockName") and row.attributes.get("EntityHandle")
     }
     # The entities of an expanded block carry the handle of its reference.
@@ -71,6 +77,15 @@ def _read_entities(path: Path) -> Iterator[SourceRow]:
             yield reference
         else:
             yield from block_entities[handle]
+
+
+def _is_utf8_drawing(path: Path) -> bool:
+    """AutoCAD writes UTF-8 since 2007, but still names a code page, which GDAL would apply."""
+    with path.open("rb") as file:
+        if match := _BINARY_VERSION_PATTERN.match(file.read(_HEAD_BYTE_COUNT)):
+            return match[1] >= _FIRST_UTF8_VERSION
+        file.seek(0)
+        return all(line.isascii() or is_utf8(line) for line in file)
 
 
 def _is_symbol(reference: SourceRow, entities: list[SourceRow]) -> bool:

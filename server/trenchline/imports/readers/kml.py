@@ -12,7 +12,7 @@ from shapely.geometry.base import BaseGeometry
 from trenchline.gis.crs import WGS84
 from trenchline.imports import limits
 from trenchline.imports.errors import ImportErrorCode, PlanError, SkipReason, check_limit
-from trenchline.imports.readers.text import read_text_bytes
+from trenchline.imports.readers.text import decode_text, read_text_bytes
 from trenchline.imports.readers.values import Position, build_attributes, build_line, build_polygon
 from trenchline.imports.source import Attributes, SourceLayer, SourceRow
 
@@ -23,6 +23,7 @@ _SKIP_REASON_BY_TAG = {
     "NetworkLink": SkipReason.EXTERNAL_LINK,
 }
 _MAX_NESTING_DEPTH = 100
+_SCHEMA_LOCATION_PATTERN = re.compile(r'xsi:schemaLocation="[^"<]*"')
 
 
 def read_kml(path: Path, name: str) -> list[SourceLayer]:
@@ -37,7 +38,7 @@ def read_kml(path: Path, name: str) -> list[SourceLayer]:
 
 def _parse_xml(content: bytes) -> Element:
     try:
-        root: Element = ElementTree.fromstring(content.lstrip())
+        root = _parse_leniently(content)
     except ParseError as error:
         raise PlanError(
             ImportErrorCode.SYNTAX_ERROR, f"Invalid XML: {error}", line=error.position[0]
@@ -48,6 +49,15 @@ def _parse_xml(content: bytes) -> Element:
     for element in root.iter():
         element.tag = element.tag.rpartition("}")[2]
     return root
+
+
+def _parse_leniently(content: bytes) -> Element:
+    """Editors resave a file without updating its declared encoding; ArcGIS omits `xmlns:xsi`."""
+    try:
+        return ElementTree.fromstring(content.lstrip())
+    except ParseError:
+        text = _SCHEMA_LOCATION_PATTERN.sub("", decode_text(content))
+        return ElementTree.fromstring(text.lstrip())
 
 
 def _read_container(container: Element, parent_name: str, depth: int) -> Iterator[SourceLayer]:
