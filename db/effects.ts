@@ -2,10 +2,10 @@ import { and, sql } from 'drizzle-orm';
 
 import type { EntityName, Fields } from '@/domain/entities';
 
-import { getEntityTable } from './entityTables';
+import type { BulkPatch } from './bulkPatches';
 import type { Patch, RowKey } from './patches';
-import { REFERENCES, type Reference } from './references';
-import { findRow, isInList } from './rows';
+import { REFERENCES } from './references';
+import { findRow, isInList, listRowIds } from './rows';
 import type { Database, OutboxItem } from './types';
 
 /** The part of an outbox item that determines its local effects. */
@@ -21,7 +21,11 @@ const CREATOR_FIELDS: Partial<Record<EntityName, string>> = {
 };
 
 /** Predicts what the server does with `change`, as patches on local rows. */
-export function computePatches(db: Database, change: Change, userId: string): Patch[] {
+export function computePatches(
+  db: Database,
+  change: Change,
+  userId: string,
+): (Patch | BulkPatch)[] {
   switch (change.op) {
     case 'create':
       return computeCreatePatches(db, change, userId);
@@ -89,43 +93,26 @@ function computeUpdatePatch(
   return { entity, entityId, op: 'update', fields };
 }
 
-function findReferringIds(
-  db: Database,
-  projectId: string,
-  reference: Reference,
-  targetIds: string[],
-): string[] {
-  const table = getEntityTable(reference.entity);
-  return db
-    .select({ id: table.id })
-    .from(table)
-    .where(and(isInList(sql.identifier(reference.field), targetIds), sql`projectId = ${projectId}`))
-    .all()
-    .map((row) => row.id);
-}
-
 function computeDeletePatches(
   db: Database,
   projectId: string,
   entity: EntityName,
-  ids: string[],
-): Patch[] {
-  if (ids.length === 0) return [];
+  entityIds: string[],
+): BulkPatch[] {
   const dependantPatches = REFERENCES.filter(({ target }) => target === entity).flatMap(
-    (reference): Patch[] => {
-      const referringIds = findReferringIds(db, projectId, reference, ids);
+    (reference): BulkPatch[] => {
+      const referringIds = listRowIds(
+        db,
+        reference.entity,
+        and(isInList(sql.identifier(reference.field), entityIds), sql`projectId = ${projectId}`),
+      );
+      if (referringIds.length === 0) return [];
       if (reference.onDelete === 'cascade') {
         return computeDeletePatches(db, projectId, reference.entity, referringIds);
       }
       const fields = { [reference.field]: null };
-      return referringIds.map((entityId) => ({
-        entity: reference.entity,
-        entityId,
-        op: 'update',
-        fields,
-      }));
+      return [{ entity: reference.entity, entityIds: referringIds, op: 'update', fields }];
     },
   );
-  const patches = ids.map((entityId): Patch => ({ entity, entityId, op: 'delete', fields: {} }));
-  return [...patches, ...dependantPatches];
+  return [{ entity, entityIds, op: 'delete', fields: {} }, ...dependantPatches];
 }

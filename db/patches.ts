@@ -1,8 +1,9 @@
-import { and, eq, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, notExists, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { EntityName, Fields, Operation } from '@/domain/entities';
 import { omitFields } from '@/domain/merge';
 
+import { addBulkPatch, type BulkPatch, type PatchSource } from './bulkPatches';
 import { ENTITY_TABLE_NAMES } from './entityTables';
 import { deleteEntityRows, isInList, listRows, upsertEntityRows, upsertRows } from './rows';
 import { outboxItems, rowPatches, serverRows } from './schema';
@@ -19,11 +20,7 @@ export interface Patch extends RowKey {
   fields: Fields;
 }
 
-/** A patch with the outbox item that causes it. */
-export interface ItemPatch extends Patch {
-  itemId: string;
-  projectId: string;
-}
+export type ItemPatch = (Patch | BulkPatch) & PatchSource;
 
 function matchServerRow({ entity, entityId }: RowKey): SQL | undefined {
   return and(eq(serverRows.entityId, entityId), eq(serverRows.entity, entity));
@@ -105,8 +102,7 @@ export function rebuildRows(store: Store, entity: EntityName, ids: string[]): vo
   db.delete(serverRows).where(matchServerRows(entity, unpatchedIds)).run();
 }
 
-/** Applies `patches` to the local rows and records them, so that they can be reapplied or reverted. */
-export function addPatches(store: Store, patches: ItemPatch[]): void {
+function addRowPatches(store: Store, patches: (Patch & PatchSource)[]): void {
   const { db } = store;
   for (const [entity, entityPatches] of groupByEntity(patches)) {
     const existingIds = entityPatches
@@ -128,6 +124,15 @@ export function addPatches(store: Store, patches: ItemPatch[]): void {
     upsertRows(db, rowPatches, entityPatches);
     writePatchedRows(store, entity, rows, entityPatches);
   }
+}
+
+/** Applies `patches` to the local rows and records them, so that they can be reapplied or reverted. */
+export function addPatches(store: Store, patches: ItemPatch[]): void {
+  addRowPatches(
+    store,
+    patches.filter((patch) => 'entityId' in patch),
+  );
+  patches.filter((patch) => 'entityIds' in patch).forEach((patch) => addBulkPatch(store, patch));
 }
 
 /** Replaces a row that the server has lost with `fields`, which the queued `item` creates again. */
@@ -220,6 +225,29 @@ export function setServerRow(db: Database, key: RowKey, row: Fields | null): voi
     .run();
 }
 
+function listPatchedKeys(db: Database, entity: EntityName, ids: string[]) {
+  return db
+    .select({ entityId: serverRows.entityId, projectId: serverRows.projectId })
+    .from(serverRows)
+    .where(matchServerRows(entity, ids))
+    .all();
+}
+
+/**
+ * Forgets the acknowledged patches of pulled rows, which include their effects. The end of the pull
+ * would otherwise rebuild all rows of a large deletion in one transaction.
+ */
+function forgetAcknowledgedPatches(db: Database, entity: EntityName, ids: string[]): void {
+  const isPulled = and(isInList(rowPatches.entityId, ids), eq(rowPatches.entity, entity));
+  db.delete(rowPatches)
+    .where(and(isPulled, isAcknowledged(db)))
+    .run();
+  const patchedIds = db.select({ entityId: rowPatches.entityId }).from(rowPatches).where(isPulled);
+  db.delete(serverRows)
+    .where(and(matchServerRows(entity, ids), notInArray(serverRows.entityId, patchedIds)))
+    .run();
+}
+
 /** Stores pulled rows without overwriting pending local changes. */
 export function storePulledRows(
   store: Store,
@@ -230,11 +258,9 @@ export function storePulledRows(
   const ids = rows.map(({ id }) => id);
   upsertEntityRows(db, entity, rows);
   store.logRowChanges(entity, ids);
-  const patchedKeys = db
-    .select({ entityId: serverRows.entityId, projectId: serverRows.projectId })
-    .from(serverRows)
-    .where(matchServerRows(entity, ids))
-    .all();
+  if (listPatchedKeys(db, entity, ids).length === 0) return;
+  forgetAcknowledgedPatches(db, entity, ids);
+  const patchedKeys = listPatchedKeys(db, entity, ids);
   if (patchedKeys.length === 0) return;
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   upsertRows(
@@ -252,6 +278,7 @@ export function storePulledRows(
 export function storePulledDeletions(store: Store, entity: EntityName, ids: string[]): void {
   deleteEntityRows(store.db, entity, ids);
   store.logRowChanges(entity, ids);
+  forgetAcknowledgedPatches(store.db, entity, ids);
   store.db
     .update(serverRows)
     .set({ row: null, isDeleted: true })

@@ -26,6 +26,23 @@ export function listRows<Entity extends EntityName>(
   return db.select().from(table).where(isInList(table.id, ids)).all() as EntityRows[Entity][];
 }
 
+/** The ids of the rows that match `condition`. One JSON value is read faster than a row per id. */
+export function listRowIds(db: Database, entity: EntityName, condition: SQL | undefined): string[] {
+  const table = getEntityTable(entity);
+  const ids = sql<string>`json_group_array(${table.id})`;
+  return JSON.parse(db.select({ ids }).from(table).where(condition).get()?.ids ?? '[]');
+}
+
+/** The SQL expression for a row of `table` as JSON, with the values that `findRow` returns. */
+export function getRowJson(table: SQLiteTable): SQL {
+  const pairs = Object.entries(getTableColumns(table)).map(([name, { dataType }]) => {
+    if (dataType === 'json') return `'${name}', json("${name}")`;
+    if (dataType === 'boolean') return `'${name}', json(iif("${name}", 'true', 'false'))`;
+    return `'${name}', "${name}"`;
+  });
+  return sql.raw(`json_object(${pairs.join(', ')})`);
+}
+
 /** Matches any number of `values` with a single bound parameter. */
 export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
