@@ -22,6 +22,8 @@ import type {
   UnitStatus,
 } from '@/domain/entities';
 
+import { DOCUMENT_FOLDER_TIME, FEATURE_ORDER } from './sortKeys';
+
 // Column names equal the API's JSON names. There are no foreign keys, because the pages of a
 // pull may deliver a row before the row it refers to.
 
@@ -93,6 +95,7 @@ export const features = sqliteTable(
     >(),
   },
   (table) => [
+    index('features_name').on(table.projectId, ...FEATURE_ORDER, table.objectType, table.id),
     index('features_bounds').on(
       table.projectId,
       table.kind,
@@ -151,24 +154,22 @@ export const tasks = sqliteTable(
     importId: text(),
   },
   (table) => [
-    // Covers the progress aggregates and the filters of the Work tab.
+    // Has the Work tab's order, and covers its aggregates, filters and search.
     index('tasks_package').on(
-      table.projectId,
-      table.workPackageId,
-      table.status,
-      table.dueDate,
-      table.assigneeId,
-      table.progress,
-      table.weight,
-    ),
-    index('tasks_assignee').on(table.projectId, table.assigneeId, table.status),
-    index('tasks_order').on(
       table.projectId,
       table.workPackageId,
       sql`status = 'done'`,
       table.order,
       table.title,
+      table.status,
+      table.progress,
+      table.weight,
+      table.dueDate,
+      table.assigneeId,
+      table.featureId,
     ),
+    // With `projectId` first, SQLite would prefer this index for scans that `tasks_package` covers.
+    index('tasks_assignee').on(table.assigneeId, table.projectId, table.status),
     index('tasks_feature').on(table.featureId),
   ],
 );
@@ -248,7 +249,10 @@ export const documents = sqliteTable(
     hasThumbnail: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
-    index('documents_folder').on(table.projectId, table.folder, table.createdAt),
+    index('documents_folder').on(table.projectId, table.folder, table.scanId, DOCUMENT_FOLDER_TIME),
+    index('documents_recent')
+      .on(table.projectId, table.createdAt)
+      .where(sql`scanId is null and fieldReportId is null`),
     index('documents_feature').on(table.featureId),
     index('documents_task').on(table.taskId),
     index('documents_report').on(table.fieldReportId),
