@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID, uuid4
 
 import pytest
+from sqlalchemy import text
 
 from tests.device import DEFAULT_PAYLOADS, Device, Json, get_error
 from tests.factories import get_auth_headers
@@ -107,6 +108,28 @@ def test_page_ends_early_when_geometries_are_large(manager_device: Device) -> No
 
     assert len(pages) > 1
     assert sum(len(page["changes"]["features"]) for page in pages) == 16
+
+
+def test_page_ends_early_when_texts_are_long(manager_device: Device) -> None:
+    cursor = manager_device.pull()["cursor"]
+    for _ in range(60):
+        manager_device.create("fieldReport", note="🚧" * 10_000)
+
+    pages = pull_pages(manager_device, cursor)
+
+    assert [len(page["changes"]["fieldReports"]) for page in pages] == [52, 8]
+
+
+def test_row_edited_by_sql_in_another_time_zone_is_pulled_in_utc(manager_device: Device) -> None:
+    task = manager_device.create("task")
+    with open_transaction() as session:
+        session.execute(text("SET LOCAL timezone = 'Asia/Tokyo'"))
+        session.execute(
+            text("UPDATE tasks SET created_at = '2027-01-04 09:30' WHERE id = :id"),
+            {"id": task["id"]},
+        )
+
+    assert manager_device.pull_row("task", task)["createdAt"] == "2027-01-04T00:30:00.000Z"
 
 
 @pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("identity", None)])

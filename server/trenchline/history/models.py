@@ -5,11 +5,11 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from trenchline.database import Base
+from trenchline.sync.columns import PulledRow
 from trenchline.sync.entities import Entity, Operation
 
 
-class HistoryEntry(Base):
+class HistoryEntry(PulledRow):
     """Append-only. Entries outlive the rows they describe."""
 
     __tablename__ = "history_entries"

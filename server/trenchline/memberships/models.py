@@ -5,8 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from trenchline.database import Base
-from trenchline.sync.columns import ProjectRow, create_cursor_index
+from trenchline.sync.columns import ProjectRow, PulledRow, create_cursor_index
 
 
 class Role(StrEnum):
@@ -32,7 +31,7 @@ class Membership(ProjectRow):
     last_synced_at: Mapped[datetime | None]
 
 
-class ProjectUser(Base):
+class ProjectUser(PulledRow):
     """A current or former member, whose display name the project's devices receive."""
 
     __tablename__ = "project_users"

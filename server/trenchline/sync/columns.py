@@ -9,7 +9,14 @@ from sqlalchemy.orm import Mapped, mapped_column
 from trenchline.database import Base
 
 
-class VersionedRow(Base):
+class PulledRow(Base):
+    __abstract__ = True
+
+    # The row as devices receive it. A trigger writes it; see migrations/row_json.py.
+    row_json: Mapped[str] = mapped_column(deferred=True)
+
+
+class VersionedRow(PulledRow):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)

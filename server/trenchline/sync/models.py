@@ -5,11 +5,11 @@ from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from trenchline.database import Base
-from trenchline.sync.columns import create_cursor_index
+from trenchline.sync.columns import PulledRow, create_cursor_index
 from trenchline.sync.entities import Entity
 
 
-class Tombstone(Base):
+class Tombstone(PulledRow):
     """Marks a deleted row. A project's own tombstone outlives it, so there is no foreign key."""
 
     __tablename__ = "tombstones"
