@@ -26,3 +26,5 @@ app = create_app()
 # Exempts the objects created at import from garbage collection, which otherwise rescans them
 # several times a second under load.
 gc.freeze()
+# A batch keeps tens of thousands of objects alive, and the default of 700 rescans them repeatedly.
+gc.set_threshold(50_000)

@@ -1,6 +1,8 @@
 from typing import Annotated
+from uuid import UUID
 
 import msgspec
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Body, Request, Response
 from pydantic import SkipValidation
 
@@ -15,6 +17,9 @@ from trenchline.outbox.schemas import (
 )
 from trenchline.outbox.service import apply_items
 
+# More threads only compete for the interpreter lock, and take the connections that pulls need.
+BATCH_LIMITER = CapacityLimiter(3)
+
 router = APIRouter(tags=["outbox"])
 
 
@@ -27,8 +32,14 @@ def apply_outbox_item(
 
 
 @router.post("/outbox/batch", response_model=OutboxBatchResponse)
-def apply_outbox_batch(request: Request, user_id: CurrentUserId, batch: OutboxBatch) -> Response:
+async def apply_outbox_batch(
+    request: Request, user_id: CurrentUserId, batch: OutboxBatch
+) -> Response:
     """Applies the items in order. A rejected item changes nothing and does not stop the others."""
+    return await to_thread.run_sync(_apply_batch, request, user_id, batch, limiter=BATCH_LIMITER)
+
+
+def _apply_batch(request: Request, user_id: UUID, batch: OutboxBatch) -> Response:
     results = [
         {"id": result.id, "status": result.status, **result.body}
         for result in apply_items(user_id, batch.items)

@@ -9,6 +9,9 @@ from trenchline.schemas import Latitude, Longitude, LongText, Metres, Percentage
 from trenchline.sync.base_schemas import CreatePayload, ProjectRowSchema, UpdatePayload
 from trenchline.work.models import TaskStatus
 
+TASK_STATUSES: list[str] = list(TaskStatus)
+FEATURE_STATUSES: list[str] = list(FeatureStatus)
+
 
 class FieldReportRow(ProjectRowSchema):
     created_by: UUID = Field(alias="authorId")
@@ -56,7 +59,7 @@ class FieldReportCreate(CreatePayload):
     def validate_status(self) -> Self:
         if self.status is None or not (self.task_id or self.feature_id):
             return self
-        allowed_statuses = list(TaskStatus if self.task_id else FeatureStatus)
+        allowed_statuses = TASK_STATUSES if self.task_id else FEATURE_STATUSES
         if self.status not in allowed_statuses:
             raise ValueError(f"status must be one of {', '.join(allowed_statuses)}")
         return self

@@ -1,8 +1,18 @@
 """The SQL that reads one page of changes."""
 
-from typing import Any
+from uuid import UUID
 
-from sqlalchemy import BigInteger, Select, Uuid, bindparam, func, literal_column, select, union_all
+from sqlalchemy import (
+    BigInteger,
+    Integer,
+    Select,
+    Uuid,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
 
 from trenchline.sync.columns import PulledRow
 
@@ -37,10 +47,10 @@ def build_page_query(models: list[type[PulledRow]]) -> Select[int, int, str]:
     )
 
 
-def _select_rows(model_index: int, model: type[PulledRow]) -> Select[Any]:
+def _select_rows(model_index: int, model: type[PulledRow]) -> Select[int, UUID, int, str]:
     columns = model.__table__.c
     return select(
-        literal_column(str(model_index)).label("model_index"),
+        literal_column(str(model_index), Integer).label("model_index"),
         columns.get("project_id", columns.id).label("project_id"),
         columns.change_sequence,
         columns.row_json,
