@@ -43,6 +43,10 @@ export function* iterateOutbox(db: Database): Generator<QueuedItem> {
   }
 }
 
+export function isOutboxEmpty(db: Database): boolean {
+  return db.select({ id: outboxItems.id }).from(outboxItems).limit(1).get() === undefined;
+}
+
 export function findItem(db: Database, id: string): OutboxItem | undefined {
   return db.select().from(outboxItems).where(eq(outboxItems.id, id)).get();
 }

@@ -1,26 +1,25 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { isOutboxEmpty } from '@/db/outbox';
 import { removeAcknowledgedPatches, storePulledRows } from '@/db/patches';
 import { findProjectState, updateProjectState } from '@/db/projectStates';
 import { upsertRows } from '@/db/rows';
 import { historyEntries, projectStates, removalNotices } from '@/db/schema';
 import type { Store } from '@/db/store';
-import type { ProjectState, TableName } from '@/db/types';
+import type { TableName } from '@/db/types';
 
-import { ErrorCode, hasErrorCode } from '../api/errors';
-import { getHistoryPage, getSyncPage, listProjects, type ProjectListItem } from '../api/generated';
+import { getHistoryPage, listProjects, type ProjectListItem } from '../api/generated';
 import { zProjectListItem } from '../api/generated/zod.gen';
 import { validateResponse } from '../api/responses';
 import type { UserContext } from '../context';
+import { PageLoader } from './pageLoader';
 import { fetchRestoredAt, finishRecovery, startRecovery } from './recovery';
 import { createSteps, runInSlices } from './slices';
-import { confirmPage, pageSchema, rowsSchema, storePage } from './storePage';
+import { confirmPage, rowsSchema, storePage } from './storePage';
 
 /** During a long pull, screens re-run their queries at most this often. */
 const REFRESH_INTERVAL_MS = 2_000;
-const MAX_PAGE_ROW_COUNT = 2_000;
-const MIN_PAGE_ROW_COUNT = 20;
 
 const projectListSchema = z.array(zProjectListItem);
 const historyPageSchema = z.object({
@@ -69,25 +68,6 @@ export async function pullProjectList(context: UserContext): Promise<Set<string>
   return new Set(projects.map((project) => project.id));
 }
 
-/** Resolves to null after a timeout that a smaller `limit` may avoid, as on a slow connection. */
-async function fetchPage(
-  { client }: UserContext,
-  { projectId, cursor }: ProjectState,
-  limit: number,
-) {
-  try {
-    const { data } = await getSyncPage({
-      client,
-      path: { project_id: projectId },
-      query: { since: cursor, limit },
-    });
-    return validateResponse(pageSchema, data);
-  } catch (error) {
-    if (hasErrorCode(error, ErrorCode.timeout) && limit > MIN_PAGE_ROW_COUNT) return null;
-    throw error;
-  }
-}
-
 /** `betweenPages` lets the caller send new work during a long pull. */
 export async function pullRows(
   context: UserContext,
@@ -96,7 +76,7 @@ export async function pullRows(
 ): Promise<void> {
   const { store } = context;
   const changedTables = new Set<TableName>();
-  let pageRowCount = MAX_PAGE_ROW_COUNT;
+  const pages = new PageLoader(context, projectId);
   let refreshedAt = Date.now();
   const refreshScreens = () => {
     store.markChanged(...changedTables);
@@ -108,12 +88,12 @@ export async function pullRows(
     for (;;) {
       const state = findProjectState(store.db, projectId);
       if (!state) return;
-      const page = await fetchPage(context, state, pageRowCount);
+      const page = await pages.load(state.cursor);
       if (!page) {
-        pageRowCount = Math.ceil(pageRowCount / 10);
         await betweenPages();
         continue;
       }
+      if (page.hasMore && isOutboxEmpty(store.db)) pages.prefetch(page.cursor);
       await storePage(context, page, changedTables);
       store.transaction(() => {
         updateProjectState(store, projectId, {
@@ -129,6 +109,9 @@ export async function pullRows(
       });
       if (!page.hasMore) return;
       if (Date.now() - refreshedAt > REFRESH_INTERVAL_MS) refreshScreens();
+      if (isOutboxEmpty(store.db)) continue;
+      // A page that was read before a push would overwrite the rows that the push acknowledges.
+      pages.discardPrefetched();
       await betweenPages();
     }
   } finally {

@@ -23,10 +23,12 @@ export const pageSchema = z.object({
   removed: z.custom<{ entity: string; id: string }[]>(Array.isArray),
 });
 
+export type Page = z.infer<typeof pageSchema>;
+
 /** Stores a page and adds the tables it changed to `changedTables`. Repeating it is harmless. */
 export async function storePage(
   context: UserContext,
-  { changes, removed }: z.infer<typeof pageSchema>,
+  { changes, removed }: Page,
   changedTables: Set<TableName>,
 ): Promise<void> {
   const { store } = context;
@@ -47,7 +49,7 @@ export async function storePage(
 }
 
 /** Records that the server still has, or has deleted, the rows of a page. */
-export function confirmPage(store: Store, { changes, removed }: z.infer<typeof pageSchema>): void {
+export function confirmPage(store: Store, { changes, removed }: Page): void {
   const rows = [...Object.values(changes).flat(), ...removed];
   confirmRows(
     store.db,
