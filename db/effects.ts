@@ -1,10 +1,12 @@
-import { and, sql } from 'drizzle-orm';
+import { and, Column, is, sql } from 'drizzle-orm';
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
 
 import type { EntityName, Fields } from '@/domain/entities';
 
 import type { BulkPatch } from './bulkPatches';
+import { getEntityTable } from './entityTables';
 import type { Patch, RowKey } from './patches';
-import { REFERENCES } from './references';
+import { REFERENCES, type Reference } from './references';
 import { findRow, isInList, listRowIds } from './rows';
 import type { Database, OutboxItem } from './types';
 
@@ -93,6 +95,21 @@ function computeUpdatePatch(
   return { entity, entityId, op: 'update', fields };
 }
 
+/** Names the project only if the field's index needs it; SQLite would otherwise scan the project. */
+function listReferringIds(
+  db: Database,
+  projectId: string,
+  { entity, field }: Reference,
+  targetIds: string[],
+): string[] {
+  const hasOwnIndex = getTableConfig(getEntityTable(entity)).indexes.some(
+    ({ config: { columns } }) => is(columns[0], Column) && columns[0].name === field,
+  );
+  const isReferring = isInList(sql.identifier(field), targetIds);
+  const isInProject = hasOwnIndex ? undefined : sql`projectId = ${projectId}`;
+  return listRowIds(db, entity, and(isReferring, isInProject));
+}
+
 function computeDeletePatches(
   db: Database,
   projectId: string,
@@ -101,11 +118,7 @@ function computeDeletePatches(
 ): BulkPatch[] {
   const dependantPatches = REFERENCES.filter(({ target }) => target === entity).flatMap(
     (reference): BulkPatch[] => {
-      const referringIds = listRowIds(
-        db,
-        reference.entity,
-        and(isInList(sql.identifier(reference.field), entityIds), sql`projectId = ${projectId}`),
-      );
+      const referringIds = listReferringIds(db, projectId, reference, entityIds);
       if (referringIds.length === 0) return [];
       if (reference.onDelete === 'cascade') {
         return computeDeletePatches(db, projectId, reference.entity, referringIds);

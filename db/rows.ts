@@ -26,6 +26,14 @@ export function listRows<Entity extends EntityName>(
   return db.select().from(table).where(isInList(table.id, ids)).all() as EntityRows[Entity][];
 }
 
+/**
+ * Like `query.all()` without Drizzle's decoding of each value, which dominates a long list on
+ * Hermes. Each key must be its column's name or alias, and no column may be JSON or boolean.
+ */
+export function listPlainRows<Row>(db: Database, query: SQLWrapper & { all(): Row[] }): Row[] {
+  return db.all<Row>(query);
+}
+
 /** The ids of the rows that match `condition`. One JSON value is read faster than a row per id. */
 export function listRowIds(db: Database, entity: EntityName, condition: SQL | undefined): string[] {
   const table = getEntityTable(entity);

@@ -1,52 +1,30 @@
-import { useState } from 'react';
-
-import { getActivityPage, type ActivitySubject } from '@/db/queries/activity';
+import { getActivityPage, type ActivityItem, type ActivitySubject } from '@/db/queries/activity';
 import {
   countPendingReports,
   getReviewPage,
   listUncorrectedReports,
-  type Page,
+  type ReportDetails,
 } from '@/db/queries/fieldReports';
 import { SYNC_STATE_TABLES } from '@/db/queries/syncState';
-import type { Database, TableName } from '@/db/types';
 import type { ReviewState } from '@/domain/entities';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, useScreenQuery } from './useLocalQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { useUserServices } from './useServices';
 
 const PAGE_SIZE = 20;
 
-interface PagedQueryOptions<Item> {
-  queryKey: string[];
-  tables: TableName[];
-  pageSize: number;
-  getPage(db: Database, limit: number): Page<Item>;
-}
+const getActivityId = ({ id }: ActivityItem) => id;
+const getReportId = ({ report }: ReportDetails) => report.id;
 
-/** Raises the limit of a single query, so that a change never leaves a gap between pages. */
-function usePagedQuery<Item>({ queryKey, tables, pageSize, getPage }: PagedQueryOptions<Item>) {
-  const [limit, setLimit] = useState(pageSize);
-  const { data, error, isPending, isPlaceholderData, refetch } = useLocalQuery({
-    queryKey: [...queryKey, limit],
-    tables,
-    keepPrevious: true,
-    queryFn: (db) => getPage(db, limit),
-  });
-  const hasMore = data?.hasMore ?? false;
-
-  function loadMore(): void {
-    if (hasMore && !isPlaceholderData) setLimit(limit + PAGE_SIZE);
-  }
-
-  return { items: data?.items ?? [], hasMore, loadMore, error, isPending, refetch };
-}
-
-export function useActivity(subject: ActivitySubject, pageSize = PAGE_SIZE) {
+export function useActivity(subject: ActivitySubject, firstPageSize = PAGE_SIZE) {
   return usePagedQuery({
-    queryKey: ['activity', subject.id],
+    queryKey: ['activity', subject.id, firstPageSize],
     tables: ['fieldReports', 'comments', 'historyEntries', ...SYNC_STATE_TABLES],
-    pageSize,
-    getPage: (db, limit) => getActivityPage(db, subject, limit),
+    pageSize: PAGE_SIZE,
+    firstPageSize,
+    getPage: (db, limit, offset) => getActivityPage(db, subject, limit, offset),
+    getId: getActivityId,
   });
 }
 
@@ -55,7 +33,8 @@ export function useReviewList(projectId: string, reviewState: ReviewState | 'all
     queryKey: ['reviewList', projectId, reviewState],
     tables: ['fieldReports', ...SYNC_STATE_TABLES],
     pageSize: PAGE_SIZE,
-    getPage: (db, limit) => getReviewPage(db, projectId, reviewState, limit),
+    getPage: (db, limit, offset) => getReviewPage(db, projectId, reviewState, limit, offset),
+    getId: getReportId,
   });
 }
 
@@ -70,7 +49,7 @@ export function usePendingReportCount(projectId: string) {
 /** The signed-in user's returned reports that still need a correction. */
 export function useUncorrectedReports(projectId: string) {
   const { userId } = useUserServices();
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['uncorrectedReports', projectId],
     tables: ['fieldReports'],
     queryFn: (db) => listUncorrectedReports(db, projectId, userId),

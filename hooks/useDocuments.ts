@@ -1,45 +1,45 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import {
   findDocument,
   getDocumentOverview,
   listDocuments,
   listDocumentsByIds,
+  type DocumentEntry,
   type DocumentFilter,
 } from '@/db/queries/documents';
+import { createPage } from '@/db/queries/paging';
 import type { Folder } from '@/domain/entities';
 import { buildSearchIndex, searchDocuments } from '@/services/documents/searchIndex';
 import { SlicedReader } from '@/services/evaluation/slicedReader';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useEvaluationQuery } from './useEvaluationQuery';
+import { useLocalQuery, useScreenQuery } from './useLocalQuery';
+import { usePagedQuery } from './usePagedQuery';
 import { useUserServices } from './useServices';
 
 const PAGE_SIZE = 90;
 const ENTRY_TABLES = ['documents', 'scans'] as const;
 
 export function useDocumentOverview(projectId: string) {
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['documentOverview', projectId],
     tables: ENTRY_TABLES,
     queryFn: (db) => getDocumentOverview(db, projectId),
   });
 }
 
+const getEntryId = ({ document }: DocumentEntry) => document.id;
+
 export function useDocuments(projectId: string, filter: DocumentFilter) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useLocalQuery({
-    queryKey: ['documents', projectId, filter, limit],
+  return usePagedQuery({
+    queryKey: ['documents', projectId, filter],
     tables: filter.featureId ? [...ENTRY_TABLES, 'tasks'] : ENTRY_TABLES,
-    keepPrevious: true,
-    queryFn: (db) => listDocuments(db, projectId, filter, limit),
+    pageSize: PAGE_SIZE,
+    getPage: (db, limit, offset) =>
+      createPage(listDocuments(db, projectId, filter, limit + 1, offset), limit),
+    getId: getEntryId,
   });
-
-  function loadMore(): void {
-    if (query.data?.length === limit) setLimit(limit + PAGE_SIZE);
-  }
-
-  return { query, loadMore };
 }
 
 export function useDocument(projectId: string, documentId: string) {
@@ -53,12 +53,10 @@ export function useDocument(projectId: string, documentId: string) {
 /** A new `text` aborts the running search; the previous results stay until it is answered. */
 export function useDocumentSearch(projectId: string, text: string, folder?: Folder) {
   const { db, userId } = useUserServices();
-  const index = useQuery({
-    queryKey: ['documentSearchIndex', projectId, userId],
-    queryFn: ({ signal }) => buildSearchIndex(new SlicedReader(db, signal), projectId),
-    meta: { tables: ['documents'] },
-    staleTime: Infinity,
-    structuralSharing: false,
+  const index = useEvaluationQuery({
+    queryKey: ['documentSearchIndex', projectId],
+    tables: ['documents'],
+    queryFn: (reader) => buildSearchIndex(reader, projectId),
   });
   const { data: searchIndex, dataUpdatedAt } = index;
   const results = useQuery({

@@ -4,6 +4,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import type { Database, TableName } from '@/db/types';
 
@@ -30,4 +31,12 @@ export function useLocalQuery<Data>(options: LocalQueryOptions<Data>): UseQueryR
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
     staleTime: Infinity,
   });
+}
+
+/**
+ * A local query whose cost grows with the project. It rests while its screen is hidden behind
+ * another, and catches up when the screen returns.
+ */
+export function useScreenQuery<Data>(options: Omit<LocalQueryOptions<Data>, 'enabled'>) {
+  return useLocalQuery({ ...options, enabled: useIsFocused() });
 }

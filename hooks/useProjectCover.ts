@@ -1,9 +1,9 @@
 import { listCoverFeatures } from '@/db/queries/projectCover';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useScreenQuery } from './useLocalQuery';
 
 export function useCoverFeatures(projectId: string) {
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['projectCover', projectId],
     tables: ['features'],
     queryFn: (db) => listCoverFeatures(db, projectId),

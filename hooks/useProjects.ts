@@ -1,7 +1,8 @@
-import { findProject, listProjectSummaries } from '@/db/queries/projects';
-import { getLocalDate } from '@/domain/progress';
+import { getProjectProgress } from '@/db/queries/progress';
+import { findProject, listProjects } from '@/db/queries/projects';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, useScreenQuery } from './useLocalQuery';
+import { useToday } from './useToday';
 
 /** `data` is null if the project is not, or no longer, on this device. */
 export function useProject(projectId: string) {
@@ -12,12 +13,16 @@ export function useProject(projectId: string) {
   });
 }
 
-export function useProjectSummaries() {
-  const today = getLocalDate();
-  return useLocalQuery({
-    queryKey: ['projectSummaries', today],
-    tables: ['projects', 'tasks', 'fieldReports', 'features'],
-    queryFn: (db) => listProjectSummaries(db, today),
-    keepPrevious: true,
+export function useProjects() {
+  return useLocalQuery({ queryKey: ['projects'], tables: ['projects'], queryFn: listProjects });
+}
+
+/** A query per project, so that the list computes it only for the cards on screen. */
+export function useProjectProgress(projectId: string) {
+  const today = useToday();
+  return useScreenQuery({
+    queryKey: ['projectProgress', projectId, today],
+    tables: ['tasks'],
+    queryFn: (db) => getProjectProgress(db, projectId, today),
   });
 }

@@ -10,7 +10,7 @@ import {
   type TaskQuery,
 } from '@/db/queries/work';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, useScreenQuery } from './useLocalQuery';
 import { useUserServices } from './useServices';
 
 export function useWorkPackages(projectId: string) {
@@ -22,7 +22,7 @@ export function useWorkPackages(projectId: string) {
 }
 
 export function usePackageSummaries(projectId: string, today: string) {
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['packageSummaries', projectId, today],
     tables: ['workPackages', 'tasks'],
     keepPrevious: true,
@@ -32,7 +32,7 @@ export function usePackageSummaries(projectId: string, today: string) {
 
 /** A query per package, so that a large project computes it only for the packages on screen. */
 export function usePackageBuiltLength(projectId: string, workPackageId: string) {
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['packageBuiltLength', workPackageId],
     tables: ['tasks', 'fieldReports', 'features'],
     queryFn: (db) => getProjectBuiltLength(db, projectId, { workPackageId }),
@@ -40,7 +40,7 @@ export function usePackageBuiltLength(projectId: string, workPackageId: string) 
 }
 
 export function useTaskGroups(projectId: string, query: TaskQuery, rowLimits: RowLimits) {
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['taskGroups', projectId, query, rowLimits],
     tables: ['workPackages', 'tasks', 'features'],
     keepPrevious: true,
@@ -60,7 +60,7 @@ export function useTasks(projectId: string, query: TaskQuery, limit: number) {
 /** Counts the signed-in user's unfinished tasks. */
 export function useOwnTaskCount(projectId: string) {
   const { userId } = useUserServices();
-  return useLocalQuery({
+  return useScreenQuery({
     queryKey: ['ownTaskCount', projectId],
     tables: ['tasks'],
     queryFn: (db) => countUnfinishedTasks(db, projectId, userId),

@@ -36,7 +36,7 @@ export function FolderScreen({ folder }: { folder: Folder }) {
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
   const paddingBottom = useBottomPadding();
-  const { query, loadMore } = useDocuments(projectId, { folder });
+  const query = useDocuments(projectId, { folder });
   const adding = useAddFiles({ projectId, folder });
   const List = folder === 'photos' ? PhotoDayGrid : DocumentList;
 
@@ -45,7 +45,7 @@ export function FolderScreen({ folder }: { folder: Folder }) {
       <AddFilesHeader title={t(`common.folder.${folder}`)} adding={adding} />
       <DocumentSearch folder={folder} paddingBottom={paddingBottom}>
         <List
-          entries={query.data ?? []}
+          entries={query.items}
           paddingBottom={paddingBottom}
           header={folder === 'plans' ? <KeepPlansOffline /> : undefined}
           emptyState={
@@ -53,7 +53,7 @@ export function FolderScreen({ folder }: { folder: Folder }) {
               <NoFilesState adding={adding} />
             </ListPlaceholder>
           }
-          onEndReached={loadMore}
+          onEndReached={query.loadMore}
         />
       </DocumentSearch>
     </Screen>

@@ -17,7 +17,7 @@ export function LinkedFilesScreen({ featureId, taskId }: { featureId?: string; t
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
   const paddingBottom = useBottomPadding();
-  const { query, loadMore } = useDocuments(projectId, taskId ? { taskId } : { featureId });
+  const query = useDocuments(projectId, taskId ? { taskId } : { featureId });
   const link = { featureId: featureId ?? null, taskId: taskId ?? null };
   const linkLabel = useLinkLabel(link);
   const { data: targets } = useLinkTargets(link);
@@ -27,7 +27,7 @@ export function LinkedFilesScreen({ featureId, taskId }: { featureId?: string; t
     <Screen>
       <AddFilesHeader title={t('documents.linkedTitle')} adding={adding} />
       <DocumentList
-        entries={query.data ?? []}
+        entries={query.items}
         paddingBottom={paddingBottom}
         header={linkLabel ? <SectionHeading title={linkLabel} /> : undefined}
         emptyState={
@@ -35,7 +35,7 @@ export function LinkedFilesScreen({ featureId, taskId }: { featureId?: string; t
             <NoFilesState adding={adding} />
           </ListPlaceholder>
         }
-        onEndReached={loadMore}
+        onEndReached={query.loadMore}
       />
     </Screen>
   );

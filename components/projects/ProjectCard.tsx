@@ -3,32 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useProjectSyncPill } from '@/components/navigation/ProjectSyncBadge';
-import {
-  Card,
-  FigureRow,
-  IconButton,
-  Pill,
-  ProgressBar,
-  Skeleton,
-  SkeletonGroup,
-  StatusPill,
-  Text,
-} from '@/components/ui';
-import type { ProjectSummary } from '@/db/queries/projects';
+import { Card, IconButton, Pill, Skeleton, SkeletonGroup, StatusPill, Text } from '@/components/ui';
+import type { ProjectWithRole } from '@/db/queries/projects';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { ProjectCover } from './ProjectCover';
+import { ProjectFigures } from './ProjectFigures';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface ProjectCardProps {
-  project: ProjectSummary;
+  project: ProjectWithRole;
   onOpenMenu(): void;
 }
 
 export function ProjectCard({ project, onOpenMenu }: ProjectCardProps) {
   const { t } = useTranslation();
-  const { formatCompactLength, formatNumber, formatPercent, formatShortDate } = useFormatter();
+  const { formatShortDate } = useFormatter();
   const syncPill = useProjectSyncPill(project.id);
   const period = project.endDate
     ? t('projects.until', { date: formatShortDate(project.endDate) })
@@ -53,18 +44,7 @@ export function ProjectCard({ project, onOpenMenu }: ProjectCardProps) {
               <Pill {...syncPill} />
             </View>
           </View>
-          <FigureRow
-            figures={[
-              { label: t('projects.progress'), value: formatPercent(project.progress) },
-              { label: t('projects.built'), value: formatCompactLength(project.builtLengthM) },
-              {
-                label: t('projects.overdue'),
-                value: formatNumber(project.overdueCount),
-                color: project.overdueCount > 0 ? 'danger' : 'ink',
-              },
-            ]}
-          />
-          <ProgressBar label={t('projects.progress')} percent={project.progress} />
+          <ProjectFigures projectId={project.id} />
         </View>
         <View className="absolute left-3 top-3 rounded-full border border-card">
           <StatusPill status={project.status} />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ChipRow, SearchField, Text } from '@/components/ui';
-import type { ProjectSummary } from '@/db/queries/projects';
+import type { ProjectWithRole } from '@/db/queries/projects';
 import type { ProjectStatus } from '@/domain/entities';
 import { useCurrentUser } from '@/hooks/useSession';
 import { i18n } from '@/i18n';
@@ -26,7 +26,7 @@ function foldText(text: string): string {
 }
 
 /** Returns the matching projects, active ones first. */
-export function filterProjects(projects: ProjectSummary[], { status, query }: ProjectFilter) {
+export function filterProjects(projects: ProjectWithRole[], { status, query }: ProjectFilter) {
   const words = foldText(query ?? '').split(/\s+/);
   const matches = projects.filter((project) => {
     const sector = i18n.t(`common.sector.${project.sector}`);
@@ -42,7 +42,7 @@ function getDayPeriod(hour: number) {
 }
 
 interface ProjectFiltersProps {
-  projects: ProjectSummary[];
+  projects: ProjectWithRole[];
   filter: ProjectFilter;
   onChange(filter: ProjectFilter): void;
 }

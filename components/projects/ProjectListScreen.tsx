@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { ProjectMenu } from '@/components/navigation/ProjectMenu';
 import { EmptyState, ErrorState, Screen, ScreenScroll } from '@/components/ui';
 import { GUTTER } from '@/constants/theme';
-import type { ProjectSummary } from '@/db/queries/projects';
+import type { ProjectWithRole } from '@/db/queries/projects';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useManualSync } from '@/hooks/useManualSync';
-import { useProjectSummaries } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/useProjects';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSync';
 
@@ -50,7 +50,7 @@ function NoProjectsState() {
   );
 }
 
-function ProjectList({ projects }: { projects: ProjectSummary[] }) {
+function ProjectList({ projects }: { projects: ProjectWithRole[] }) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(NO_FILTER);
   const [menuProjectId, setMenuProjectId] = useState<string | null>(null);
@@ -96,7 +96,7 @@ function ProjectList({ projects }: { projects: ProjectSummary[] }) {
 
 export function ProjectListScreen() {
   const { canCreateProjects } = useCurrentUser();
-  const { data: projects, isPending, error, refetch } = useProjectSummaries();
+  const { data: projects, isPending, error, refetch } = useProjects();
   const refreshProps = useManualSync();
   const hasProjects = projects !== undefined && projects.length > 0;
 

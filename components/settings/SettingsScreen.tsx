@@ -13,7 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useManualSync } from '@/hooks/useManualSync';
-import { useProjectSummaries } from '@/hooks/useProjects';
+import { useProjects } from '@/hooks/useProjects';
 import { useDevice, useServices } from '@/hooks/useServices';
 import { usePendingItems } from '@/hooks/useSync';
 
@@ -22,7 +22,7 @@ import { StorageSection } from './StorageSection';
 
 function OfflineMapsSection() {
   const { t } = useTranslation();
-  const { data: projects = [] } = useProjectSummaries();
+  const { data: projects = [] } = useProjects();
   if (projects.length === 0) return null;
   return (
     <ListSection title={t('settings.offlineMaps')}>

@@ -60,6 +60,15 @@ test('says when there are more items than the limit', async () => {
   expect(page).toMatchObject({ items: [{ kind: 'report' }], hasMore: true });
 });
 
+test('continues the merged timeline at an offset', async () => {
+  const { user, projectId, taskId, createReport } = await setUpTask();
+  createReport({ capturedAt: '2020-01-01T08:00:00.000Z', note: 'Older' });
+  createReport({ capturedAt: '2020-01-02T08:00:00.000Z' });
+  user.writer.create('comment', projectId, { taskId, body: 'Thanks' });
+  const page = getActivityPage(user.db, { entity: 'task', id: taskId }, 1, 2);
+  expect(page.items).toMatchObject([{ details: { report: { note: 'Older' } } }]);
+});
+
 test('keeps the report of a deleted task in the review list', async () => {
   const { user, projectId, taskId, createReport } = await setUpTask();
   createReport();

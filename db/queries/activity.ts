@@ -1,9 +1,10 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { findRow } from '../rows';
 import { comments, fieldReports, historyEntries } from '../schema';
 import type { Comment, Database, HistoryEntry } from '../types';
-import { createPage, listReportDetails, type Page, type ReportDetails } from './fieldReports';
+import { listReportDetails, type ReportDetails } from './fieldReports';
+import { createPage, type Page } from './paging';
 
 export interface ActivitySubject {
   entity: 'task' | 'feature';
@@ -51,27 +52,34 @@ function listChanges(db: Database, entityId: string, limit: number): ActivityIte
     .map((entry) => ({ kind: 'change', id: entry.id, occurredAt: entry.changedAt, entry }));
 }
 
+/** Without the subquery, SQLite would scan the project's reports in the order of their time. */
+function matchFeatureReports(projectId: string, featureId: string): SQL {
+  return sql`rowid in (
+    select rowid from fieldReports where projectId = ${projectId} and featureId = ${featureId})`;
+}
+
 /** Reports, comments and changes, newest first. The subject's creation is always the last item. */
 export function getActivityPage(
   db: Database,
   { entity, id }: ActivitySubject,
   limit: number,
+  offset = 0,
 ): Page<ActivityItem> {
   const subject = findRow(db, entity, id);
   if (!subject) return { items: [], hasMore: false };
 
   const reportCondition =
-    entity === 'task'
-      ? eq(fieldReports.taskId, id)
-      : and(eq(fieldReports.projectId, subject.projectId), eq(fieldReports.featureId, id));
-  const reports = listReportDetails(db, reportCondition, limit).map((details): ActivityItem => ({
+    entity === 'task' ? eq(fieldReports.taskId, id) : matchFeatureReports(subject.projectId, id);
+  // Any one source may hold all items up to the page's end.
+  const endIndex = offset + limit;
+  const reports = listReportDetails(db, reportCondition, endIndex).map((details): ActivityItem => ({
     kind: 'report',
     id: details.report.id,
     occurredAt: details.report.capturedAt,
     details,
   }));
-  const items = [...reports, ...listComments(db, id, limit), ...listChanges(db, id, limit)];
+  const items = [...reports, ...listComments(db, id, endIndex), ...listChanges(db, id, endIndex)];
   items.sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt));
   items.push({ kind: 'creation', id, occurredAt: subject.createdAt, userId: subject.createdBy });
-  return createPage(items, limit);
+  return createPage(items.slice(offset), limit);
 }

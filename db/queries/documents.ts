@@ -1,8 +1,10 @@
-import { and, count, desc, eq, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Folder } from '@/domain/entities';
 
+import { isInList, listPlainRows } from '../rows';
 import { documents, scans } from '../schema';
+import { DOCUMENT_FOLDER_TIME } from '../schema/sortKeys';
 import type { Database, Document } from '../types';
 import { matchLinked } from './features';
 import { documentSyncState } from './syncState';
@@ -26,6 +28,11 @@ function isListed(projectId: string): SQL | undefined {
   return and(eq(documents.projectId, projectId), isNull(documents.scanId));
 }
 
+/** `isListed` without the use of an index, for a query that has a narrower one. */
+function isListedUnindexed(projectId: string): SQL {
+  return sql`+projectId = ${projectId} and +scanId is null`;
+}
+
 function selectEntries(db: Database) {
   return db
     .select({ document: documents, scanId: scans.id })
@@ -33,19 +40,25 @@ function selectEntries(db: Database) {
     .leftJoin(scans, eq(scans.documentId, documents.id));
 }
 
-/** Sorts ids only, and reads whole rows just for the first `limit`. */
-function listNewest(db: Database, condition: SQL | undefined, time: SQL, limit: number) {
-  const order = [desc(time), documents.sortOrder, documents.id];
-  const ids = db
+/** Sorts ids only, and reads whole rows just for the requested range. */
+function listNewest(
+  db: Database,
+  condition: SQL | undefined,
+  time: SQLWrapper,
+  limit: number,
+  offset = 0,
+) {
+  const query = db
     .select({ id: documents.id })
     .from(documents)
     .where(condition)
-    .orderBy(...order)
-    .limit(limit);
-  return selectEntries(db)
-    .where(inArray(documents.id, ids))
-    .orderBy(...order)
-    .all();
+    .orderBy(desc(time), documents.sortOrder, documents.id)
+    .limit(limit)
+    .offset(offset);
+  return listDocumentsByIds(
+    db,
+    listPlainRows(db, query).map(({ id }) => id),
+  );
 }
 
 /** Newest first: Photos by the time of capture, everything else by the time it was added. */
@@ -54,18 +67,21 @@ export function listDocuments(
   projectId: string,
   { folder, featureId, taskId }: DocumentFilter,
   limit: number,
+  offset = 0,
 ): DocumentEntry[] {
   const condition = and(
-    isListed(projectId),
+    featureId || taskId ? isListedUnindexed(projectId) : isListed(projectId),
     folder && eq(documents.folder, folder),
     featureId ? matchLinked(db, documents, featureId) : undefined,
     taskId ? eq(documents.taskId, taskId) : undefined,
   );
-  const time =
-    folder === 'photos'
-      ? sql`coalesce(${documents.capturedAt}, ${documents.createdAt})`
-      : sql`${documents.createdAt}`;
-  return listNewest(db, condition, time, limit);
+  return listNewest(
+    db,
+    condition,
+    folder ? DOCUMENT_FOLDER_TIME : documents.createdAt,
+    limit,
+    offset,
+  );
 }
 
 /** `recent` leaves out the photos of field reports, which would displace everything else. */
@@ -77,12 +93,12 @@ export function getDocumentOverview(db: Database, projectId: string) {
     .groupBy(documents.folder)
     .all();
   const isRecent = and(isListed(projectId), isNull(documents.fieldReportId));
-  return { counts, recent: listNewest(db, isRecent, sql`${documents.createdAt}`, RECENT_COUNT) };
+  return { counts, recent: listNewest(db, isRecent, documents.createdAt, RECENT_COUNT) };
 }
 
 /** In the order of `ids`. */
 export function listDocumentsByIds(db: Database, ids: string[]): DocumentEntry[] {
-  const entries = selectEntries(db).where(inArray(documents.id, ids)).all();
+  const entries = selectEntries(db).where(isInList(documents.id, ids)).all();
   const entriesById = new Map(entries.map((entry) => [entry.document.id, entry]));
   return ids.flatMap((id) => entriesById.get(id) ?? []);
 }
@@ -105,21 +121,24 @@ export function listEntryFiles(db: Database, { document, scanId }: DocumentEntry
     .all();
 }
 
+/** `text` has a document's name and tags. Most recently stored first. */
 export function listSearchRows(
   db: Database,
   projectId: string,
   { beforeRowId, limit }: { beforeRowId: number; limit: number },
 ) {
-  const { id, folder, name, tags } = documents;
   const rowId = sql<number>`rowid`;
-  return (
-    db
-      .select({ rowId, id, folder, name, tags })
-      .from(documents)
-      // A unary plus disables a column's index, with which SQLite would sort all rows per page.
-      .where(and(lt(rowId, beforeRowId), sql`+projectId = ${projectId} and +scanId is null`))
-      .orderBy(desc(rowId))
-      .limit(limit)
-      .all()
-  );
+  const text = sql<string>`name || ' ' || coalesce((select group_concat(value, ' ') from json_each(tags)), '')`;
+  const query = db
+    .select({
+      rowId: rowId.as('rowId'),
+      id: documents.id,
+      folder: documents.folder,
+      text: text.as('text'),
+    })
+    .from(documents)
+    .where(and(lt(rowId, beforeRowId), isListedUnindexed(projectId)))
+    .orderBy(desc(rowId))
+    .limit(limit);
+  return listPlainRows(db, query);
 }

@@ -16,8 +16,11 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { MapFeature } from '@/domain/map/featureIndex';
 
+import { listPlainRows } from '../rows';
 import { documents, features, fieldReports, scans, tasks, units } from '../schema';
+import { FEATURE_ORDER } from '../schema/sortKeys';
 import type { Database, Feature } from '../types';
+import { containsText } from './textSearch';
 
 export type FeatureListItem = Pick<
   Feature,
@@ -56,16 +59,6 @@ export function listMapFeatures(db: Database, projectId: string, ids: string[]):
     .all();
 }
 
-/** SQLite's LIKE folds only ASCII, so each character becomes a GLOB class with both its cases. */
-function createContainsPattern(word: string): string {
-  const classes = Array.from(word, (character) => {
-    const cases = [character.toLowerCase(), character.toUpperCase()];
-    if (cases[0] === cases[1]) return '*?['.includes(character) ? `[${character}]` : character;
-    return `[${cases.filter((variant) => variant.length === character.length).join('')}]`;
-  });
-  return `*${classes.join('')}*`;
-}
-
 /** The features whose name contains every word of `text`, in any case: routes first, then by name. */
 export function searchFeatures(
   db: Database,
@@ -74,17 +67,15 @@ export function searchFeatures(
   limit: number,
   extraCondition?: SQL,
 ): FeatureListItem[] {
-  const words = text.normalize().split(/\s+/).filter(Boolean);
-  const conditions = words.map((word) => sql`${features.name} glob ${createContainsPattern(word)}`);
-  // Sorting by the text before a trailing number, then by length, puts "Road 2" before "Road 10".
-  const nameStem = sql`rtrim(${features.name}, '0123456789') collate nocase`;
-  return db
+  const words = text.split(/\s+/).filter(Boolean);
+  const conditions = words.map((word) => containsText(features.name, word));
+  const query = db
     .select({ ...listColumns, areaM2: features.areaM2 })
     .from(features)
     .where(and(eq(features.projectId, projectId), extraCondition, ...conditions))
-    .orderBy(desc(features.kind), nameStem, sql`length(${features.name})`, features.name)
-    .limit(limit)
-    .all();
+    .orderBy(...FEATURE_ORDER)
+    .limit(limit);
+  return listPlainRows(db, query);
 }
 
 export function listAssignedFeatureIds(db: Database, projectId: string, userId: string): string[] {

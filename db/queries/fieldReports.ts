@@ -5,6 +5,7 @@ import type { ReviewState, SyncState } from '@/domain/entities';
 import { isInList } from '../rows';
 import { documents, fieldReports } from '../schema';
 import type { Database, Document, FieldReport } from '../types';
+import { createPage, type Page } from './paging';
 import { reportSyncState } from './syncState';
 
 export interface ReportDetails {
@@ -14,21 +15,12 @@ export interface ReportDetails {
   hasCorrection: boolean;
 }
 
-export interface Page<Item> {
-  items: Item[];
-  hasMore: boolean;
-}
-
-/** `items` is expected to hold more than `limit` entries if there are more. */
-export function createPage<Item>(items: Item[], limit: number): Page<Item> {
-  return { items: items.slice(0, limit), hasMore: items.length > limit };
-}
-
 /** Newest first. */
 export function listReportDetails(
   db: Database,
   condition: SQL | undefined,
   limit: number,
+  offset = 0,
 ): ReportDetails[] {
   const rows = db
     .select({ report: fieldReports, syncState: reportSyncState })
@@ -36,6 +28,7 @@ export function listReportDetails(
     .where(condition)
     .orderBy(desc(fieldReports.capturedAt))
     .limit(limit)
+    .offset(offset)
     .all();
   const reportIds = rows.map(({ report }) => report.id);
   const photos = db
@@ -63,12 +56,13 @@ export function getReviewPage(
   projectId: string,
   reviewState: ReviewState | 'all',
   limit: number,
+  offset = 0,
 ): Page<ReportDetails> {
   const condition = and(
     eq(fieldReports.projectId, projectId),
     reviewState === 'all' ? undefined : eq(fieldReports.reviewState, reviewState),
   );
-  return createPage(listReportDetails(db, condition, limit + 1), limit);
+  return createPage(listReportDetails(db, condition, limit + 1, offset), limit);
 }
 
 export function countPendingReports(db: Database, projectId: string): number {

@@ -1,7 +1,10 @@
-import { and, asc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import { features, tasks } from '@/db/schema';
-import type { Database } from '@/db/types';
+import { features, tasks } from '../schema';
+import type { Database } from '../types';
+import { searchFeatures } from './features';
+import { matchTaskText } from './textSearch';
+import { taskFeatureName } from './work';
 
 export interface Link {
   featureId: string | null;
@@ -10,48 +13,26 @@ export interface Link {
 
 export const MAX_LINK_OPTION_COUNT = 50;
 
-function toGlobPattern(character: string): string {
-  if ('*?['.includes(character)) return `[${character}]`;
-  const lowerCase = character.toLowerCase();
-  const upperCase = character.toUpperCase();
-  const hasTwoCases = lowerCase !== upperCase && upperCase.length === 1;
-  return hasTwoCases ? `[${lowerCase}${upperCase}]` : character;
-}
-
-/** Uses GLOB because SQLite's LIKE ignores the case of ASCII letters only. */
-export function containsText(column: SQLWrapper, text: string): SQL {
-  const pattern = Array.from(text.trim().normalize(), toGlobPattern).join('');
-  return sql`${column} glob ${`*${pattern}*`}`;
-}
-
 export function searchLinkFeatures(db: Database, projectId: string, text: string) {
-  return db
-    .select({
-      id: features.id,
-      name: features.name,
-      kind: features.kind,
-      lengthM: features.lengthM,
-    })
-    .from(features)
-    .where(and(eq(features.projectId, projectId), containsText(features.name, text)))
-    .orderBy(sql`${features.kind} != 'route'`, asc(features.name))
-    .limit(MAX_LINK_OPTION_COUNT)
-    .all();
+  return searchFeatures(db, projectId, text, MAX_LINK_OPTION_COUNT);
 }
 
 export function searchLinkTasks(db: Database, projectId: string, text: string) {
-  const searchableText = sql`(${tasks.title} || ' ' || coalesce(${features.name}, ''))`;
   return db
     .select({
       id: tasks.id,
       title: tasks.title,
-      featureId: features.id,
-      featureName: features.name,
+      featureId: tasks.featureId,
+      featureName: taskFeatureName,
     })
     .from(tasks)
-    .leftJoin(features, eq(features.id, tasks.featureId))
-    .where(and(eq(tasks.projectId, projectId), containsText(searchableText, text)))
-    .orderBy(sql`${tasks.status} = 'done'`, asc(tasks.title))
+    .where(
+      and(
+        eq(tasks.projectId, projectId),
+        text.trim() ? matchTaskText(db, projectId, text) : undefined,
+      ),
+    )
+    .orderBy(sql`${tasks.status} = 'done'`, tasks.title)
     .limit(MAX_LINK_OPTION_COUNT)
     .all();
 }

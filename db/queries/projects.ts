@@ -4,10 +4,8 @@ import type { Role } from '@/domain/entities';
 
 import { projects, projectStates } from '../schema';
 import type { Database, Project } from '../types';
-import { getProjectBuiltLength, getProjectProgress, type Progress } from './progress';
 
 export type ProjectWithRole = Project & { role: Role; keepsPlansOffline: boolean };
-export type ProjectSummary = ProjectWithRole & Progress & { builtLengthM: number };
 
 function selectProjects(db: Database) {
   return db
@@ -24,13 +22,8 @@ export function findProject(db: Database, projectId: string): ProjectWithRole | 
   return selectProjects(db).where(eq(projects.id, projectId)).get() ?? null;
 }
 
-export function listProjectSummaries(db: Database, today: string): ProjectSummary[] {
+export function listProjects(db: Database): ProjectWithRole[] {
   return selectProjects(db)
     .orderBy(sql`${projects.name} collate nocase`)
-    .all()
-    .map((project) => ({
-      ...project,
-      ...getProjectProgress(db, project.id, today),
-      builtLengthM: getProjectBuiltLength(db, project.id),
-    }));
+    .all();
 }

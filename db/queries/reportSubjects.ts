@@ -8,6 +8,8 @@ import { findRow, listRows } from '../rows';
 import { features, keyValues, tasks } from '../schema';
 import type { Database, Task } from '../types';
 import { getLatestBuiltLength } from './progress';
+import { containsText, matchTaskText } from './textSearch';
+import { taskFeatureName } from './work';
 
 const NEARBY_FEATURE_COUNT = 200;
 
@@ -67,16 +69,6 @@ export function findFeatureGeometry(db: Database, featureId: string): Geometry |
   return (findRow(db, 'feature', featureId)?.geometry as Geometry | undefined) ?? null;
 }
 
-/** SQLite's LIKE folds only ASCII, so each letter becomes a GLOB class of both its cases. */
-function createGlobPattern(search: string): string {
-  const classes = Array.from(search, (character) =>
-    character === '^' || character === ']'
-      ? character
-      : `[${character.toLowerCase()}${character.toUpperCase()}]`,
-  );
-  return `*${classes.join('')}*`;
-}
-
 /** Squared distance to the feature's bounding box, in degrees of latitude. */
 function getBoxDistance([lon, lat]: Position): SQL {
   const longitudeScale = Math.cos((lat * Math.PI) / 180);
@@ -94,34 +86,46 @@ function matchNearbyFeatures(projectId: string, origin: Position): SQL {
 
 function listCandidates(
   db: Database,
-  scope: SQL,
+  condition: SQL | undefined,
   { userId, isAssigned, origin, search, limit }: TaskChoiceFilter,
 ) {
-  const pattern = createGlobPattern(search);
+  const sortKey = origin
+    ? sql`(select ${getBoxDistance(origin)} from features where id = tasks.featureId)`
+    : tasks.dueDate;
   return db
     .select({
       id: tasks.id,
       title: tasks.title,
       status: tasks.status,
       featureId: tasks.featureId,
-      featureName: features.name,
+      featureName: taskFeatureName,
     })
     .from(tasks)
-    .leftJoin(features, eq(features.id, tasks.featureId))
     .where(
       and(
-        scope,
         isAssigned
           ? eq(tasks.assigneeId, userId)
           : or(isNull(tasks.assigneeId), ne(tasks.assigneeId, userId)),
-        search
-          ? sql`(${tasks.title} glob ${pattern} or ${features.name} glob ${pattern})`
-          : ne(tasks.status, 'done'),
+        search ? undefined : ne(tasks.status, 'done'),
+        condition,
       ),
     )
-    .orderBy(sql`${origin ? getBoxDistance(origin) : tasks.dueDate} nulls last`, tasks.title)
+    .orderBy(sql`${sortKey} nulls last`, tasks.title)
     .limit(limit)
     .all();
+}
+
+/** Looks at the whole project only if the nearby features have too few tasks. */
+function listFirstCandidates(db: Database, projectId: string, filter: TaskChoiceFilter) {
+  const { origin, search, limit } = filter;
+  if (origin) {
+    const isMatch = or(containsText(tasks.title, search), containsText(taskFeatureName, search));
+    const condition = and(matchNearbyFeatures(projectId, origin), search ? isMatch : undefined);
+    const nearbyRows = listCandidates(db, condition, filter);
+    if (nearbyRows.length === limit) return nearbyRows;
+  }
+  const isMatch = search ? matchTaskText(db, projectId, search) : undefined;
+  return listCandidates(db, and(eq(tasks.projectId, projectId), isMatch), filter);
 }
 
 /** Nearest first, or by due date without an `origin`. Tasks without a feature come last. */
@@ -130,14 +134,8 @@ export function listTaskChoices(
   projectId: string,
   filter: TaskChoiceFilter,
 ): TaskChoice[] {
-  const { origin, isAssigned, limit } = filter;
-  // One user's tasks are few, and rarely all nearby.
-  const nearbyRows =
-    origin && !isAssigned ? listCandidates(db, matchNearbyFeatures(projectId, origin), filter) : [];
-  const rows =
-    nearbyRows.length === limit
-      ? nearbyRows
-      : listCandidates(db, eq(tasks.projectId, projectId), filter);
+  const { origin } = filter;
+  const rows = listFirstCandidates(db, projectId, filter);
 
   // The box distance selects the candidates; only those get the exact distance to their geometry.
   const featureIds = origin ? rows.flatMap(({ featureId }) => featureId ?? []) : [];

@@ -82,6 +82,17 @@ test('omits packages without a match from a filtered list', async () => {
   expect(listGroups({ status: 'blocked' })).toMatchObject([{ workPackageId, matchCount: 1 }]);
 });
 
+test('lists only the matches of a filtered package, in order', async () => {
+  const { listGroups } = await setUpPackage([
+    { title: 'Splice B', order: 3 },
+    { title: 'Dig', order: 2 },
+    { title: 'Splice C', order: 1 },
+  ]);
+  expect(listGroups({ search: 'splice' })).toMatchObject([
+    { tasks: [{ title: 'Splice C' }, { title: 'Splice B' }] },
+  ]);
+});
+
 test('loads one page of a large package and counts the rest', async () => {
   const { listGroups } = await setUpPackage(
     Array.from({ length: 30 }, (_, index) => ({ title: `Task ${index}` })),

@@ -1,14 +1,15 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import { and, between, count, eq, inArray, max, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, max, ne, sql, type SQL } from 'drizzle-orm';
 
 import { getLocalDate } from '@/domain/progress';
 import { isFilterActive, type DueFilter, type TaskFilter } from '@/domain/tasks';
 
-import { features, tasks, workPackages } from '../schema';
+import { listPlainRows } from '../rows';
+import { tasks, workPackages } from '../schema';
 import type { Database, Task, WorkPackage } from '../types';
-import { containsText } from './links';
 import { isTaskOverdue, listPackageProgress, type Progress } from './progress';
+import { matchTaskText } from './textSearch';
 
 export interface PackageSummary extends Progress {
   workPackage: WorkPackage;
@@ -41,13 +42,31 @@ export const INITIAL_ROW_LIMIT = 20;
 const FILTERED_EXPANDED_COUNT = 8;
 const NO_PROGRESS: Progress = { progress: 0, taskCount: 0, doneCount: 0, overdueCount: 0 };
 
+const PACKAGE_ORDER = [workPackages.order, workPackages.name, workPackages.id];
+
+/** Select from `tasks`. Unlike a join, it is evaluated only for rows within the query's limit. */
+export const taskFeatureName = sql<
+  string | null
+>`(select name from features where id = tasks.featureId)`;
+
 export function listWorkPackages(db: Database, projectId: string): WorkPackage[] {
-  return db
-    .select()
+  return listPlainRows(
+    db,
+    db
+      .select()
+      .from(workPackages)
+      .where(eq(workPackages.projectId, projectId))
+      .orderBy(...PACKAGE_ORDER),
+  );
+}
+
+function listWorkPackageIds(db: Database, projectId: string): string[] {
+  const query = db
+    .select({ id: workPackages.id })
     .from(workPackages)
     .where(eq(workPackages.projectId, projectId))
-    .orderBy(workPackages.order, workPackages.name, workPackages.id)
-    .all();
+    .orderBy(...PACKAGE_ORDER);
+  return listPlainRows(db, query).map(({ id }) => id);
 }
 
 export function listPackageSummaries(
@@ -70,14 +89,6 @@ function matchDue(due: DueFilter, today: string): SQL | undefined {
   return and(between(tasks.dueDate, today, lastDate), ne(tasks.status, 'done'));
 }
 
-function matchSearch(db: Database, projectId: string, search: string): SQL | undefined {
-  const featureIds = db
-    .select({ id: features.id })
-    .from(features)
-    .where(and(eq(features.projectId, projectId), containsText(features.name, search)));
-  return or(containsText(tasks.title, search), inArray(tasks.featureId, featureIds));
-}
-
 function matchTasks(db: Database, projectId: string, { filter, today }: TaskQuery) {
   const { assigneeId, status, due, workPackageId, search } = filter;
   return and(
@@ -86,7 +97,7 @@ function matchTasks(db: Database, projectId: string, { filter, today }: TaskQuer
     assigneeId ? eq(tasks.assigneeId, assigneeId) : undefined,
     status && eq(tasks.status, status),
     due && matchDue(due, today),
-    search ? matchSearch(db, projectId, search) : undefined,
+    search ? matchTaskText(db, projectId, search) : undefined,
   );
 }
 
@@ -116,13 +127,8 @@ export function getNextTaskOrder(db: Database, projectId: string, workPackageId:
 }
 
 /** Unfinished tasks come first. */
-export function listTasks(
-  db: Database,
-  projectId: string,
-  query: TaskQuery,
-  limit: number,
-): TaskListItem[] {
-  return db
+function listOrderedTasks(db: Database, condition: SQL | undefined, limit: number): TaskListItem[] {
+  const query = db
     .select({
       id: tasks.id,
       projectId: tasks.projectId,
@@ -131,13 +137,36 @@ export function listTasks(
       dueDate: tasks.dueDate,
       assigneeId: tasks.assigneeId,
       order: tasks.order,
-      featureName: sql<string | null>`(select name from features where id = tasks.featureId)`,
+      featureName: taskFeatureName.as('featureName'),
+    })
+    .from(tasks)
+    .where(condition)
+    .orderBy(sql`${tasks.status} = 'done'`, tasks.order, tasks.title, tasks.id)
+    .limit(limit);
+  return listPlainRows(db, query);
+}
+
+export function listTasks(
+  db: Database,
+  projectId: string,
+  query: TaskQuery,
+  limit: number,
+): TaskListItem[] {
+  return listOrderedTasks(db, matchTasks(db, projectId, query), limit);
+}
+
+/** By work package id. `rowIds` is a JSON array, so that no package repeats the search. */
+function getMatches(db: Database, projectId: string, query: TaskQuery) {
+  const matchQuery = db
+    .select({
+      workPackageId: tasks.workPackageId,
+      matchCount: count().as('matchCount'),
+      rowIds: sql<string>`json_group_array(rowid)`.as('rowIds'),
     })
     .from(tasks)
     .where(matchTasks(db, projectId, query))
-    .orderBy(sql`${tasks.status} = 'done'`, tasks.order, tasks.title, tasks.id)
-    .limit(limit)
-    .all();
+    .groupBy(tasks.workPackageId);
+  return new Map(listPlainRows(db, matchQuery).map((row) => [row.workPackageId, row]));
 }
 
 /**
@@ -147,30 +176,32 @@ export function listTasks(
 export function listTaskGroups(
   db: Database,
   projectId: string,
-  { filter, today }: TaskQuery,
+  query: TaskQuery,
   rowLimits: RowLimits,
 ): TaskGroup[] {
-  const matchCounts = new Map(
-    db
-      .select({ workPackageId: tasks.workPackageId, matchCount: count() })
-      .from(tasks)
-      .where(matchTasks(db, projectId, { filter, today }))
-      .groupBy(tasks.workPackageId)
-      .all()
-      .map((row) => [row.workPackageId, row.matchCount]),
-  );
-  const isFiltered = isFilterActive(filter);
+  const matches = getMatches(db, projectId, query);
+  const isFiltered = isFilterActive(query.filter);
   const expandedCount = isFiltered ? FILTERED_EXPANDED_COUNT : 1;
 
-  return listWorkPackages(db, projectId)
-    .filter(({ id }) => !isFiltered || matchCounts.has(id))
-    .map(({ id: workPackageId }, index) => {
+  function listMatches(workPackageId: string, limit: number): TaskListItem[] {
+    // The unary plus keeps SQLite on the ordered index, where it stops at the limit.
+    const isMatch = sql`+rowid in (select value from json_each(${matches.get(workPackageId)?.rowIds ?? '[]'}))`;
+    const condition = and(
+      eq(tasks.projectId, projectId),
+      eq(tasks.workPackageId, workPackageId),
+      isFiltered ? isMatch : undefined,
+    );
+    return listOrderedTasks(db, condition, limit);
+  }
+
+  return listWorkPackageIds(db, projectId)
+    .filter((id) => !isFiltered || matches.has(id))
+    .map((workPackageId, index) => {
       const limit = rowLimits[workPackageId] ?? (index < expandedCount ? INITIAL_ROW_LIMIT : 0);
-      const query = { filter: { ...filter, workPackageId }, today };
       return {
         workPackageId,
-        matchCount: matchCounts.get(workPackageId) ?? 0,
-        tasks: limit > 0 ? listTasks(db, projectId, query, limit) : null,
+        matchCount: matches.get(workPackageId)?.matchCount ?? 0,
+        tasks: limit > 0 ? listMatches(workPackageId, limit) : null,
       };
     });
 }

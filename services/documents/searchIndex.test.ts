@@ -35,6 +35,8 @@ test.each([
   ['plan', 'Trassenplan.pdf'],
   ['trnech', 'Trench.pdf'],
   ['genemigung', 'Genehmigung.pdf'],
+  ['xenehmigunx', 'Genehmigung.pdf'],
+  ['gexehxigxng', 'Genehmigung.pdf'],
   ['east linden', 'Lindenallee_east.pdf'],
   ['kvz 12', 'KVz12.pdf'],
 ])('finds "%s" in %s', async (text, name) => {

@@ -3,6 +3,7 @@ import { getNextTaskOrder } from '@/db/queries/work';
 import { createFeatureTaskTitle } from '@/domain/tasks';
 
 import type { UserServices } from '../createUserServices';
+import { yieldToUi } from '../yieldToUi';
 
 /** SQLite calls are synchronous, so the screen can draw only between transactions. */
 const TASKS_PER_TRANSACTION = 50;
@@ -38,7 +39,7 @@ export async function createFeatureTasks(
 
   for (let offset = 0; offset < payloads.length; offset += TASKS_PER_TRANSACTION) {
     onProgress?.((offset / payloads.length) * 100);
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToUi();
     writer.createTasks(projectId, payloads.slice(offset, offset + TASKS_PER_TRANSACTION));
   }
   return payloads.length;
