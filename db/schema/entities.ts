@@ -103,6 +103,15 @@ export const features = sqliteTable(
       table.maxLon,
       table.minLat,
       table.maxLat,
+      table.id,
+    ),
+    // Covers the route totals and the search for routes that a cache lacks.
+    index('features_kind').on(
+      table.projectId,
+      table.kind,
+      table.id,
+      table.lengthM,
+      table.createdAt,
     ),
   ],
 );

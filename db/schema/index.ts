@@ -1,2 +1,3 @@
+export * from './caches';
 export * from './entities';
 export * from './local';
