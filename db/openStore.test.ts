@@ -3,8 +3,10 @@ import { join } from 'node:path';
 
 import { sql } from 'drizzle-orm';
 
+import { createReader } from '@/dev/testing/evaluationFixtures';
 import { createDisposableDevice, createFakeServer, signInServices } from '@/dev/testing/services';
 import { ROUTE_GEOMETRY } from '@/dev/testing/syncFixtures';
+import { loadBuiltLength } from '@/services/evaluation/builtLengths';
 
 import { openStore } from './openStore';
 import { outboxItems, uploads } from './schema';
@@ -52,6 +54,16 @@ describe('a database of release 1.0.0', () => {
     );
     expect(tableNames).toContain('outboxItems');
     expect(emptyTableNames).toEqual([]);
+  });
+
+  it('yields the built length of the reports that it holds', async () => {
+    const device = await createDeviceWithFixture();
+    const released = await device.database.open(`user-${USER_ID}.db`);
+    released.db.run(sql`update fieldReports set builtLengthM = 120`);
+
+    const { db } = await openStore(device.database, USER_ID);
+
+    expect(await loadBuiltLength(createReader(db), PROJECT_ID)).toBe(120);
   });
 
   it('sends its outbox and its uploads', async () => {

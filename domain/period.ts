@@ -15,6 +15,9 @@ export interface Cutoff {
   before?: string;
 }
 
+/** Later than any ISO 8601 instant in the data, so the state before it is the current one. */
+export const END_OF_TIME = '9999-12-31T23:59:59.999Z';
+
 export function shiftDay(day: string, dayCount: number): string {
   return getLocalDate(addDays(parseISO(day), dayCount));
 }

@@ -1,5 +1,7 @@
 import { EVIDENCE_TABLES } from '@/db/queries/evidence';
-import { findRouteEvidence, loadProjectEvidence } from '@/services/evaluation/routeEvidence';
+import type { Viewport } from '@/domain/map/camera';
+import { loadProjectEvidence, loadVisibleGaps } from '@/services/evaluation/projectEvidence';
+import { findRouteEvidence } from '@/services/evaluation/routeEvidence';
 
 import { useCurrentProject } from './useCurrentProject';
 import { useEvaluationQuery } from './useEvaluationQuery';
@@ -23,4 +25,16 @@ export function useProjectEvidence({ before, enabled }: { before?: string; enabl
     queryFn: (reader) => loadProjectEvidence(reader, project, before),
     enabled,
   });
+}
+
+/** The gaps in view of `routeId`, or without one of every route. */
+export function useVisibleGaps(viewport: Viewport, routeId: string | undefined, enabled: boolean) {
+  const { project } = useCurrentProject();
+  const { data } = useEvaluationQuery({
+    queryKey: ['visibleGaps', project.id, project.evidenceIntervalM, routeId, enabled && viewport],
+    tables: EVIDENCE_TABLES,
+    queryFn: (reader) => loadVisibleGaps(reader, project, viewport, routeId),
+    enabled,
+  });
+  return enabled ? data : undefined;
 }

@@ -8,7 +8,7 @@ import {
   listUnits,
   searchFeatures,
 } from '@/db/queries/features';
-import { listRouteBuiltLengths } from '@/db/queries/progress';
+import { getRouteBuiltLengths } from '@/db/queries/routeLengths';
 import type { Database } from '@/db/types';
 
 import { useLocalQuery } from './useLocalQuery';
@@ -44,7 +44,7 @@ function getFeatureDetails(db: Database, featureId: string) {
     documentCounts: countFeatureDocuments(db, featureId),
     units: listUnits(db, featureId),
     asBuilt: getAsBuiltValues(db, feature),
-    builtLengthM: listRouteBuiltLengths(db, feature.projectId, { featureId })[0]?.builtLengthM ?? 0,
+    builtLengthM: getRouteBuiltLengths(db, feature.projectId, [featureId]).get(featureId) ?? 0,
   };
 }
 

@@ -1,4 +1,5 @@
 import { listSelectedTasks, type TaskSelection } from '@/db/queries/figures';
+import { LENGTH_TABLES } from '@/db/queries/routeLengths';
 import { getCutoff, type Period } from '@/domain/period';
 import { loadBuiltTrend, loadProjectFigures } from '@/services/evaluation/projectFigures';
 
@@ -24,7 +25,7 @@ export function useProjectFigures(projectId: string, period: Period) {
 export function useBuiltTrend(projectId: string, period: Period, enabled: boolean) {
   return useEvaluationQuery({
     queryKey: ['builtTrend', projectId, period],
-    tables: ['features', 'fieldReports'],
+    tables: LENGTH_TABLES,
     queryFn: (reader) => loadBuiltTrend(reader, projectId, period),
     enabled,
   });

@@ -4,8 +4,7 @@ import { Z_INDEX } from '@/components/map/shapes/mapShapes';
 import { tones } from '@/constants/theme';
 import type { MapLine } from '@/device/map/types';
 import type { Viewport } from '@/domain/map/camera';
-import { selectVisibleGaps } from '@/domain/map/gapOverlays';
-import { useProjectEvidence, useRouteEvidence } from '@/hooks/useEvidence';
+import { useVisibleGaps } from '@/hooks/useEvidence';
 
 /** The gaps of the selected route, or with `showsAllGaps` those of every route in view. */
 export function useGapShapes(
@@ -13,20 +12,11 @@ export function useGapShapes(
   selectedFeatureId: string | undefined,
   showsAllGaps: boolean,
 ): { lines: MapLine[] } {
-  const { data: selectedRoute } = useRouteEvidence(selectedFeatureId);
-  const { data: evidence } = useProjectEvidence({ enabled: showsAllGaps });
-  const allRoutes = showsAllGaps ? evidence?.routes : undefined;
-
-  const gaps = useMemo(
-    () =>
-      (allRoutes ?? (selectedRoute ? [selectedRoute] : []))
-        .flatMap((route) => route.gaps)
-        .sort((first, second) => second.endM - second.startM - (first.endM - first.startM)),
-    [allRoutes, selectedRoute],
-  );
+  const routeId = showsAllGaps ? undefined : selectedFeatureId;
+  const gaps = useVisibleGaps(viewport, routeId, showsAllGaps || routeId !== undefined);
   return useMemo(
     () => ({
-      lines: selectVisibleGaps(gaps, viewport).map(({ routeId, startM, positions }) => ({
+      lines: (gaps ?? []).map(({ routeId, startM, positions }) => ({
         id: `gap:${routeId}:${startM}`,
         positions,
         color: tones.danger.fill,
@@ -35,6 +25,6 @@ export function useGapShapes(
         zIndex: Z_INDEX.drawing,
       })),
     }),
-    [gaps, viewport],
+    [gaps],
   );
 }

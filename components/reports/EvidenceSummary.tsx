@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -10,24 +9,17 @@ import { getDocumentedShare } from '@/domain/evidence';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeGaps } from '@/i18n/describeGaps';
-import { sortByMissingLength, type ProjectEvidence } from '@/services/evaluation/routeEvidence';
+import type { ProjectEvidence } from '@/services/evaluation/projectEvidence';
 
 import { ChartMessage } from './ChartCard';
-
-const MAX_LISTED_ROUTE_COUNT = 4;
 
 /** The documented share, and the routes that lack the most evidence. */
 export function EvidenceSummary({ evidence }: { evidence: ProjectEvidence }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { projectId } = useCurrentProject();
-  const incompleteRoutes = useMemo(
-    () =>
-      sortByMissingLength(
-        evidence.routes.filter((route) => route.requiredM - route.documentedM >= 1),
-      ),
-    [evidence],
-  );
+  const { incompleteRoutes } = evidence;
+  const unlistedCount = evidence.incompleteRouteCount - incompleteRoutes.length;
   const share = getDocumentedShare(evidence);
   if (share === null) return <ChartMessage message={t('reports.evidence.empty')} />;
 
@@ -50,7 +42,7 @@ export function EvidenceSummary({ evidence }: { evidence: ProjectEvidence }) {
       </View>
       <ProgressBar height={8} tone="success" percent={share} label={t('reports.evidence.title')} />
       {incompleteRoutes.length > 0 && <Divider className="mt-1.5" />}
-      {incompleteRoutes.slice(0, MAX_LISTED_ROUTE_COUNT).map((route) => (
+      {incompleteRoutes.map((route) => (
         <Pressable
           key={route.id}
           role="button"
@@ -72,11 +64,9 @@ export function EvidenceSummary({ evidence }: { evidence: ProjectEvidence }) {
           <CoverageBar lengthM={route.lengthM} covered={route.covered} gaps={route.gaps} />
         </Pressable>
       ))}
-      {incompleteRoutes.length > MAX_LISTED_ROUTE_COUNT && (
+      {unlistedCount > 0 && (
         <Text variant="caption" color="muted">
-          {t('reports.evidence.moreRoutes', {
-            count: incompleteRoutes.length - MAX_LISTED_ROUTE_COUNT,
-          })}
+          {t('reports.evidence.moreRoutes', { count: unlistedCount })}
         </Text>
       )}
       {evidence.gapCount > 0 && (

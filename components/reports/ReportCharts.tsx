@@ -13,7 +13,7 @@ import type {
   ProjectFigures,
   TrendPoint,
 } from '@/services/evaluation/projectFigures';
-import type { ProjectEvidence } from '@/services/evaluation/routeEvidence';
+import type { ProjectEvidence } from '@/services/evaluation/projectEvidence';
 
 import { CHART_CARD_PADDING, ChartCard, ChartMessage } from './ChartCard';
 import { BuiltBars, hasLength } from './charts/BuiltBars';

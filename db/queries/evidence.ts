@@ -5,8 +5,9 @@ import type { Position } from '@/domain/geometry/types';
 import type { RecordedPosition } from '@/domain/position';
 
 import { isInList } from '../rows';
-import { documents, features, scans, tasks } from '../schema';
+import { documents, features, fieldReports, scans, tasks } from '../schema';
 import type { Database } from '../types';
+import { aggregateObjects } from './jsonAggregates';
 import { getFeatureStatusAsOf, hasFeatureExisted } from './pastState';
 
 export const EVIDENCE_TABLES = ['features', 'documents', 'scans', 'tasks', 'fieldReports'] as const;
@@ -16,15 +17,12 @@ export interface RouteSummary {
   name: string;
   status: FeatureStatus;
   lengthM: number;
+  /** The latest of the route's creation, its last update and the capture of its reports. */
+  changedAt: string;
 }
 
-export function listRouteIds(db: Database, projectId: string): string[] {
-  return db
-    .select({ id: features.id })
-    .from(features)
-    .where(and(eq(features.projectId, projectId), eq(features.kind, 'route')))
-    .values()
-    .map(([id]) => String(id));
+export interface EvidencePosition extends RecordedPosition {
+  capturedAt: string;
 }
 
 /** The routes among `featureIds` that existed at `before`, with their status at that time. */
@@ -33,43 +31,55 @@ export function listRouteSummaries(
   featureIds: string[],
   before?: string,
 ): RouteSummary[] {
+  const latestReportTime = db
+    // The unary plus keeps SQLite from walking all reports of the project in the order of capture.
+    .select({ capturedAt: sql`max(+${fieldReports.capturedAt})` })
+    .from(fieldReports)
+    .where(
+      and(eq(fieldReports.projectId, features.projectId), eq(fieldReports.featureId, features.id)),
+    );
+  const routes = aggregateObjects<RouteSummary>({
+    id: features.id,
+    name: features.name,
+    status: getFeatureStatusAsOf(before),
+    lengthM: sql`coalesce(${features.lengthM}, 0)`,
+    changedAt: sql`max(${features.createdAt}, ${features.updatedAt}, coalesce(${latestReportTime}, ''))`,
+  });
   return db
-    .select({
-      id: features.id,
-      name: features.name,
-      status: getFeatureStatusAsOf(before),
-      lengthM: sql<number>`coalesce(${features.lengthM}, 0)`,
-    })
+    .select({ routes })
     .from(features)
     .where(
       and(isInList(features.id, featureIds), eq(features.kind, 'route'), hasFeatureExisted(before)),
     )
-    .all();
+    .get()!.routes;
 }
 
 export function getRouteLines(db: Database, routeIds: string[]): Map<string, Position[]> {
-  const rows = db
-    .select({ id: features.id, geometry: features.geometry })
+  const { lines } = db
+    .select({
+      lines: aggregateObjects<{ id: string; vertices: Position[] }>({
+        id: features.id,
+        vertices: sql`${features.geometry} -> 'coordinates'`,
+      }),
+    })
     .from(features)
     .where(isInList(features.id, routeIds))
-    .all();
-  return new Map(
-    rows.flatMap(({ id, geometry }) =>
-      geometry.type === 'LineString' ? [[id, geometry.coordinates]] : [],
-    ),
-  );
+    .get()!;
+  return new Map(lines.map(({ id, vertices }) => [id, vertices]));
 }
 
-/** Per route, a JSON array of the positions of the rows linked to it or to one of its tasks. */
+/** Per route, the positions of the rows linked to it or to one of its tasks. */
 function listPositionGroups(
   db: Database,
   table: typeof documents | typeof scans,
   routeIds: string[],
-  condition: SQL | undefined,
+  before: string | undefined,
+  isEvidence?: SQL,
 ) {
-  // One JSON value per route is decoded several times faster than one result row per photo.
-  const positions = sql<string>`json_group_array(json_object(
-    'lon', ${table.lon}, 'lat', ${table.lat}, 'accuracyM', ${table.accuracyM}))`;
+  const { lon, lat, accuracyM } = table;
+  const capturedAt = sql`coalesce(${table.capturedAt}, ${table.createdAt})`;
+  const positions = aggregateObjects<EvidencePosition>({ lon, lat, accuracyM, capturedAt });
+  const condition = and(isEvidence, before ? lt(capturedAt, before) : undefined);
   const linkedToRoute = db
     .select({ routeId: table.featureId, positions })
     .from(table)
@@ -97,22 +107,18 @@ export function getEvidencePositions(
   db: Database,
   routeIds: string[],
   before?: string,
-): Map<string | null, RecordedPosition[]> {
+): Map<string | null, EvidencePosition[]> {
   const isPhoto = and(
     inArray(documents.folder, ['photos', 'scans']),
     like(documents.mime, 'image/%'),
-    before ? sql`coalesce(${documents.capturedAt}, ${documents.createdAt}) < ${before}` : undefined,
   );
   const groups = [
-    ...listPositionGroups(db, documents, routeIds, isPhoto),
-    ...listPositionGroups(db, scans, routeIds, before ? lt(scans.capturedAt, before) : undefined),
+    ...listPositionGroups(db, documents, routeIds, before, isPhoto),
+    ...listPositionGroups(db, scans, routeIds, before),
   ];
-  const positionsByRoute = new Map<string | null, RecordedPosition[]>();
+  const positionsByRoute = new Map<string | null, EvidencePosition[]>();
   for (const { routeId, positions } of groups) {
-    positionsByRoute.set(
-      routeId,
-      (positionsByRoute.get(routeId) ?? []).concat(JSON.parse(positions)),
-    );
+    positionsByRoute.set(routeId, positionsByRoute.get(routeId)?.concat(positions) ?? positions);
   }
   return positionsByRoute;
 }

@@ -1,16 +1,17 @@
-import { and, asc, count, eq, exists, gte, inArray, min, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, exists, gte, lt, min, sql, type SQL } from 'drizzle-orm';
 
 import type { TaskStatus } from '@/domain/entities';
 import type { Cutoff } from '@/domain/period';
 
+import { isInList } from '../rows';
 import { features, fieldReports, tasks, users, workPackages } from '../schema';
-import type { Database, WorkPackage } from '../types';
+import type { Database } from '../types';
+import { aggregateValues } from './jsonAggregates';
 import { hasFeatureExisted, selectTasksAsOf } from './pastState';
-import { getProgressColumns, isTaskOverdue, matchCountedReports, type Progress } from './progress';
+import { getProgressColumns, isTaskOverdue, matchCountedReports } from './progress';
 
-export interface TaskFigures extends Progress {
-  statusCounts: Record<TaskStatus, number>;
-}
+/** Values over a set of tasks that can be added to those of another set. */
+export type TaskSums = Record<TaskStatus | 'overdueCount' | 'weight' | 'weightedProgress', number>;
 
 /** Selects the tasks behind one figure; without a field, all tasks. */
 export interface TaskSelection {
@@ -21,50 +22,43 @@ export interface TaskSelection {
   builtSince?: string | null;
 }
 
-export function getTaskFigures(db: Database, projectId: string, cutoff: Cutoff): TaskFigures {
-  const source = selectTasksAsOf(db, projectId, cutoff.before);
+function listPackageTaskSums(db: Database, condition: SQL | undefined, { day, before }: Cutoff) {
+  const source = selectTasksAsOf(db, condition, before);
   const countStatus = (status: TaskStatus) =>
     sql<number>`count(*) filter (where ${source.status} = ${status})`;
-  // An aggregate without GROUP BY always returns one row.
   return db
     .select({
-      ...getProgressColumns(cutoff.day, source),
-      statusCounts: {
-        done: countStatus('done'),
-        in_progress: countStatus('in_progress'),
-        blocked: countStatus('blocked'),
-        open: countStatus('open'),
-      },
+      workPackageId: source.workPackageId,
+      done: countStatus('done'),
+      in_progress: countStatus('in_progress'),
+      blocked: countStatus('blocked'),
+      open: countStatus('open'),
+      overdueCount: getProgressColumns(day, source).overdueCount,
+      weight: sql<number>`sum(${source.weight})`,
+      weightedProgress: sql<number>`sum(${source.progress} * ${source.weight})`,
     })
-    .from(source)
-    .get()!;
-}
-
-/** Packages without tasks are absent from the result. */
-export function listPackageTaskFigures(db: Database, projectId: string, cutoff: Cutoff) {
-  const source = selectTasksAsOf(db, projectId, cutoff.before);
-  return db
-    .select({ workPackageId: source.workPackageId, ...getProgressColumns(cutoff.day, source) })
     .from(source)
     .groupBy(source.workPackageId)
     .all();
 }
 
-/** A package without a planned length of its own gets the length of its tasks' routes. */
-export function getPlannedLength(
-  db: Database,
-  { id, projectId, plannedLengthM }: WorkPackage,
-): number {
-  if (plannedLengthM !== null) return plannedLengthM;
-  const featureIds = db
-    .select({ featureId: tasks.featureId })
-    .from(tasks)
-    .where(and(eq(tasks.projectId, projectId), eq(tasks.workPackageId, id)));
+/** Per package, over the tasks that have not been updated since `cutoff`. */
+export function listUnchangedTaskSums(db: Database, projectId: string, cutoff: Cutoff) {
+  const isUnchanged = cutoff.before ? lt(tasks.updatedAt, cutoff.before) : undefined;
+  return listPackageTaskSums(db, and(eq(tasks.projectId, projectId), isUnchanged), cutoff);
+}
+
+/** Per package, over `taskIds` as they were at `cutoff`. */
+export function listPastTaskSums(db: Database, taskIds: string[], cutoff: Cutoff) {
+  return listPackageTaskSums(db, isInList(tasks.id, taskIds), cutoff);
+}
+
+export function listChangedTaskIds(db: Database, projectId: string, since: string): string[] {
   return db
-    .select({ lengthM: sql<number>`total(${features.lengthM})` })
-    .from(features)
-    .where(inArray(features.id, featureIds))
-    .get()!.lengthM;
+    .select({ ids: aggregateValues<string>(tasks.id) })
+    .from(tasks)
+    .where(and(eq(tasks.projectId, projectId), gte(tasks.updatedAt, since)))
+    .get()!.ids;
 }
 
 export function getRouteTotals(db: Database, projectId: string, { before }: Cutoff) {
@@ -94,7 +88,7 @@ export function listSelectedTasks(
   { status, workPackageId, isOverdue, builtSince }: TaskSelection,
   limit: number,
 ) {
-  const source = selectTasksAsOf(db, projectId, cutoff.before);
+  const source = selectTasksAsOf(db, eq(tasks.projectId, projectId), cutoff.before);
   const hasBuiltLength = (since: string | null): SQL =>
     exists(
       db

@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { FeatureStatus, TaskStatus } from '@/domain/entities';
@@ -46,14 +46,19 @@ function hasExisted(
   before: string | undefined,
 ): SQL | undefined {
   if (!before) return undefined;
+  // The unary plus keeps SQLite from walking all earlier reports of the project for each row.
   return sql`(${table.createdAt} < ${before} or exists (
     select 1 from ${fieldReports}
     where ${reportLink} = ${table.id} and ${fieldReports.projectId} = ${table.projectId}
-      and ${fieldReports.capturedAt} < ${before}))`;
+      and +${fieldReports.capturedAt} < ${before}))`;
 }
 
-/** The project's tasks as they were at `before`. Deleted tasks are absent. */
-export function selectTasksAsOf(db: Database, projectId: string, before: string | undefined) {
+/** The tasks that meet `condition` now, as they were at `before`. Deleted tasks are absent. */
+export function selectTasksAsOf(
+  db: Database,
+  condition: SQL | undefined,
+  before: string | undefined,
+) {
   const getValue = <Value>(column: SQLiteColumn) =>
     getPastValue<Value>(tasks, column, before).as(`${column.name}AsOf`);
   const query = db
@@ -69,7 +74,7 @@ export function selectTasksAsOf(db: Database, projectId: string, before: string 
       dueDate: getValue<string | null>(tasks.dueDate),
     })
     .from(tasks)
-    .where(and(eq(tasks.projectId, projectId), hasExisted(tasks, fieldReports.taskId, before)));
+    .where(and(condition, hasExisted(tasks, fieldReports.taskId, before)));
   // A limit stops SQLite from inlining the subquery and evaluating a past value once per use.
   return (before ? query.limit(Number.MAX_SAFE_INTEGER) : query).as('tasksAsOf');
 }

@@ -5,7 +5,6 @@ import {
   getLatestBuiltLength,
   getProjectBuiltLength,
   getProjectProgress,
-  listPackageBuiltLengths,
   listPackageProgress,
 } from './progress';
 
@@ -113,6 +112,6 @@ describe('built length', () => {
     addReport(taskId, 1, 100);
     addReport(null, 2, 150);
 
-    expect(listPackageBuiltLengths(db, projectId)).toEqual([{ workPackageId, builtLengthM: 100 }]);
+    expect(getProjectBuiltLength(db, projectId, { workPackageId })).toBe(100);
   });
 });

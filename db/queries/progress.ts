@@ -12,7 +12,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 
-import { features, fieldReports, tasks } from '../schema';
+import { fieldReports, tasks } from '../schema';
 import type { Database } from '../types';
 
 export interface Progress {
@@ -117,14 +117,6 @@ function selectRouteLengths(db: Database, projectId: string, filter: BuiltLength
     .having(sql`(select kind from features where id = currentLengths.featureId) = 'route'`);
 }
 
-export function listRouteBuiltLengths(
-  db: Database,
-  projectId: string,
-  filter: BuiltLengthFilter = {},
-): { featureId: string; builtLengthM: number }[] {
-  return selectRouteLengths(db, projectId, filter).all();
-}
-
 export function getProjectBuiltLength(
   db: Database,
   projectId: string,
@@ -137,33 +129,6 @@ export function getProjectBuiltLength(
       .from(routes)
       .get()?.total ?? 0
   );
-}
-
-/** Per package, each route counts once with the largest total among that package's tasks. */
-export function listPackageBuiltLengths(
-  db: Database,
-  projectId: string,
-  filter: BuiltLengthFilter = {},
-): { workPackageId: string; builtLengthM: number }[] {
-  const current = selectCurrentLengths(db, projectId, filter);
-  const routes = db
-    .select({
-      workPackageId: tasks.workPackageId,
-      builtLengthM: sql<number>`max(${current.builtLengthM})`.as('routeLengthM'),
-    })
-    .from(current)
-    .innerJoin(tasks, eq(tasks.id, current.taskId))
-    .innerJoin(features, and(eq(features.id, current.featureId), eq(features.kind, 'route')))
-    .groupBy(tasks.workPackageId, current.featureId)
-    .as('routes');
-  return db
-    .select({
-      workPackageId: routes.workPackageId,
-      builtLengthM: sql<number>`total(${routes.builtLengthM})`,
-    })
-    .from(routes)
-    .groupBy(routes.workPackageId)
-    .all();
 }
 
 /** The total that the next report of a task, or directly on a route, continues from. */

@@ -97,6 +97,28 @@ describe('built length', () => {
     expect((await loadFigures()).packages.map((row) => row.plannedLengthM)).toEqual([400, 450]);
   });
 
+  it('counts a route for each package by its own tasks, and once for the project', async () => {
+    const { insertPackage, insertTask, insertReport, loadFigures, featureId } =
+      await setUpTwoTasks();
+    const taskId = insertTask(insertPackage({ order: 1 }), { featureId });
+    insertReport(3, { featureId, taskId, builtLengthM: 350 });
+
+    expect(await loadFigures()).toMatchObject({
+      builtLengthM: 350,
+      packages: [{ builtLengthM: 300 }, { builtLengthM: 350 }],
+    });
+  });
+
+  it('counts a report filed on the route itself for no package', async () => {
+    const { insertReport, loadFigures, featureId } = await setUpTwoTasks();
+    insertReport(3, { featureId, builtLengthM: 350 });
+
+    expect(await loadFigures()).toMatchObject({
+      builtLengthM: 350,
+      packages: [{ builtLengthM: 300 }],
+    });
+  });
+
   it('has one point a day over a week, starting on the day before', async () => {
     const { loadTrend } = await setUpTwoTasks();
 

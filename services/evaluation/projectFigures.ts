@@ -1,26 +1,20 @@
+import { findFirstReportTime, getRouteTotals } from '@/db/queries/figures';
 import {
-  findFirstReportTime,
-  getRouteTotals,
-  getTaskFigures,
-  getPlannedLength,
-  listPackageTaskFigures,
-  type TaskFigures,
-} from '@/db/queries/figures';
-import {
-  getProjectBuiltLength,
-  listPackageBuiltLengths,
-  type Progress,
-} from '@/db/queries/progress';
+  getCachedPackageBuiltLengths,
+  getCachedPackageRouteLengths,
+  listCachedBuiltLengths,
+} from '@/db/queries/routeLengths';
 import { listWorkPackages } from '@/db/queries/work';
 import { getCutoff, getDayStart, sampleDays, shiftDay, type Period } from '@/domain/period';
 import { getLocalDate } from '@/domain/progress';
 
+import { refreshRouteLengths } from './builtLengths';
 import type { SlicedReader } from './slicedReader';
+import { loadTaskFigures, NO_TASKS, type TaskFigures } from './taskFigures';
 
 const MAX_TREND_POINT_COUNT = 11;
-const NO_PROGRESS: Progress = { progress: 0, taskCount: 0, doneCount: 0, overdueCount: 0 };
 
-export interface PackageFigures extends Progress {
+export interface PackageFigures extends TaskFigures {
   id: string;
   name: string;
   builtLengthM: number;
@@ -50,30 +44,29 @@ export async function loadProjectFigures(
   period: Period,
 ): Promise<ProjectFigures> {
   const cutoff = getCutoff(period.end);
-  const taskFigures = await reader.runQuery((db) => getTaskFigures(db, projectId, cutoff));
+  const { project, byPackage } = await loadTaskFigures(reader, projectId, cutoff);
   const routeTotals = await reader.runQuery((db) => getRouteTotals(db, projectId, cutoff));
-  const progressRows = await reader.runQuery((db) => listPackageTaskFigures(db, projectId, cutoff));
-  const lengthRows = await reader.runQuery((db) => listPackageBuiltLengths(db, projectId, cutoff));
-  const builtLengthM = await reader.runQuery((db) => getProjectBuiltLength(db, projectId, cutoff));
-  const initialLengthM = await reader.runQuery((db) =>
-    period.start ? getProjectBuiltLength(db, projectId, { before: getDayStart(period.start) }) : 0,
-  );
 
-  const progressById = new Map(progressRows.map((row) => [row.workPackageId, row]));
-  const lengthsById = new Map(lengthRows.map((row) => [row.workPackageId, row.builtLengthM]));
-  const packages: PackageFigures[] = [];
-  for (const workPackage of await reader.runQuery((db) => listWorkPackages(db, projectId))) {
-    const { id, name } = workPackage;
-    packages.push({
-      ...(progressById.get(id) ?? NO_PROGRESS),
-      id,
-      name,
-      builtLengthM: lengthsById.get(id) ?? 0,
-      plannedLengthM: await reader.runQuery((db) => getPlannedLength(db, workPackage)),
-    });
-  }
+  await refreshRouteLengths(reader, projectId);
+  const cutoffs = period.start ? [cutoff.before, getDayStart(period.start)] : [cutoff.before];
+  const [builtLengthM = 0, initialLengthM = 0] = await reader.runQuery((db) =>
+    listCachedBuiltLengths(db, projectId, cutoffs),
+  );
+  const builtLengths = await reader.runQuery((db) =>
+    getCachedPackageBuiltLengths(db, projectId, cutoff.before),
+  );
+  const routeLengths = await reader.runQuery((db) => getCachedPackageRouteLengths(db, projectId));
+
+  const workPackages = await reader.runQuery((db) => listWorkPackages(db, projectId));
+  const packages = workPackages.map(({ id, name, plannedLengthM }) => ({
+    ...(byPackage.get(id) ?? NO_TASKS),
+    id,
+    name,
+    builtLengthM: builtLengths.get(id) ?? 0,
+    plannedLengthM: plannedLengthM ?? routeLengths.get(id) ?? 0,
+  }));
   const periodBuiltLengthM = builtLengthM - initialLengthM;
-  return { ...taskFigures, ...routeTotals, period, packages, builtLengthM, periodBuiltLengthM };
+  return { ...project, ...routeTotals, period, packages, builtLengthM, periodBuiltLengthM };
 }
 
 /** Begins with the day before `period`, so that the line's rise is the length built in it. */
@@ -85,12 +78,9 @@ export async function loadBuiltTrend(
   const firstReportTime = await reader.runQuery((db) => findFirstReportTime(db, projectId));
   const firstReportDay = firstReportTime ? getLocalDate(new Date(firstReportTime)) : period.end;
   const firstDay = period.start ?? (firstReportDay < period.end ? firstReportDay : period.end);
-  const points: TrendPoint[] = [];
-  for (const day of sampleDays(shiftDay(firstDay, -1), period.end, MAX_TREND_POINT_COUNT)) {
-    const builtLengthM = await reader.runQuery((db) =>
-      getProjectBuiltLength(db, projectId, getCutoff(day)),
-    );
-    points.push({ day, builtLengthM });
-  }
-  return points;
+  const days = sampleDays(shiftDay(firstDay, -1), period.end, MAX_TREND_POINT_COUNT);
+  const cutoffs = days.map((day) => getCutoff(day).before);
+  await refreshRouteLengths(reader, projectId);
+  const lengthsM = await reader.runQuery((db) => listCachedBuiltLengths(db, projectId, cutoffs));
+  return days.map((day, index) => ({ day, builtLengthM: lengthsM[index]! }));
 }

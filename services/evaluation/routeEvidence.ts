@@ -1,11 +1,12 @@
 import {
   getEvidencePositions,
   getRouteLines,
-  listRouteIds,
   listRouteSummaries,
+  type EvidencePosition,
   type RouteSummary,
 } from '@/db/queries/evidence';
-import { listRouteBuiltLengths } from '@/db/queries/progress';
+import { listRouteIds } from '@/db/queries/routeCaches';
+import { getRouteBuiltLengths } from '@/db/queries/routeLengths';
 import type { Database, Project } from '@/db/types';
 import {
   computeCoverage,
@@ -14,70 +15,93 @@ import {
   type Coverage,
   type Stretch,
 } from '@/domain/evidence';
-import { getPositionBounds } from '@/domain/geometry/bounds';
 import { MeasuredLine } from '@/domain/geometry/measuredLine';
-import type { Bounds, Position } from '@/domain/geometry/types';
+import type { Position } from '@/domain/geometry/types';
 
 import type { SlicedReader } from './slicedReader';
 
 export type EvidenceProject = Pick<Project, 'id' | 'evidenceIntervalM'>;
 
 export interface Gap extends Stretch {
-  routeId: string;
   positions: Position[];
-  bounds: Bounds;
 }
 
 export interface RouteEvidence extends RouteSummary, Coverage {
+  /** Also counts the capture of the route's photos and scans. */
+  changedAt: string;
   builtLengthM: number;
   gaps: Gap[];
-}
-
-export interface RouteEvidenceDetails extends RouteEvidence {
-  line: MeasuredLine;
   chainagesM: number[];
   /** Linked photos and scans whose position is missing, inaccurate or away from the route. */
   unusableCount: number;
 }
 
-export interface ProjectEvidence {
-  /** Every route, including those on which no work has begun. */
-  routes: RouteEvidence[];
-  requiredM: number;
-  documentedM: number;
-  gapCount: number;
+export interface RouteEvidenceDetails extends RouteEvidence {
+  line: MeasuredLine;
 }
 
+/** `line` may be omitted for a route that is not built and has no `positions`. */
 function evaluateRoute(
   route: RouteSummary,
+  line: MeasuredLine | undefined,
+  positions: EvidencePosition[],
   builtLengthM: number,
   intervalM: number,
-  located: { line: MeasuredLine; chainagesM: number[] } | null,
 ): RouteEvidence {
   const { id, name, status } = route;
-  const lengthM = located?.line.lengthM ?? route.lengthM;
-  const { covered, gaps, requiredM, documentedM } = computeCoverage(
-    { lengthM, status, builtLengthM },
-    located?.chainagesM ?? [],
-    intervalM,
+  const lengthM = line?.lengthM ?? route.lengthM;
+  const chainagesM = line ? listChainages(line, positions) : [];
+  const coverage = computeCoverage({ lengthM, status, builtLengthM }, chainagesM, intervalM);
+  const gaps = coverage.gaps.map(({ startM, endM }) => ({
+    startM,
+    endM,
+    positions: line!.sliceLine(startM, endM),
+  }));
+  const changedAt = positions.reduce(
+    (latest, { capturedAt }) => (capturedAt > latest ? capturedAt : latest),
+    route.changedAt,
   );
-  const locatedGaps = located ? gaps.map((gap) => locateGap(id, located.line, gap)) : [];
   return {
     id,
     name,
     status,
     lengthM,
+    changedAt,
     builtLengthM,
-    covered,
-    gaps: locatedGaps,
-    requiredM,
-    documentedM,
+    gaps,
+    chainagesM,
+    covered: coverage.covered,
+    requiredM: coverage.requiredM,
+    documentedM: coverage.documentedM,
+    unusableCount: positions.length - chainagesM.length,
   };
 }
 
-function locateGap(routeId: string, line: MeasuredLine, { startM, endM }: Stretch): Gap {
-  const positions = line.sliceLine(startM, endM);
-  return { routeId, startM, endM, positions, bounds: getPositionBounds(positions)! };
+/** The routes among `featureIds` as they were at `before`. Reads the entities, not the caches. */
+export function evaluateRoutes(
+  db: Database,
+  project: EvidenceProject,
+  featureIds: string[],
+  before?: string,
+): RouteEvidence[] {
+  const routes = listRouteSummaries(db, featureIds, before);
+  const positions = getEvidencePositions(db, featureIds, before);
+  const builtLengths = getRouteBuiltLengths(db, project.id, featureIds, before);
+  // Any other route has no gaps, so its geometry need not be read.
+  const startedIds = routes
+    .filter(({ id, status }) => positions.has(id) || isRouteBuilt(status))
+    .map(({ id }) => id);
+  const lines = getRouteLines(db, startedIds);
+  return routes.map((route) => {
+    const vertices = lines.get(route.id);
+    return evaluateRoute(
+      route,
+      vertices && new MeasuredLine(vertices),
+      positions.get(route.id) ?? [],
+      builtLengths.get(route.id) ?? 0,
+      project.evidenceIntervalM,
+    );
+  });
 }
 
 /** Returns null if `featureId` is not a route. */
@@ -86,66 +110,24 @@ export function findRouteEvidence(
   project: EvidenceProject,
   featureId: string,
 ): RouteEvidenceDetails | null {
-  const [route] = listRouteSummaries(db, [featureId]);
-  const vertices = getRouteLines(db, [featureId]).get(featureId);
-  if (!route || !vertices) return null;
-  const line = new MeasuredLine(vertices);
-  const positions = getEvidencePositions(db, [featureId]).get(featureId) ?? [];
-  const located = { line, chainagesM: listChainages(line, positions) };
-  const builtLengthM = listRouteBuiltLengths(db, project.id, { featureId })[0]?.builtLengthM ?? 0;
-  return {
-    ...evaluateRoute(route, builtLengthM, project.evidenceIntervalM, located),
-    ...located,
-    unusableCount: positions.length - located.chainagesM.length,
-  };
+  const [route] = evaluateRoutes(db, project, [featureId]);
+  if (!route) return null;
+  const vertices = getRouteLines(db, [featureId]).get(featureId)!;
+  return { ...route, line: new MeasuredLine(vertices) };
 }
 
-/** Evaluates every route as it was at `before`. */
-export async function loadProjectEvidence(
+/** Evaluates every route as it was at `before`, including those on which no work has begun. */
+export async function loadAllRouteEvidence(
   reader: SlicedReader,
   project: EvidenceProject,
   before?: string,
-): Promise<ProjectEvidence> {
-  const result: ProjectEvidence = { routes: [], requiredM: 0, documentedM: 0, gapCount: 0 };
-  const lengthRows = await reader.runQuery((db) =>
-    listRouteBuiltLengths(db, project.id, { before }),
+): Promise<RouteEvidence[]> {
+  const routes: RouteEvidence[] = [];
+  const routeIds = await reader.runQuery((db) => listRouteIds(db, project.id));
+  await reader.runInBatches(routeIds, (db, ids) =>
+    routes.push(...evaluateRoutes(db, project, ids, before)),
   );
-  const builtLengths = new Map(lengthRows.map((row) => [row.featureId, row.builtLengthM]));
-
-  function addRoutes(db: Database, routeIds: string[]) {
-    const routes = listRouteSummaries(db, routeIds, before);
-    const positions = getEvidencePositions(db, routeIds, before);
-    // Any other route has no gaps, so its geometry need not be read.
-    const startedRoutes = routes.filter(
-      ({ id, status }) => positions.has(id) || isRouteBuilt(status),
-    );
-    const lines = getRouteLines(
-      db,
-      startedRoutes.map(({ id }) => id),
-    );
-    for (const route of routes) {
-      const vertices = lines.get(route.id);
-      const line = vertices && new MeasuredLine(vertices);
-      const located = line && {
-        line,
-        chainagesM: listChainages(line, positions.get(route.id) ?? []),
-      };
-      const builtLengthM = builtLengths.get(route.id) ?? 0;
-      const evidence = evaluateRoute(
-        route,
-        builtLengthM,
-        project.evidenceIntervalM,
-        located ?? null,
-      );
-      result.routes.push(evidence);
-      result.requiredM += evidence.requiredM;
-      result.documentedM += evidence.documentedM;
-      result.gapCount += evidence.gaps.length;
-    }
-  }
-
-  await reader.runInBatches(await reader.runQuery((db) => listRouteIds(db, project.id)), addRoutes);
-  return result;
+  return routes;
 }
 
 /** The route that lacks the most evidence comes first. */

@@ -1,9 +1,9 @@
 import type { Database } from '@/db/types';
 
 const SLICE_BUDGET_MS = 12;
-const BATCH_SIZE = 100;
+const DEFAULT_BATCH_SIZE = 100;
 
-/** Runs the many synchronous reads of one evaluation without blocking the UI. */
+/** Runs the many synchronous queries of one evaluation without blocking the UI. */
 export class SlicedReader {
   private deadline = Date.now() + SLICE_BUDGET_MS;
 
@@ -26,11 +26,26 @@ export class SlicedReader {
     return query(this.db);
   }
 
-  /** Passes `ids` to `query` a hundred at a time. */
-  async runInBatches(ids: string[], query: (db: Database, ids: string[]) => void): Promise<void> {
-    for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-      await this.runQuery((db) => query(db, ids.slice(start, start + BATCH_SIZE)));
+  /** Passes `ids` to `query`, `batchSize` at a time. */
+  async runInBatches(
+    ids: string[],
+    query: (db: Database, ids: string[]) => void,
+    batchSize = DEFAULT_BATCH_SIZE,
+  ): Promise<void> {
+    for (let start = 0; start < ids.length; start += batchSize) {
+      await this.runQuery((db) => query(db, ids.slice(start, start + batchSize)));
     }
+  }
+
+  /** Like `runInBatches`, with a transaction around each call of `update`. */
+  updateInBatches(
+    ids: string[],
+    update: (db: Database, ids: string[]) => void,
+    batchSize?: number,
+  ): Promise<void> {
+    const updateAtomically = (db: Database, batchIds: string[]) =>
+      db.transaction(() => update(db, batchIds));
+    return this.runInBatches(ids, updateAtomically, batchSize);
   }
 
   throwIfAborted(): void {

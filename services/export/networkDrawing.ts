@@ -5,7 +5,7 @@ import { getOutline } from '@/domain/geometry/positions';
 import type { Position } from '@/domain/geometry/types';
 import { convertPositionToScreen, fitCamera, type Viewport } from '@/domain/map/camera';
 
-import type { ProjectEvidence } from '../evaluation/routeEvidence';
+import type { RouteEvidence } from '../evaluation/routeEvidence';
 import type { SlicedReader } from '../evaluation/slicedReader';
 
 export const DRAWING_SIZE = { width: 1400, height: 640 };
@@ -53,7 +53,7 @@ function getScaleBar({ camera }: Viewport): NetworkDrawing['scaleBar'] {
 export async function loadNetworkDrawing(
   reader: SlicedReader,
   projectId: string,
-  evidence: ProjectEvidence,
+  routes: RouteEvidence[],
   before: string | undefined,
 ): Promise<NetworkDrawing | null> {
   const allIds = await reader.runQuery((db) => listFeatureIdsBySize(db, projectId, before));
@@ -61,7 +61,7 @@ export async function loadNetworkDrawing(
   const drawnIds = allIds.slice(0, MAX_FEATURE_COUNT);
   const bounds = await reader.runQuery((db) => getProjectBounds(db, projectId));
   const viewport = { camera: fitCamera(bounds, DRAWING_SIZE, INSETS, 20), size: DRAWING_SIZE };
-  const gapsByRoute = new Map(evidence.routes.map((route) => [route.id, route.gaps]));
+  const gapsByRoute = new Map(routes.map((route) => [route.id, route.gaps]));
   const drawing: NetworkDrawing = {
     areaPath: '',
     routePaths: {},

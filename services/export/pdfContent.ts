@@ -5,8 +5,9 @@ import { countPeriodReports, matchPeriodReports } from '@/db/queries/pdfReport';
 import type { Project } from '@/db/types';
 import { getCutoff, type Period } from '@/domain/period';
 
+import { loadProjectEvidence, type ProjectEvidence } from '../evaluation/projectEvidence';
 import { loadProjectFigures, type ProjectFigures } from '../evaluation/projectFigures';
-import { loadProjectEvidence, type ProjectEvidence } from '../evaluation/routeEvidence';
+import { loadAllRouteEvidence, type RouteEvidence } from '../evaluation/routeEvidence';
 import type { SlicedReader } from '../evaluation/slicedReader';
 import { loadNetworkDrawing, type NetworkDrawing } from './networkDrawing';
 
@@ -23,6 +24,7 @@ export interface PdfData {
   project: Project;
   figures: ProjectFigures;
   evidence: ProjectEvidence;
+  routes: RouteEvidence[];
   network: NetworkDrawing | null;
   overdueTasks: SelectedTask[];
   /** The period's latest reports, newest first. */
@@ -46,13 +48,14 @@ export async function loadPdfData(
   period: Period,
 ): Promise<PdfData> {
   const cutoff = getCutoff(period.end);
-  const evidence = await loadProjectEvidence(reader, project, cutoff.before);
+  const routes = await loadAllRouteEvidence(reader, project, cutoff.before);
   const users = await reader.runQuery(listUsers);
   return {
     project,
-    evidence,
+    routes,
+    evidence: await loadProjectEvidence(reader, project, cutoff.before),
     figures: await loadProjectFigures(reader, project.id, period),
-    network: await loadNetworkDrawing(reader, project.id, evidence, cutoff.before),
+    network: await loadNetworkDrawing(reader, project.id, routes, cutoff.before),
     overdueTasks: await reader.runQuery((db) =>
       listSelectedTasks(db, project.id, cutoff, { isOverdue: true }, PDF_LIMITS.tableRowCount),
     ),
@@ -60,7 +63,7 @@ export async function loadPdfData(
       listReportDetails(db, matchPeriodReports(project.id, period), PDF_LIMITS.reportCount),
     ),
     periodTotals: await reader.runQuery((db) => countPeriodReports(db, project.id, period)),
-    routeNames: new Map(evidence.routes.map(({ id, name }) => [id, name])),
+    routeNames: new Map(routes.map(({ id, name }) => [id, name])),
     userNames: new Map(users.map(({ id, displayName }) => [id, displayName])),
   };
 }

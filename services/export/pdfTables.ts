@@ -54,10 +54,7 @@ export function renderPackageTable(
 }
 
 /** Past the row limit, it keeps the routes that lack the most evidence. */
-export function renderRouteTable(
-  { evidence: { routes } }: PdfContent,
-  formatter: Formatter,
-): HtmlContent {
+export function renderRouteTable({ routes }: PdfContent, formatter: Formatter): HtmlContent {
   const { t } = i18n;
   const { formatLength, formatPercent } = formatter;
   const formatShare = (share: number | null) => (share === null ? NO_VALUE : formatPercent(share));

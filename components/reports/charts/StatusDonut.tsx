@@ -5,9 +5,9 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { statusTones } from '@/constants/statusTones';
 import { tones } from '@/constants/theme';
-import type { TaskFigures } from '@/db/queries/figures';
 import type { TaskStatus } from '@/domain/entities';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { TaskFigures } from '@/services/evaluation/taskFigures';
 
 const STATUS_ORDER = ['done', 'in_progress', 'blocked', 'open'] as const;
 const SIZE = 124;

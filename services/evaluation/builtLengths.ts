@@ -1,0 +1,38 @@
+import { listRouteIds, matchUncached } from '@/db/queries/routeCaches';
+import { cacheRouteLengths, listCachedBuiltLengths } from '@/db/queries/routeLengths';
+import { plannedLengths } from '@/db/schema';
+
+import type { SlicedReader } from './slicedReader';
+
+const ROUTE_BATCH_SIZE = 250;
+
+interface BuiltLengthScope {
+  /** Only the reports of this package's tasks count. */
+  workPackageId?: string;
+  /** ISO 8601 instant; only reports captured before it count. */
+  before?: string;
+}
+
+/** Recomputes the cached lengths of the routes that have changed. */
+export async function refreshRouteLengths(reader: SlicedReader, projectId: string): Promise<void> {
+  const routeIds = await reader.runQuery((db) =>
+    listRouteIds(db, projectId, matchUncached(db, plannedLengths)),
+  );
+  await reader.updateInBatches(
+    routeIds,
+    (db, ids) => cacheRouteLengths(db, projectId, ids),
+    ROUTE_BATCH_SIZE,
+  );
+}
+
+/** The sum of the routes' built lengths. It depends on `LENGTH_TABLES`. */
+export async function loadBuiltLength(
+  reader: SlicedReader,
+  projectId: string,
+  { workPackageId, before }: BuiltLengthScope = {},
+): Promise<number> {
+  await refreshRouteLengths(reader, projectId);
+  return reader.runQuery(
+    (db) => listCachedBuiltLengths(db, projectId, [before], workPackageId)[0]!,
+  );
+}
