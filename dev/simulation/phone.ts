@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import type { Role } from '@/domain/entities';
 import { ApiError, classifyFailure } from '@/services/api/errors';
 import type { UserServices } from '@/services/createUserServices';
 import { listPendingItems, type PendingItem } from '@/services/sync/pendingItems';
@@ -11,6 +12,13 @@ import { createHeadlessDevice, type HeadlessTestDevice } from '../testing/headle
 import { AppProcess } from './appProcess';
 import type { FaultInjector } from './faults';
 
+export interface SimulatedAccount extends AccountDetails {
+  /** The role at the start and at the end. */
+  role: Role;
+  /** What the owner does to the membership during the run. */
+  disruption?: 'roleChange' | 'removal';
+}
+
 /** A phone whose storage outlives the app's process. */
 export class Phone {
   readonly device: HeadlessTestDevice;
@@ -19,7 +27,7 @@ export class Phone {
   private readonly databaseDirectory = mkdtempSync(join(tmpdir(), 'trenchline-simulation-'));
 
   constructor(
-    readonly account: AccountDetails & { isManager: boolean },
+    readonly account: SimulatedAccount,
     /** Only this phone changes this task, so a conflict on it is a false conflict. */
     readonly privateTaskId: string,
     apiUrl: string,

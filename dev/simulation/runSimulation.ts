@@ -1,51 +1,56 @@
 /**
  * Runs the app's real services on five simulated phones against the real server, with random
- * edits, network faults and kills. Usage: `npm run test:simulation -- [operationCount] [seed]`.
+ * edits, membership changes, network faults and kills.
+ * Usage: `npm run test:simulation -- [operationCount] [seed]`.
  */
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import axios from 'axios';
 import { and, eq } from 'drizzle-orm';
 
+import { findProjectState } from '@/db/projectStates';
 import { documents } from '@/db/schema';
+import { getPermissions } from '@/domain/permissions';
+import { RowNotFoundError } from '@/services/writes/errors';
 
-import {
-  createInvitedAccount,
-  createManagerAccount,
-  signInToApi,
-  type AccountDetails,
-} from '../demo/accounts';
+import { createInvitedAccount, createManagerAccount, signInToApi } from '../demo/accounts';
 import { createProject, createRow, createRows } from '../demo/apiClient';
 import { createTrenchPhoto } from '../demo/files';
 import { startTestBackend, type Backend } from '../runner/backend';
+import { CAPTURE_OPERATIONS } from './captureOperations';
+import { EDIT_OPERATIONS } from './editOperations';
 import { FaultInjector } from './faults';
-import { OPERATIONS, resolvePendingItems, type World } from './operations';
-import { Phone } from './phone';
+import { changeMembership, restoreMembership } from './memberOperations';
+import { PENDING_OPERATIONS, resolvePendingItems } from './pendingOperations';
+import { Phone, type SimulatedAccount } from './phone';
 import { Random } from './random';
 import { verifyConvergence } from './verify';
+import type { World } from './world';
 
 const DEFAULT_OPERATION_COUNT = 500;
 const MAX_BACKOFF_MS = 600_000;
 const MAX_SETTLE_ROUND_COUNT = 100;
 
-function createAccountDetails(
+function createAccount(
   name: string,
-  isManager: boolean,
-): AccountDetails & { isManager: boolean } {
+  membership: Pick<SimulatedAccount, 'role' | 'disruption'>,
+): SimulatedAccount {
   return {
     email: `${name}@simulation.example`,
     password: `simulation-${name}`,
     displayName: name,
-    isManager,
+    ...membership,
   };
 }
 
-const OWNER = createAccountDetails('owner', true);
+const OPERATIONS = [...CAPTURE_OPERATIONS, ...EDIT_OPERATIONS, ...PENDING_OPERATIONS];
+const OWNER = createAccount('owner', { role: 'manager' });
 const INVITEES = [
-  createAccountDetails('manager', true),
-  createAccountDetails('crew1', false),
-  createAccountDetails('crew2', false),
+  createAccount('manager', { role: 'manager', disruption: 'roleChange' }),
+  createAccount('crew1', { role: 'field' }),
+  createAccount('crew2', { role: 'field', disruption: 'removal' }),
 ];
+const DISRUPTED_ACCOUNTS = INVITEES.filter(({ disruption }) => disruption);
 /** The owner uses two phones. */
 const PHONE_ACCOUNTS = [OWNER, OWNER, ...INVITEES];
 
@@ -65,11 +70,7 @@ async function createWorld(backend: Backend, random: Random, faults: FaultInject
     startDate: '2027-01-04',
   });
   for (const details of INVITEES) {
-    await createInvitedAccount(
-      backend,
-      { manager, projectId, role: details.isManager ? 'manager' : 'field' },
-      details,
-    );
+    await createInvitedAccount(backend, { manager, projectId, role: details.role }, details);
   }
   const workPackageId = await createRow(manager, projectId, 'workPackage', {
     name: 'Private tasks',
@@ -85,8 +86,8 @@ async function createWorld(backend: Backend, random: Random, faults: FaultInject
     projectId,
     protectedIds: new Set([workPackageId, ...taskIds]),
     photoBytes: (await createTrenchPhoto('trench.jpg', 1)).bytes,
-    expected: { reportNotes: new Map(), photoHashes: new Map(), privateProgress: new Map() },
-    resolutionCounts: { conflicts: 0, discards: 0, retries: 0 },
+    expected: { captures: [], privateProgress: new Map() },
+    eventCounts: {},
   };
   const phones = PHONE_ACCOUNTS.map(
     (account, index) => new Phone(account, taskIds[index] ?? '', backend.apiUrl, faults),
@@ -102,6 +103,28 @@ async function revokeSession({ device }: Phone): Promise<void> {
     });
 }
 
+/** Does something that the role, as the phone knows it, allows. */
+async function runPermittedOperation(phone: Phone, world: World): Promise<void> {
+  const permissions = getPermissions(findProjectState(phone.user.db, world.projectId)?.role);
+  const operations = OPERATIONS.filter(({ permission }) => permissions[permission]);
+  try {
+    await world.random.pickWeighted(operations)?.run(phone, world);
+  } catch (error) {
+    // The project was wiped during the operation, or has not been pulled again yet.
+    const isWiped = error instanceof RowNotFoundError && phone.account.disruption === 'removal';
+    if (!isWiped) throw error;
+  }
+}
+
+async function runMembershipChange(ownerPhone: Phone, world: World): Promise<void> {
+  const account = world.random.pickValue(DISRUPTED_ACCOUNTS);
+  await ownerPhone.ensureSignedIn();
+  ownerPhone.device.controls.setNetwork('wifi');
+  await ownerPhone.process.runUntilKilled(
+    () => account && changeMembership(ownerPhone, world, account),
+  );
+}
+
 async function runOperation(phone: Phone, world: World): Promise<void> {
   const { random } = world;
   const { controls } = phone.device;
@@ -113,10 +136,7 @@ async function runOperation(phone: Phone, world: World): Promise<void> {
   if (random.getBoolean(0.04)) process.killAfterSteps(random.getInteger(200));
   if (random.getBoolean(0.1)) await process.runUntilKilled(() => resolvePendingItems(phone, world));
 
-  const operation = random.pickWeighted(
-    OPERATIONS.filter(({ needsManager }) => phone.account.isManager || !needsManager),
-  );
-  await process.runUntilKilled(() => operation?.run(phone, world));
+  await process.runUntilKilled(() => runPermittedOperation(phone, world));
   // Mostly the next operation starts while requests are still under way.
   await process.runUntilKilled(() =>
     random.getBoolean(0.1) ? user.sync.syncNow() : setImmediate(),
@@ -157,7 +177,13 @@ async function waitForThumbnails({ user }: Phone): Promise<void> {
     user.db
       .select()
       .from(documents)
-      .where(and(eq(documents.isUploaded, true), eq(documents.hasThumbnail, false)))
+      .where(
+        and(
+          eq(documents.mime, 'image/jpeg'),
+          eq(documents.isUploaded, true),
+          eq(documents.hasThumbnail, false),
+        ),
+      )
       .get()
   ) {
     await sleep(200);
@@ -173,6 +199,7 @@ async function runSimulation(
   const faults = new FaultInjector(new Random(seed + 1));
   const { world, phones } = await createWorld(backend, new Random(seed), faults);
   const advanceClock = createClockAdvancer();
+  const ownerPhone = phones[0] as Phone;
   try {
     await settlePhones(phones, world, advanceClock);
     faults.isEnabled = true;
@@ -185,23 +212,28 @@ async function runSimulation(
         activePhone?.device.controls.setAppActive(true);
       }
       if (activePhone) await runOperation(activePhone, world);
+      if (world.random.getBoolean(0.06)) await runMembershipChange(ownerPhone, world);
       advanceClock(world.random.getInteger(4_000));
       if (index % 1000 === 0) console.log(`${index} operations`);
     }
     faults.isEnabled = false;
+    ownerPhone.process.killAfterSteps(Infinity);
+    await ownerPhone.ensureSignedIn();
+    DISRUPTED_ACCOUNTS.forEach((account) => restoreMembership(ownerPhone, world, account));
     await settlePhones(phones, world, advanceClock);
     for (const phone of phones) await waitForThumbnails(phone);
     await verifyConvergence((await signInToApi(backend, OWNER)).http, phones, world);
 
-    const { reportNotes, photoHashes } = world.expected;
+    const { captures } = world.expected;
     const restartCount = phones.reduce((total, phone) => total + phone.restartCount, 0);
     const summary = {
       operationCount,
       seed,
-      reportCount: reportNotes.size,
-      photoCount: photoHashes.size,
+      reportCount: captures.filter(({ entity }) => entity === 'fieldReport').length,
+      scanCount: captures.filter(({ entity }) => entity === 'scan').length,
+      fileCount: captures.flatMap(({ fileHashes }) => fileHashes).length,
       restartCount,
-      ...world.resolutionCounts,
+      ...world.eventCounts,
       faults: faults.counts,
     };
     console.log(JSON.stringify(summary));
