@@ -1,3 +1,4 @@
+import { updateProjectState } from '@/db/projectStates';
 import { documents, fieldReports } from '@/db/schema';
 import { createPhotoSource, createRouteTask } from '@/dev/testing/reportFixtures';
 import { createSignedInServices } from '@/dev/testing/services';
@@ -21,10 +22,10 @@ const VALUES: ReportValues = {
 async function setUpSession() {
   const { device, user, projectId } = await createSignedInServices();
   device.controls.setNetwork('none');
-  const { taskId } = createRouteTask(user, projectId);
+  const { taskId, featureId } = createRouteTask(user, projectId);
   const openSession = () => DraftSession.open(user, projectId, { taskId })!;
   const photo = await createPhotoSource(device.files);
-  return { device, user, projectId, taskId, photo, openSession, session: openSession() };
+  return { device, user, projectId, taskId, featureId, photo, openSession, session: openSession() };
 }
 
 it('restores the text after the app was killed', async () => {
@@ -65,6 +66,29 @@ it('files the draft of a task that was deleted meanwhile', async () => {
   expect(user.db.select().from(fieldReports).all()).toMatchObject([
     { subjectName: 'Lay duct', photoCount: 1 },
   ]);
+});
+
+it('drops the task status of a correction whose task was deleted meanwhile', async () => {
+  const { user, projectId, taskId } = await setUpSession();
+  const correctsReportId = user.writer.create('fieldReport', projectId, { taskId });
+  user.writer.remove('task', taskId);
+  const session = DraftSession.open(user, projectId, { correctsReportId })!;
+
+  session.submit({ ...VALUES, status: 'done' }, NO_POSITION);
+
+  expect(user.db.select().from(fieldReports).all()).toContainEqual(
+    expect.objectContaining({ correctsReportId, status: null, note: VALUES.note }),
+  );
+});
+
+it("drops a draft's status that a lowered role may not set", async () => {
+  const { user, projectId, featureId } = await setUpSession();
+  const session = DraftSession.open(user, projectId, { featureId })!;
+  updateProjectState(user.store, projectId, { role: 'field' });
+
+  session.submit({ ...VALUES, status: 'documented' }, NO_POSITION);
+
+  expect(user.db.select().from(fieldReports).all()).toMatchObject([{ status: null }]);
 });
 
 it('removes the draft with the saved report, despite a delayed write', async () => {

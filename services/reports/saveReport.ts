@@ -1,5 +1,7 @@
+import { findProjectState } from '@/db/projectStates';
+import { getPermissions } from '@/domain/permissions';
 import type { RecordedPosition } from '@/domain/position';
-import type { ReportSubject, ReportValues } from '@/domain/report';
+import { listReportStatuses, type ReportSubject, type ReportValues } from '@/domain/report';
 
 import type { UserServices } from '../createUserServices';
 import { createPhotoDocument, type StoredPhoto } from '../photos/storePhoto';
@@ -15,15 +17,19 @@ export interface NewReport {
 
 /** Queues the report with its photos and removes its draft, all or nothing. Returns its id. */
 export function saveReport(
-  { writer, drafts }: Pick<UserServices, 'writer' | 'drafts'>,
+  { db, writer, drafts }: Pick<UserServices, 'db' | 'writer' | 'drafts'>,
   { projectId, subject, values, position, photos, draftKey }: NewReport,
 ): string {
   const links = { taskId: subject.taskId, featureId: subject.feature?.id ?? null };
+  const { canManage } = getPermissions(findProjectState(db, projectId)?.role);
+  // A draft may predate its task's deletion or a lower role. The server would refuse its status.
+  const status = listReportStatuses(subject, canManage).find((value) => value === values.status);
   return writer.transaction(() => {
     const fieldReportId = writer.create('fieldReport', projectId, {
       ...links,
       ...values,
       ...position,
+      status: status ?? null,
       subjectName: subject.name,
       correctsReportId: subject.correctedReport?.id ?? null,
       photoCount: photos.length,
