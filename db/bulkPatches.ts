@@ -33,8 +33,8 @@ export function addBulkPatch(store: Store, patch: BulkPatch & PatchSource): void
     select ${entity}, id, ${projectId}, ${getRowJson(table)} from ${table} where ${isPatched}`);
   db.run(sql`
     insert into ${rowPatches} (itemId, projectId, entity, entityId, op, fields)
-    select ${itemId}, ${projectId}, ${entity}, id, ${op}, ${JSON.stringify(fields)}
-    from ${table} where ${isPatched}`);
+    select ${itemId}, ${projectId}, ${entity}, value, ${op}, ${JSON.stringify(fields)}
+    from json_each(${JSON.stringify(entityIds)})`);
   if (op === 'delete') deleteEntityRows(db, entity, entityIds);
   else db.update(table).set(fields).where(isPatched).run();
   store.logRowChanges(entity, entityIds);

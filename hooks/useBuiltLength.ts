@@ -1,14 +1,26 @@
-import { getProjectBuiltLength } from '@/db/queries/progress';
+import { LENGTH_TABLES } from '@/db/queries/routeLengths';
+import { loadBuiltLength, loadPackageBuiltLengths } from '@/services/evaluation/builtLengths';
 
-import { useEvaluationQuery } from './useEvaluationQuery';
+import { useDeferredQuery } from './useDeferredQuery';
 
 /** Undefined while it loads. */
 export function useProjectBuiltLength(projectId: string): number | undefined {
-  const { data, isPlaceholderData } = useEvaluationQuery({
+  return useDeferredQuery({
     queryKey: ['projectBuiltLength', projectId],
-    tables: ['tasks', 'fieldReports', 'features'],
-    queryFn: (reader) => reader.runQuery((db) => getProjectBuiltLength(db, projectId)),
+    tables: LENGTH_TABLES,
+    queryFn: (reader) => loadBuiltLength(reader, projectId),
   });
-  // A recycled card must not show the length of its previous project.
-  return isPlaceholderData ? undefined : data;
+}
+
+/** Undefined while it loads. All packages of a project share one query. */
+export function usePackageBuiltLength(
+  projectId: string,
+  workPackageId: string,
+): number | undefined {
+  const lengthsM = useDeferredQuery({
+    queryKey: ['packageBuiltLengths', projectId],
+    tables: LENGTH_TABLES,
+    queryFn: (reader) => loadPackageBuiltLengths(reader, projectId),
+  });
+  return lengthsM && (lengthsM.get(workPackageId) ?? 0);
 }

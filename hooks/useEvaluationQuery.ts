@@ -6,7 +6,7 @@ import { SlicedReader } from '@/services/evaluation/slicedReader';
 
 import { useUserServices } from './useServices';
 
-interface EvaluationQueryOptions<Data> {
+export interface EvaluationQueryOptions<Data> {
   queryKey: QueryKey;
   tables: readonly TableName[];
   queryFn(reader: SlicedReader): Promise<Data>;

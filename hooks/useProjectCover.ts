@@ -1,11 +1,11 @@
 import { listCoverFeatures } from '@/db/queries/projectCover';
 
-import { useScreenQuery } from './useLocalQuery';
+import { useDeferredQuery } from './useDeferredQuery';
 
 export function useCoverFeatures(projectId: string) {
-  return useScreenQuery({
+  return useDeferredQuery({
     queryKey: ['projectCover', projectId],
     tables: ['features'],
-    queryFn: (db) => listCoverFeatures(db, projectId),
+    queryFn: (reader) => reader.runQuery((db) => listCoverFeatures(db, projectId)),
   });
 }

@@ -1,11 +1,12 @@
-import { getProjectBuiltLength } from '@/db/queries/progress';
+import { useState } from 'react';
+
 import { getTaskDetails } from '@/db/queries/taskDetails';
 import {
   countUnfinishedTasks,
-  listPackageSummaries,
-  listTaskGroups,
+  getTaskGroupPage,
   listTasks,
   listWorkPackages,
+  PACKAGE_PAGE_SIZE,
   type RowLimits,
   type TaskQuery,
 } from '@/db/queries/work';
@@ -21,31 +22,21 @@ export function useWorkPackages(projectId: string) {
   });
 }
 
-export function usePackageSummaries(projectId: string, today: string) {
-  return useScreenQuery({
-    queryKey: ['packageSummaries', projectId, today],
-    tables: ['workPackages', 'tasks'],
-    keepPrevious: true,
-    queryFn: (db) => listPackageSummaries(db, projectId, today),
-  });
-}
-
-/** A query per package, so that a large project computes it only for the packages on screen. */
-export function usePackageBuiltLength(projectId: string, workPackageId: string) {
-  return useScreenQuery({
-    queryKey: ['packageBuiltLength', workPackageId],
-    tables: ['tasks', 'fieldReports', 'features'],
-    queryFn: (db) => getProjectBuiltLength(db, projectId, { workPackageId }),
-  });
-}
-
-export function useTaskGroups(projectId: string, query: TaskQuery, rowLimits: RowLimits) {
-  return useScreenQuery({
-    queryKey: ['taskGroups', projectId, query, rowLimits],
+/** `loadMore` adds packages. It raises one query's limit, so that expanding a package keeps them. */
+export function useTaskGroups(projectId: string, taskQuery: TaskQuery, rowLimits: RowLimits) {
+  const [packageLimit, setPackageLimit] = useState(PACKAGE_PAGE_SIZE);
+  const query = useScreenQuery({
+    queryKey: ['taskGroups', projectId, taskQuery, rowLimits, packageLimit],
     tables: ['workPackages', 'tasks', 'features'],
     keepPrevious: true,
-    queryFn: (db) => listTaskGroups(db, projectId, query, rowLimits),
+    queryFn: (db) => getTaskGroupPage(db, projectId, taskQuery, rowLimits, packageLimit),
   });
+
+  function loadMore(): void {
+    if (query.data?.hasMore) setPackageLimit(query.data.items.length + PACKAGE_PAGE_SIZE);
+  }
+
+  return { query, loadMore };
 }
 
 export function useTasks(projectId: string, query: TaskQuery, limit: number) {

@@ -64,7 +64,7 @@ function CoverGeometry({ areaPath, routePaths, objects }: CoverShapes) {
 
 /** The project's own geometry; its sector's icon until something is drawn. */
 export function ProjectCover({ projectId, sector }: { projectId: string; sector: Sector }) {
-  const { data: features } = useCoverFeatures(projectId);
+  const features = useCoverFeatures(projectId);
   const shapes = useMemo(() => features && createCoverShapes(features), [features]);
   return (
     <View

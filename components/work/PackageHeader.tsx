@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, ProgressBar, Text } from '@/components/ui';
 import type { PackageSummary } from '@/db/queries/work';
+import { usePackageBuiltLength } from '@/hooks/useBuiltLength';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePackageBuiltLength } from '@/hooks/useWork';
 
 interface PackageHeaderProps {
   summary: PackageSummary;
@@ -19,7 +19,7 @@ export function PackageHeader({ summary, isExpanded, matchCount, onToggle }: Pac
   const { formatLength, formatNumber, formatPercent } = useFormatter();
   const { workPackage, progress, taskCount, doneCount, overdueCount } = summary;
   const { id, projectId, name, plannedLengthM } = workPackage;
-  const { data: builtLengthM } = usePackageBuiltLength(projectId, id);
+  const builtLengthM = usePackageBuiltLength(projectId, id);
 
   function formatCounts(): string {
     if (taskCount === 0) return t('work.package.noTasks');

@@ -15,7 +15,7 @@ import { useManualSync } from '@/hooks/useManualSync';
 import { useUserNames } from '@/hooks/useMembers';
 import { useUserServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
-import { usePackageSummaries, useTaskGroups } from '@/hooks/useWork';
+import { useTaskGroups } from '@/hooks/useWork';
 
 import { WorkEmptyState } from './WorkEmptyState';
 import { WorkFilters } from './WorkFilters';
@@ -59,12 +59,11 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
   const filter = { ...parseTaskFilter(params, role, userId), search };
   const filterKey = JSON.stringify(filter);
   const { rowLimits, setRowLimit } = useRowLimits(filterKey);
-  const summaries = usePackageSummaries(projectId, today);
-  const groups = useTaskGroups(projectId, { filter, today }, rowLimits);
-  const packageCount = summaries.data?.length ?? 0;
+  const { query, loadMore } = useTaskGroups(projectId, { filter, today }, rowLimits);
+  const packageCount = query.data?.packageCount ?? 0;
   const rows = useMemo(
-    () => listWorkRows(summaries.data ?? [], groups.data ?? [], canManage),
-    [summaries.data, groups.data, canManage],
+    () => listWorkRows(query.data?.items ?? [], canManage),
+    [query.data, canManage],
   );
 
   const list = useRef<FlashListRef<WorkRow>>(null);
@@ -78,7 +77,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
   }
 
   const emptyState = (
-    <ListPlaceholder query={summaries.isSuccess ? groups : summaries}>
+    <ListPlaceholder query={query}>
       <WorkEmptyState
         hasPackages={packageCount > 0}
         filter={filter}
@@ -130,6 +129,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
+        onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

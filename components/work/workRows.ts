@@ -9,8 +9,9 @@ type RowContent =
 /** `isLast` marks the row that closes its package's card. */
 export type WorkRow = RowContent & { key: string; isLast: boolean };
 
-function listPackageRows(summary: PackageSummary, group: TaskGroup, canManage: boolean): WorkRow[] {
-  const { workPackageId, matchCount, tasks } = group;
+function listPackageRows(group: TaskGroup, canManage: boolean): WorkRow[] {
+  const { summary, matchCount, tasks } = group;
+  const workPackageId = summary.workPackage.id;
   const rows: RowContent[] = [{ kind: 'package', summary, isExpanded: tasks !== null, matchCount }];
   if (tasks) {
     tasks.forEach((task, index) => rows.push({ kind: 'task', task, isFirst: index === 0 }));
@@ -27,14 +28,6 @@ function listPackageRows(summary: PackageSummary, group: TaskGroup, canManage: b
 }
 
 /** Flattens the package cards into rows, so that the list virtualises tasks, not whole cards. */
-export function listWorkRows(
-  summaries: PackageSummary[],
-  groups: TaskGroup[],
-  canManage: boolean,
-): WorkRow[] {
-  const summariesById = new Map(summaries.map((summary) => [summary.workPackage.id, summary]));
-  return groups.flatMap((group) => {
-    const summary = summariesById.get(group.workPackageId);
-    return summary ? listPackageRows(summary, group, canManage) : [];
-  });
+export function listWorkRows(groups: TaskGroup[], canManage: boolean): WorkRow[] {
+  return groups.flatMap((group) => listPackageRows(group, canManage));
 }

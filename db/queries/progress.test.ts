@@ -1,12 +1,9 @@
 import { createSyncFixture } from '@/dev/testing/syncFixtures';
 import { roundProgress } from '@/domain/progress';
+import { loadBuiltLength, loadPackageBuiltLengths } from '@/services/evaluation/builtLengths';
+import { SlicedReader } from '@/services/evaluation/slicedReader';
 
-import {
-  getLatestBuiltLength,
-  getProjectBuiltLength,
-  getProjectProgress,
-  listPackageProgress,
-} from './progress';
+import { getLatestBuiltLength, getProjectProgress, listPackageProgress } from './progress';
 
 const TODAY = '2027-01-11';
 
@@ -19,6 +16,7 @@ async function createProgressFixture() {
     ...fixture,
     db,
     writer,
+    reader: new SlicedReader(db, new AbortController().signal),
     addTask: (fields: object = {}) =>
       writer.create('task', projectId, {
         workPackageId,
@@ -38,11 +36,11 @@ async function createProgressFixture() {
 
 describe('progress', () => {
   it('weights the tasks of a package', async () => {
-    const { db, writer, projectId, taskId, addTask } = await createProgressFixture();
+    const { db, writer, projectId, workPackageId, taskId, addTask } = await createProgressFixture();
     writer.update('task', taskId, { status: 'done' });
     addTask({ weight: 3 });
 
-    expect(listPackageProgress(db, projectId, TODAY)).toMatchObject([
+    expect(listPackageProgress(db, projectId, TODAY, [workPackageId])).toMatchObject([
       { progress: 25, taskCount: 2, doneCount: 1 },
     ]);
   });
@@ -70,25 +68,25 @@ describe('progress', () => {
 
 describe('built length', () => {
   it("is the total of a task's latest report, even if that is smaller", async () => {
-    const { db, projectId, taskId, addReport } = await createProgressFixture();
+    const { db, reader, projectId, taskId, addReport } = await createProgressFixture();
     addReport(taskId, 2, 120);
     addReport(taskId, 1, 150);
 
-    expect(getProjectBuiltLength(db, projectId)).toBe(120);
+    expect(await loadBuiltLength(reader, projectId)).toBe(120);
     expect(getLatestBuiltLength(db, projectId, { taskId })).toBe(120);
   });
 
   it('counts a route once, by its largest task or direct report', async () => {
-    const { db, projectId, taskId, addTask, addReport } = await createProgressFixture();
+    const { reader, projectId, taskId, addTask, addReport } = await createProgressFixture();
     addReport(taskId, 1, 200);
     addReport(addTask(), 2, 80);
     addReport(null, 3, 150);
 
-    expect(getProjectBuiltLength(db, projectId)).toBe(200);
+    expect(await loadBuiltLength(reader, projectId)).toBe(200);
   });
 
   it('ignores a returned report', async () => {
-    const { db, writer, projectId, taskId, addReport } = await createProgressFixture();
+    const { reader, writer, projectId, taskId, addReport } = await createProgressFixture();
     addReport(taskId, 1, 100);
 
     writer.update('fieldReport', addReport(taskId, 2, 400), {
@@ -96,22 +94,24 @@ describe('built length', () => {
       reviewNote: 'Too long',
     });
 
-    expect(getProjectBuiltLength(db, projectId)).toBe(100);
+    expect(await loadBuiltLength(reader, projectId)).toBe(100);
   });
 
   it('can be read as of an earlier time', async () => {
-    const { db, projectId, taskId, addReport } = await createProgressFixture();
+    const { reader, projectId, taskId, addReport } = await createProgressFixture();
     addReport(taskId, 1, 100);
     addReport(taskId, 3, 400);
 
-    expect(getProjectBuiltLength(db, projectId, { before: '2027-01-02T00:00:00.000Z' })).toBe(100);
+    expect(await loadBuiltLength(reader, projectId, { before: '2027-01-02T00:00:00.000Z' })).toBe(
+      100,
+    );
   });
 
   it("of a package comes from that package's tasks", async () => {
-    const { db, projectId, workPackageId, taskId, addReport } = await createProgressFixture();
+    const { reader, projectId, workPackageId, taskId, addReport } = await createProgressFixture();
     addReport(taskId, 1, 100);
     addReport(null, 2, 150);
 
-    expect(getProjectBuiltLength(db, projectId, { workPackageId })).toBe(100);
+    expect((await loadPackageBuiltLengths(reader, projectId)).get(workPackageId)).toBe(100);
   });
 });

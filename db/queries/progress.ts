@@ -12,6 +12,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 
+import { isInList } from '../rows';
 import { fieldReports, tasks } from '../schema';
 import type { Database } from '../types';
 
@@ -25,8 +26,6 @@ export interface Progress {
 
 interface BuiltLengthFilter {
   featureId?: string;
-  /** Only the reports of this package's tasks count. */
-  workPackageId?: string;
   /** ISO 8601 instant; only reports captured before it count. */
   before?: string;
 }
@@ -61,73 +60,24 @@ export function listPackageProgress(
   db: Database,
   projectId: string,
   today: string,
+  workPackageIds: string[],
 ): (Progress & { workPackageId: string })[] {
   return db
     .select({ workPackageId: tasks.workPackageId, ...getProgressColumns(today) })
     .from(tasks)
-    .where(eq(tasks.projectId, projectId))
+    .where(and(eq(tasks.projectId, projectId), isInList(tasks.workPackageId, workPackageIds)))
     .groupBy(tasks.workPackageId)
     .all();
 }
 
-/** The tasks of a package imply the project; naming it too would make SQLite scan all its reports. */
-function matchReportScope(projectId: string, workPackageId: string | undefined): SQL {
-  if (!workPackageId) return eq(fieldReports.projectId, projectId);
-  return sql`${fieldReports.taskId} in (
-    select id from tasks where projectId = ${projectId} and workPackageId = ${workPackageId})`;
-}
-
 export function matchCountedReports(projectId: string, filter: BuiltLengthFilter) {
-  const { featureId, workPackageId, before } = filter;
+  const { featureId, before } = filter;
   return and(
-    matchReportScope(projectId, workPackageId),
+    eq(fieldReports.projectId, projectId),
     isNotNull(fieldReports.builtLengthM),
     ne(fieldReports.reviewState, 'returned'),
     featureId ? eq(fieldReports.featureId, featureId) : undefined,
     before ? lt(fieldReports.capturedAt, before) : undefined,
-  );
-}
-
-/** The latest total of each task, and of each route's direct reports. */
-function selectCurrentLengths(db: Database, projectId: string, filter: BuiltLengthFilter) {
-  return db
-    .select({
-      featureId: fieldReports.featureId,
-      taskId: fieldReports.taskId,
-      // SQLite takes the other columns from the row that holds this maximum.
-      latestCapturedAt: sql`max(${fieldReports.capturedAt})`.as('latestCapturedAt'),
-      builtLengthM: fieldReports.builtLengthM,
-    })
-    .from(fieldReports)
-    .where(and(matchCountedReports(projectId, filter), isNotNull(fieldReports.featureId)))
-    .groupBy(fieldReports.featureId, fieldReports.taskId)
-    .as('currentLengths');
-}
-
-/** The largest current total per route, so that digging and then blowing fibre count once. */
-function selectRouteLengths(db: Database, projectId: string, filter: BuiltLengthFilter) {
-  const current = selectCurrentLengths(db, projectId, filter);
-  return db
-    .select({
-      featureId: sql<string>`${current.featureId}`.as('featureId'),
-      builtLengthM: sql<number>`max(${current.builtLengthM})`.as('routeLengthM'),
-    })
-    .from(current)
-    .groupBy(current.featureId)
-    .having(sql`(select kind from features where id = currentLengths.featureId) = 'route'`);
-}
-
-export function getProjectBuiltLength(
-  db: Database,
-  projectId: string,
-  filter: BuiltLengthFilter = {},
-): number {
-  const routes = selectRouteLengths(db, projectId, filter).as('routes');
-  return (
-    db
-      .select({ total: sql<number>`total(${routes.builtLengthM})` })
-      .from(routes)
-      .get()?.total ?? 0
   );
 }
 

@@ -1,10 +1,11 @@
 import { createSignedInServices } from '@/dev/testing/services';
 import { createRouteTask } from '@/dev/testing/reportFixtures';
 import type { TaskFilter } from '@/domain/tasks';
+import { loadPackageBuiltLengths } from '@/services/evaluation/builtLengths';
+import { SlicedReader } from '@/services/evaluation/slicedReader';
 import type { CreatePayload } from '@/services/writes/payloads';
 
-import { getProjectBuiltLength } from './progress';
-import { INITIAL_ROW_LIMIT, listPackageSummaries, listTaskGroups, listTasks } from './work';
+import { getTaskGroupPage, INITIAL_ROW_LIMIT, listTasks } from './work';
 
 const TODAY = '2027-01-11';
 
@@ -20,13 +21,13 @@ async function setUpPackage(tasks: Omit<CreatePayload<'task'>, 'workPackageId'>[
     listTitles: (filter: TaskFilter) =>
       listTasks(user.db, projectId, { filter, today: TODAY }, 50).map(({ title }) => title),
     listGroups: (filter: TaskFilter, rowLimits = {}) =>
-      listTaskGroups(user.db, projectId, { filter, today: TODAY }, rowLimits),
+      getTaskGroupPage(user.db, projectId, { filter, today: TODAY }, rowLimits, 30).items,
   };
 }
 
 test('gives a package without tasks 0% progress', async () => {
-  const { user, projectId } = await setUpPackage();
-  expect(listPackageSummaries(user.db, projectId, TODAY)).toMatchObject([{ progress: 0 }]);
+  const { listGroups } = await setUpPackage();
+  expect(listGroups({})).toMatchObject([{ summary: { progress: 0 } }]);
 });
 
 test("counts only a package's own reports as its built length", async () => {
@@ -35,7 +36,8 @@ test("counts only a package's own reports as its built length", async () => {
   const otherTask = createRouteTask(user, projectId);
   user.writer.create('fieldReport', projectId, { taskId: ownTask.taskId, builtLengthM: 40 });
   user.writer.create('fieldReport', projectId, { taskId: otherTask.taskId, builtLengthM: 70 });
-  expect(getProjectBuiltLength(user.db, projectId, { workPackageId })).toBe(40);
+  const reader = new SlicedReader(user.db, new AbortController().signal);
+  expect((await loadPackageBuiltLengths(reader, projectId)).get(workPackageId)).toBe(40);
 });
 
 test('sorts tasks by order and puts done tasks last', async () => {
@@ -79,7 +81,9 @@ test('omits packages without a match from a filtered list', async () => {
     { title: 'Splice', status: 'blocked' },
   ]);
   createRouteTask(user, projectId);
-  expect(listGroups({ status: 'blocked' })).toMatchObject([{ workPackageId, matchCount: 1 }]);
+  expect(listGroups({ status: 'blocked' })).toMatchObject([
+    { summary: { workPackage: { id: workPackageId } }, matchCount: 1 },
+  ]);
 });
 
 test('lists only the matches of a filtered package, in order', async () => {
@@ -104,4 +108,25 @@ test('loads one page of a large package and counts the rest', async () => {
 test('loads no tasks of a collapsed package', async () => {
   const { workPackageId, listGroups } = await setUpPackage([{ title: 'Splice' }]);
   expect(listGroups({}, { [workPackageId]: 0 })).toMatchObject([{ tasks: null }]);
+});
+
+test('loads the first packages in order and counts them all', async () => {
+  const { user, projectId } = await setUpPackage();
+  user.writer.create('workPackage', projectId, { name: 'Last', order: 9 });
+  user.writer.create('workPackage', projectId, { name: 'Second', order: 1 });
+  const page = getTaskGroupPage(user.db, projectId, { filter: {}, today: TODAY }, {}, 2);
+  expect(page).toMatchObject({
+    items: ['Cabinets', 'Second'].map((name) => ({ summary: { workPackage: { name } } })),
+    hasMore: true,
+    packageCount: 3,
+  });
+});
+
+test('finds a match in a package beyond the package limit', async () => {
+  const { user, projectId } = await setUpPackage();
+  createRouteTask(user, projectId);
+  const query = { filter: { search: 'duct' }, today: TODAY };
+  expect(getTaskGroupPage(user.db, projectId, query, {}, 1).items).toMatchObject([
+    { tasks: [{ title: 'Lay duct' }] },
+  ]);
 });

@@ -5,9 +5,10 @@ import { and, between, count, eq, max, ne, sql, type SQL } from 'drizzle-orm';
 import { getLocalDate } from '@/domain/progress';
 import { isFilterActive, type DueFilter, type TaskFilter } from '@/domain/tasks';
 
-import { listPlainRows } from '../rows';
+import { listPlainRows, listRows } from '../rows';
 import { tasks, workPackages } from '../schema';
 import type { Database, Task, WorkPackage } from '../types';
+import { createPage, type Page } from './paging';
 import { isTaskOverdue, listPackageProgress, type Progress } from './progress';
 import { matchTaskText } from './textSearch';
 
@@ -23,10 +24,15 @@ export interface TaskListItem extends Pick<
 }
 
 export interface TaskGroup {
-  workPackageId: string;
+  summary: PackageSummary;
   matchCount: number;
   /** Null while the package is collapsed. */
   tasks: TaskListItem[] | null;
+}
+
+export interface TaskGroupPage extends Page<TaskGroup> {
+  /** All packages of the project, whatever the filter. */
+  packageCount: number;
 }
 
 export interface TaskQuery {
@@ -38,6 +44,7 @@ export interface TaskQuery {
 export type RowLimits = Record<string, number>;
 
 export const INITIAL_ROW_LIMIT = 20;
+export const PACKAGE_PAGE_SIZE = 30;
 
 const FILTERED_EXPANDED_COUNT = 8;
 const NO_PROGRESS: Progress = { progress: 0, taskCount: 0, doneCount: 0, overdueCount: 0 };
@@ -69,18 +76,19 @@ function listWorkPackageIds(db: Database, projectId: string): string[] {
   return listPlainRows(db, query).map(({ id }) => id);
 }
 
-export function listPackageSummaries(
+/** In the order of `workPackageIds`. */
+function listPackageSummaries(
   db: Database,
   projectId: string,
   today: string,
+  workPackageIds: string[],
 ): PackageSummary[] {
-  const progress = new Map(
-    listPackageProgress(db, projectId, today).map((row) => [row.workPackageId, row]),
-  );
-  return listWorkPackages(db, projectId).map((workPackage) => ({
-    workPackage,
-    ...(progress.get(workPackage.id) ?? NO_PROGRESS),
-  }));
+  const progressRows = listPackageProgress(db, projectId, today, workPackageIds);
+  const progress = new Map(progressRows.map((row) => [row.workPackageId, row]));
+  const rows = new Map(listRows(db, 'workPackage', workPackageIds).map((row) => [row.id, row]));
+  return workPackageIds
+    .flatMap((id) => rows.get(id) ?? [])
+    .map((workPackage) => ({ workPackage, ...(progress.get(workPackage.id) ?? NO_PROGRESS) }));
 }
 
 function matchDue(due: DueFilter, today: string): SQL | undefined {
@@ -170,38 +178,42 @@ function getMatches(db: Database, projectId: string, query: TaskQuery) {
 }
 
 /**
- * One group per package; an active filter omits packages without a match. Packages absent from
- * `rowLimits` are collapsed, except for the first one, or the first few of a filtered list.
+ * One group for each of the first `packageLimit` packages; an active filter omits packages without
+ * a match. Packages absent from `rowLimits` are collapsed, except for the first one, or the first
+ * few of a filtered list.
  */
-export function listTaskGroups(
+export function getTaskGroupPage(
   db: Database,
   projectId: string,
   query: TaskQuery,
   rowLimits: RowLimits,
-): TaskGroup[] {
-  const matches = getMatches(db, projectId, query);
-  const isFiltered = isFilterActive(query.filter);
-  const expandedCount = isFiltered ? FILTERED_EXPANDED_COUNT : 1;
+  packageLimit: number,
+): TaskGroupPage {
+  const matches = isFilterActive(query.filter) ? getMatches(db, projectId, query) : null;
+  const expandedCount = matches ? FILTERED_EXPANDED_COUNT : 1;
 
-  function listMatches(workPackageId: string, limit: number): TaskListItem[] {
-    // The unary plus keeps SQLite on the ordered index, where it stops at the limit.
-    const isMatch = sql`+rowid in (select value from json_each(${matches.get(workPackageId)?.rowIds ?? '[]'}))`;
+  function createGroup(summary: PackageSummary, index: number): TaskGroup {
+    const { id } = summary.workPackage;
+    const match = matches?.get(id);
+    const limit = rowLimits[id] ?? (index < expandedCount ? INITIAL_ROW_LIMIT : 0);
     const condition = and(
       eq(tasks.projectId, projectId),
-      eq(tasks.workPackageId, workPackageId),
-      isFiltered ? isMatch : undefined,
+      eq(tasks.workPackageId, id),
+      // The unary plus keeps SQLite on the ordered index, where it stops at the limit.
+      match && sql`+rowid in (select value from json_each(${match.rowIds}))`,
     );
-    return listOrderedTasks(db, condition, limit);
+    return {
+      summary,
+      matchCount: match?.matchCount ?? summary.taskCount,
+      tasks: limit > 0 ? listOrderedTasks(db, condition, limit) : null,
+    };
   }
 
-  return listWorkPackageIds(db, projectId)
-    .filter((id) => !isFiltered || matches.has(id))
-    .map((workPackageId, index) => {
-      const limit = rowLimits[workPackageId] ?? (index < expandedCount ? INITIAL_ROW_LIMIT : 0);
-      return {
-        workPackageId,
-        matchCount: matches.get(workPackageId)?.matchCount ?? 0,
-        tasks: limit > 0 ? listMatches(workPackageId, limit) : null,
-      };
-    });
+  const allIds = listWorkPackageIds(db, projectId);
+  const page = createPage(matches ? allIds.filter((id) => matches.has(id)) : allIds, packageLimit);
+  return {
+    items: listPackageSummaries(db, projectId, query.today, page.items).map(createGroup),
+    hasMore: page.hasMore,
+    packageCount: allIds.length,
+  };
 }

@@ -1,5 +1,9 @@
 import { listRouteIds, matchUncached } from '@/db/queries/routeCaches';
-import { cacheRouteLengths, listCachedBuiltLengths } from '@/db/queries/routeLengths';
+import {
+  cacheRouteLengths,
+  getCachedPackageBuiltLengths,
+  listCachedBuiltLengths,
+} from '@/db/queries/routeLengths';
 import { plannedLengths } from '@/db/schema';
 
 import type { SlicedReader } from './slicedReader';
@@ -35,4 +39,10 @@ export async function loadBuiltLength(
   return reader.runQuery(
     (db) => listCachedBuiltLengths(db, projectId, [before], workPackageId)[0]!,
   );
+}
+
+/** By package id; packages without a built length are absent. It depends on `LENGTH_TABLES`. */
+export async function loadPackageBuiltLengths(reader: SlicedReader, projectId: string) {
+  await refreshRouteLengths(reader, projectId);
+  return reader.runQuery((db) => getCachedPackageBuiltLengths(db, projectId));
 }
