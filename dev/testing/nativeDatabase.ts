@@ -36,6 +36,8 @@ export function createNativeDatabase(
       const client = new DatabaseSync(join(directory, name));
       clients.push(client);
       client.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+      // expo-sqlite is compiled with SQLITE_TEMP_STORE=2, which makes this its default.
+      client.exec('PRAGMA temp_store = MEMORY;');
       const prepareSync = (source: string) => ({
         executeSync: (parameters: SQLInputValue[]) => execute(client, source, parameters, false),
         executeForRawResultSync: (parameters: SQLInputValue[]) =>
