@@ -7,8 +7,6 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
   'nativewind',
   'sonner-native',
-  'flatbush',
-  'flatqueue',
   'pngjs',
   'three',
 ];

@@ -2,13 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { useId, useMemo } from 'react';
 
 import type { FeatureIndex } from '@/domain/map/featureIndex';
+import type { OverviewStorage } from '@/domain/map/overlaySelector';
+import { SlicedReader } from '@/services/evaluation/slicedReader';
 import { FeatureIndexLoader } from '@/services/map/featureIndexLoader';
+import { createOverviewStorage } from '@/services/map/storedOverviews';
 
 import { useUserServices } from './useServices';
 
-/** The index is mutated in place; a new snapshot object tells React that it has changed. */
+/** Replaced after each change to the features. */
 export interface IndexSnapshot {
   index: FeatureIndex;
+  overviews?: OverviewStorage;
 }
 
 export function useFeatureIndex(projectId: string) {
@@ -17,9 +21,9 @@ export function useFeatureIndex(projectId: string) {
   const { data, error, refetch } = useQuery({
     // Each caller has its own loader, so it needs its own query.
     queryKey: ['featureIndex', projectId, useId()],
-    async queryFn(): Promise<IndexSnapshot> {
-      await loader.refresh();
-      return { index: loader.index };
+    async queryFn({ signal }): Promise<IndexSnapshot> {
+      const overviews = createOverviewStorage(store, projectId);
+      return { index: await loader.loadIndex(new SlicedReader(store.db, signal)), overviews };
     },
     meta: { tables: ['features'] },
     structuralSharing: false,

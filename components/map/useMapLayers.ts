@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { Basemap } from '@/device/map/types';
 import type { FeatureKind, FeatureStatus } from '@/domain/entities';
-import type { FeaturePredicate } from '@/domain/map/overlays';
+import { isAnyFeature, type FeaturePredicate } from '@/domain/map/overlays';
 import { useAssignedFeatureIds } from '@/hooks/useFeatures';
 import { useNetworkType } from '@/hooks/useNetworkType';
 import { useOfflineAreas } from '@/hooks/useOfflineAreas';
@@ -60,21 +60,23 @@ export function useMapLayers(projectId: string, editedFeatureId: string | null) 
   const settings = useSettingsStore((state) => state[projectId] ?? DEFAULT_SETTINGS);
   const { hiddenKinds, hiddenStatuses, showsOnlyMyTasks } = settings;
   const { data: assignedIds } = useAssignedFeatureIds(projectId, showsOnlyMyTasks);
+  const isFiltered = hiddenKinds.length > 0 || hiddenStatuses.length > 0 || showsOnlyMyTasks;
 
   const isVisible = useMemo((): FeaturePredicate => {
+    if (!isFiltered && !editedFeatureId) return isAnyFeature;
     const assignedIdSet = new Set(assignedIds);
     return ({ id, kind, status }) =>
       id !== editedFeatureId &&
       !hiddenKinds.includes(kind) &&
       !hiddenStatuses.includes(status) &&
       (!showsOnlyMyTasks || assignedIdSet.has(id));
-  }, [assignedIds, editedFeatureId, hiddenKinds, hiddenStatuses, showsOnlyMyTasks]);
+  }, [assignedIds, editedFeatureId, hiddenKinds, hiddenStatuses, isFiltered, showsOnlyMyTasks]);
 
   return {
     ...useBasemap(projectId, settings.basemapType),
     settings,
     isVisible,
-    isFiltered: hiddenKinds.length > 0 || hiddenStatuses.length > 0 || showsOnlyMyTasks,
+    isFiltered,
     changeSettings: (changes: Partial<LayerSettings>) =>
       useSettingsStore.setState({ [projectId]: { ...settings, ...changes } }),
   };

@@ -14,8 +14,6 @@ import {
 } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { MapFeature } from '@/domain/map/featureIndex';
-
 import { listPlainRows } from '../rows';
 import { documents, features, fieldReports, scans, tasks, units } from '../schema';
 import { FEATURE_ORDER } from '../schema/sortKeys';
@@ -38,25 +36,6 @@ const listColumns = {
 
 export function findFeature(db: Database, featureId: string): Feature | null {
   return db.select().from(features).where(eq(features.id, featureId)).get() ?? null;
-}
-
-export function listFeatureIds(db: Database, projectId: string): string[] {
-  const row = db
-    .select({ ids: sql<string>`json_group_array(${features.id})` })
-    .from(features)
-    .where(eq(features.projectId, projectId))
-    .get();
-  return JSON.parse(row?.ids ?? '[]');
-}
-
-export function listMapFeatures(db: Database, projectId: string, ids: string[]): MapFeature[] {
-  // The unary plus keeps SQLite from scanning the project's index instead of looking up the ids.
-  const isInProject = sql`+${features.projectId} = ${projectId}`;
-  return db
-    .select({ ...listColumns, geometry: features.geometry })
-    .from(features)
-    .where(and(inArray(features.id, ids), isInProject))
-    .all();
 }
 
 /** The features whose name contains every word of `text`, in any case: routes first, then by name. */

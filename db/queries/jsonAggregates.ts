@@ -2,8 +2,9 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 // One JSON value is decoded several times faster than a result row per element.
 
-export function aggregateValues<Value>(value: SQLWrapper): SQL<Value[]> {
-  return sql`json_group_array(${value})`.mapWith(JSON.parse);
+export function aggregateValues<Value>(value: SQLWrapper, orderBy?: SQLWrapper[]): SQL<Value[]> {
+  const order = orderBy && sql` order by ${sql.join(orderBy, sql`, `)}`;
+  return sql`json_group_array(${value}${order})`.mapWith(JSON.parse);
 }
 
 /** Aggregates the rows of a query or group into objects with the keys of `columns`. */
@@ -12,6 +13,5 @@ export function aggregateObjects<Row>(
   orderBy?: SQLWrapper[],
 ): SQL<Row[]> {
   const pairs = Object.entries<SQLWrapper>(columns).map(([key, column]) => sql`${key}, ${column}`);
-  const order = orderBy && sql` order by ${sql.join(orderBy, sql`, `)}`;
-  return aggregateValues<Row>(sql`json_object(${sql.join(pairs, sql`, `)})${order}`);
+  return aggregateValues<Row>(sql`json_object(${sql.join(pairs, sql`, `)})`, orderBy);
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, lt } from 'drizzle-orm';
 
 import { getCutoff, getDayStart, type Period } from '@/domain/period';
 
@@ -49,18 +49,4 @@ export function listFeatureShapes(db: Database, featureIds: string[], before?: s
     .from(features)
     .where(isInList(features.id, featureIds))
     .all();
-}
-
-/** Expects the project to have at least one feature. */
-export function getProjectBounds(db: Database, projectId: string) {
-  return db
-    .select({
-      west: sql<number>`min(${features.minLon})`,
-      south: sql<number>`min(${features.minLat})`,
-      east: sql<number>`max(${features.maxLon})`,
-      north: sql<number>`max(${features.maxLat})`,
-    })
-    .from(features)
-    .where(eq(features.projectId, projectId))
-    .get()!;
 }

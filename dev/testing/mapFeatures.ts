@@ -5,9 +5,13 @@ import { closeRing } from '@/domain/geometry/positions';
 import type { Geometry, Position } from '@/domain/geometry/types';
 import type { Viewport } from '@/domain/map/camera';
 import type { MapFeature } from '@/domain/map/featureIndex';
+import type { TimeSlicer } from '@/domain/timeSlicer';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
+export const NO_SLICING: TimeSlicer = { yieldIfDue: async () => {} };
 const JUNCTION_SPACING_M = 100;
+const WINDING_ROUTE_SPACING_M = 120;
+const WINDING_SEGMENT_LENGTH_M = 15;
 const KINDS = { Point: 'object', LineString: 'route', Polygon: 'area' } as const;
 
 /** The position that many metres east and north of the town's centre. */
@@ -82,4 +86,25 @@ export function createNetwork(featureCount: number): MapFeature[] {
     addFeature({ type: 'Polygon', coordinates: [createSquareRing(15, x + 50, y + 60)] });
   }
   return features.slice(0, featureCount);
+}
+
+/** Routes of 2 to 38 vertices that start at random around the town's centre and cross by chance. */
+export function createWindingRoutes(routeCount: number): MapFeature[] {
+  const random = createRandom(routeCount);
+  const sideM = Math.sqrt(routeCount) * WINDING_ROUTE_SPACING_M;
+  return Array.from({ length: routeCount }, (_, index) => {
+    let [eastM, northM] = [(random() - 0.5) * sideM, (random() - 0.5) * sideM];
+    let azimuth = random() * 2 * Math.PI;
+    const segmentCount = 1 + Math.floor(random() * 37);
+    const offsets = Array.from({ length: segmentCount + 1 }, (): [number, number] => {
+      azimuth += (random() - 0.5) * 0.7;
+      eastM += Math.sin(azimuth) * WINDING_SEGMENT_LENGTH_M;
+      northM += Math.cos(azimuth) * WINDING_SEGMENT_LENGTH_M;
+      return [eastM, northM];
+    });
+    return createMapFeature(`Route ${index}`, createLine(...offsets), {
+      status: FEATURE_STATUSES[Math.floor(random() * FEATURE_STATUSES.length)],
+      lengthM: segmentCount * WINDING_SEGMENT_LENGTH_M,
+    });
+  });
 }

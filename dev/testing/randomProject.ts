@@ -4,31 +4,19 @@ import { upsertEntityRows, upsertRows } from '@/db/rows';
 import { historyEntries } from '@/db/schema';
 import type { Database } from '@/db/types';
 import { createRandom } from '@/dev/town/random';
-import { FEATURE_STATUSES, TASK_STATUSES, type EntityName, type Fields } from '@/domain/entities';
+import { TASK_STATUSES, type EntityName, type Fields } from '@/domain/entities';
+import { getOutline } from '@/domain/geometry/positions';
 import type { Position } from '@/domain/geometry/types';
+import type { MapFeature } from '@/domain/map/featureIndex';
 
-import { getOffsetPosition } from './mapFeatures';
+import { createWindingRoutes } from './mapFeatures';
 
 const DAY_COUNT = 90;
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PACKAGE_COUNT = 12;
-const ROUTE_SPACING_M = 120;
-const SEGMENT_LENGTH_M = 15;
 
 function getTime(daysAgo: number): string {
   return new Date(Date.now() - daysAgo * DAY_MS).toISOString();
-}
-
-/** Winding lines of 2 to 38 vertices that start anywhere in a square with a side of `sideM`. */
-export function createRandomLine(random: () => number, sideM: number): Position[] {
-  let [eastM, northM] = [(random() - 0.5) * sideM, (random() - 0.5) * sideM];
-  let azimuth = random() * 2 * Math.PI;
-  return Array.from({ length: 2 + Math.floor(random() * 37) }, () => {
-    azimuth += (random() - 0.5) * 0.7;
-    eastM += Math.sin(azimuth) * SEGMENT_LENGTH_M;
-    northM += Math.cos(azimuth) * SEGMENT_LENGTH_M;
-    return getOffsetPosition(eastM, northM);
-  });
 }
 
 /**
@@ -104,14 +92,10 @@ export function insertRandomProject(db: Database, projectId: string, routeCount:
     });
   }
 
-  function addRoute(index: number): void {
-    const coordinates = createRandomLine(random, Math.sqrt(routeCount) * ROUTE_SPACING_M);
-    const lengthM = (coordinates.length - 1) * SEGMENT_LENGTH_M;
+  function addRoute({ name, status, lengthM, geometry }: MapFeature): void {
     const lastDaysAgo = random() * DAY_COUNT;
     const getWorkTime = () => getTime(lastDaysAgo + random() * 7);
-    const [status, updatedAt] = [pickItem(FEATURE_STATUSES), getWorkTime()];
-    const geometry = { type: 'LineString', coordinates };
-    const name = `Route ${index}`;
+    const updatedAt = getWorkTime();
     const featureId = addRow('feature', {
       kind: 'route',
       name,
@@ -127,17 +111,17 @@ export function insertRandomProject(db: Database, projectId: string, routeCount:
       addRow('fieldReport', {
         authorId: '',
         reviewState: random() < 0.1 ? 'returned' : 'pending',
-        builtLengthM: Math.round(random() * lengthM * 10) / 10,
+        builtLengthM: Math.round(random() * lengthM! * 10) / 10,
         featureId,
         taskId,
         capturedAt,
       });
       const link = taskId && random() < 0.5 ? { taskId } : { featureId };
-      addPhoto(link, capturedAt, pickItem(coordinates));
+      addPhoto(link, capturedAt, pickItem(getOutline(geometry)));
     }
   }
 
-  for (let index = 0; index < routeCount; index++) addRoute(index);
+  createWindingRoutes(routeCount).forEach(addRoute);
   rowsByEntity.forEach((rows, entity) => upsertEntityRows(db, entity, rows));
   upsertRows(db, historyEntries, entries);
 }

@@ -8,10 +8,11 @@ const EQUATOR_LENGTH_M = 40_075_016.686;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Web Mercator scaled to the unit square: x grows to the east, y to the south. */
-export function projectToWorld([longitude, latitude]: Position): PlanarPoint {
-  const clampedLatitude = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, latitude));
+export function projectToWorld(position: Position): PlanarPoint {
+  // Runs for every vertex in view; destructuring would allocate an iterator per vertex.
+  const clampedLatitude = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, position[1]));
   const northing = Math.asinh(Math.tan(clampedLatitude * RADIANS_PER_DEGREE));
-  return [longitude / 360 + 0.5, 0.5 - northing / (2 * Math.PI)];
+  return [position[0] / 360 + 0.5, 0.5 - northing / (2 * Math.PI)];
 }
 
 export function unprojectFromWorld([x, y]: PlanarPoint): Position {

@@ -5,7 +5,7 @@ import { getCellKey } from './screenGrid';
 
 export interface Cluster {
   position: Position;
-  entries: IndexedFeature[];
+  featureCount: number;
 }
 
 const CLUSTER_CELL_SIZE = 80;
@@ -30,17 +30,21 @@ function getMeanPosition(entries: IndexedFeature[]): Position {
   return unprojectFromWorld([sumX / entries.length, sumY / entries.length]);
 }
 
+export function createCluster(entries: IndexedFeature[]): Cluster {
+  return { position: getMeanPosition(entries), featureCount: entries.length };
+}
+
 /** Groups features by their first vertex, enlarging the cells until at most `maxCount` remain. */
-export function clusterFeatures(
+export function groupFeatures(
   entries: IndexedFeature[],
   zoom: number,
   maxCount: number,
-): Cluster[] {
+): IndexedFeature[][] {
   let cellsPerWorld = getWorldSize(zoom) / CLUSTER_CELL_SIZE;
   let groups = groupByCell(entries, cellsPerWorld);
   while (groups.length > maxCount) {
     cellsPerWorld /= 1.5;
     groups = groupByCell(entries, cellsPerWorld);
   }
-  return groups.map((group) => ({ position: getMeanPosition(group), entries: group }));
+  return groups;
 }

@@ -1,10 +1,9 @@
-import Flatbush from 'flatbush';
-
 import type { FeatureKind, FeatureStatus } from '../entities';
 import { getWorldSize, projectToWorld, unprojectFromWorld } from '../geometry/mercator';
 import type { PlanarPoint } from '../geometry/planar';
 import { getOutline, unwrapLongitude } from '../geometry/positions';
 import type { Bounds, Geometry, Position } from '../geometry/types';
+import type { TimeSlicer } from '../timeSlicer';
 
 /** The fields of a feature that the map draws. */
 export interface MapFeature {
@@ -30,24 +29,52 @@ export interface IndexedFeature extends Box {
   outline: Position[];
   /** `outline` in world coordinates. */
   path: PlanarPoint[];
-  isRemoved: boolean;
 }
 
-/** Up to this many changed features are searched linearly instead of rebuilding the tree. */
-const MAX_UNPACKED_COUNT = 200;
-
-function createEmptyBox(): Box {
-  return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+/** Finds features by their boxes, in memory or in the database. */
+export interface FeatureSource {
+  featureCount: number;
+  /** Contains every feature. */
+  extent: Box;
+  /** Longitudes are unwrapped around this one, so a project on the antimeridian is contiguous. */
+  referenceLongitude: number;
+  /** For a small `box`. If it is crowded, features far from its centre may be left out. */
+  searchBox(box: Box): IndexedFeature[];
+  loadBox(box: Box, slicer: TimeSlicer): Promise<IndexedFeature[]>;
 }
 
-function extendBox(box: Box, x: number, y: number): void {
-  box.minX = Math.min(box.minX, x);
-  box.minY = Math.min(box.minY, y);
-  box.maxX = Math.max(box.maxX, x);
-  box.maxY = Math.max(box.maxY, y);
+export function projectAround(position: Position, referenceLongitude: number): PlanarPoint {
+  return projectToWorld([unwrapLongitude(position[0], referenceLongitude), position[1]]);
 }
 
-function intersectsBox(first: Box, second: Box): boolean {
+export function indexFeature(feature: MapFeature, referenceLongitude: number): IndexedFeature {
+  const outline = getOutline(feature.geometry);
+  const path = outline.map((position) => projectAround(position, referenceLongitude));
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  path.forEach((point) => {
+    if (point[0] < minX) minX = point[0];
+    if (point[0] > maxX) maxX = point[0];
+    if (point[1] < minY) minY = point[1];
+    if (point[1] > maxY) maxY = point[1];
+  });
+  return { feature, outline, path, minX, minY, maxX, maxY };
+}
+
+export function getExtent(boxes: Box[]): Box {
+  const extent = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  for (const box of boxes) {
+    extent.minX = Math.min(extent.minX, box.minX);
+    extent.minY = Math.min(extent.minY, box.minY);
+    extent.maxX = Math.max(extent.maxX, box.maxX);
+    extent.maxY = Math.max(extent.maxY, box.maxY);
+  }
+  return extent;
+}
+
+export function intersectsBox(first: Box, second: Box): boolean {
   return (
     first.minX <= second.maxX &&
     first.maxX >= second.minX &&
@@ -56,58 +83,16 @@ function intersectsBox(first: Box, second: Box): boolean {
   );
 }
 
-/** A spatial index that takes single changes cheaply: a static R-tree plus a short list of additions. */
+/** Converts between the screen and the world coordinates of a set of features. */
 export class FeatureIndex {
-  private readonly entriesById = new Map<string, IndexedFeature>();
-  private packedEntries: IndexedFeature[] = [];
-  private unpackedEntries: IndexedFeature[] = [];
-  /** Contains every feature; it does not shrink when one is removed. */
-  private readonly extent = createEmptyBox();
-  private tree: Flatbush | null = null;
-  /** Longitudes are unwrapped around this one, so a project on the antimeridian is contiguous. */
-  private referenceLongitude: number | null = null;
+  constructor(readonly source: FeatureSource) {}
 
   get featureCount(): number {
-    return this.entriesById.size;
+    return this.source.featureCount;
   }
 
-  projectPosition([longitude, latitude]: Position): PlanarPoint {
-    return projectToWorld([unwrapLongitude(longitude, this.referenceLongitude ?? 0), latitude]);
-  }
-
-  /** Adds `feature`, or replaces the one with its id. */
-  setFeature(feature: MapFeature): void {
-    this.removeFeature(feature.id);
-    const outline = getOutline(feature.geometry);
-    this.referenceLongitude ??= outline[0]![0];
-    const path = outline.map((position) => this.projectPosition(position));
-    const entry: IndexedFeature = { feature, outline, path, isRemoved: false, ...createEmptyBox() };
-    path.forEach((point) => extendBox(entry, point[0], point[1]));
-    extendBox(this.extent, entry.minX, entry.minY);
-    extendBox(this.extent, entry.maxX, entry.maxY);
-    this.entriesById.set(feature.id, entry);
-    this.unpackedEntries.push(entry);
-  }
-
-  removeFeature(id: string): void {
-    const entry = this.entriesById.get(id);
-    if (entry) {
-      entry.isRemoved = true;
-      this.entriesById.delete(id);
-    }
-  }
-
-  /** Call after a batch of changes. Searches are correct without it, but linear. */
-  packIfNeeded(): void {
-    if (this.unpackedEntries.length <= MAX_UNPACKED_COUNT || this.featureCount === 0) {
-      return;
-    }
-    this.packedEntries = [...this.entriesById.values()];
-    this.unpackedEntries = [];
-    const tree = new Flatbush(this.packedEntries.length);
-    this.packedEntries.forEach((entry) => tree.add(entry.minX, entry.minY, entry.maxX, entry.maxY));
-    tree.finish();
-    this.tree = tree;
+  projectPosition(position: Position): PlanarPoint {
+    return projectAround(position, this.source.referenceLongitude);
   }
 
   /** The box that reaches `halfWidth` by `halfHeight` screen points from `center`. */
@@ -124,7 +109,7 @@ export class FeatureIndex {
 
   /** True if the part of `box` that can hold features lies inside `outerBox`. */
   isBoxCovered(box: Box, outerBox: Box): boolean {
-    const { extent } = this;
+    const { extent } = this.source;
     return (
       Math.max(box.minX, extent.minX) >= outerBox.minX &&
       Math.max(box.minY, extent.minY) >= outerBox.minY &&
@@ -135,15 +120,7 @@ export class FeatureIndex {
 
   /** The features whose boxes come within `distance` screen points of `center`. */
   searchAround(center: Position, zoom: number, distance: number): IndexedFeature[] {
-    return this.searchBox(this.getBoxAround(center, zoom, distance, distance));
-  }
-
-  searchBox(box: Box): IndexedFeature[] {
-    const packedIndexes = this.tree?.search(box.minX, box.minY, box.maxX, box.maxY) ?? [];
-    return packedIndexes
-      .map((packedIndex) => this.packedEntries[packedIndex]!)
-      .concat(this.unpackedEntries.filter((entry) => intersectsBox(entry, box)))
-      .filter((entry) => !entry.isRemoved);
+    return this.source.searchBox(this.getBoxAround(center, zoom, distance, distance));
   }
 
   /** Returns null for an empty index. */
@@ -151,20 +128,23 @@ export class FeatureIndex {
     if (this.featureCount === 0) {
       return null;
     }
-    const box = createEmptyBox();
-    this.entriesById.forEach((entry) => {
-      extendBox(box, entry.minX, entry.minY);
-      extendBox(box, entry.maxX, entry.maxY);
-    });
-    const [west, north] = unprojectFromWorld([box.minX, box.minY]);
-    const [, south] = unprojectFromWorld([box.maxX, box.maxY]);
-    return { west, south, east: west + (box.maxX - box.minX) * 360, north };
+    const { minX, minY, maxX, maxY } = this.source.extent;
+    const [west, north] = unprojectFromWorld([minX, minY]);
+    const [, south] = unprojectFromWorld([maxX, maxY]);
+    return { west, south, east: west + (maxX - minX) * 360, north };
   }
 }
 
+/** Indexes features that are not in the database. */
 export function createFeatureIndex(features: MapFeature[]): FeatureIndex {
-  const index = new FeatureIndex();
-  features.forEach((feature) => index.setFeature(feature));
-  index.packIfNeeded();
-  return index;
+  const referenceLongitude = features[0] ? getOutline(features[0].geometry)[0]![0] : 0;
+  const entries = features.map((feature) => indexFeature(feature, referenceLongitude));
+  const searchBox = (box: Box) => entries.filter((entry) => intersectsBox(entry, box));
+  return new FeatureIndex({
+    featureCount: entries.length,
+    extent: getExtent(entries),
+    referenceLongitude,
+    searchBox,
+    loadBox: async (box) => searchBox(box),
+  });
 }

@@ -1,6 +1,7 @@
 import { getWorldSize } from '../geometry/mercator';
 import type { PlanarPoint } from '../geometry/planar';
 import type { Position } from '../geometry/types';
+import type { TimeSlicer } from '../timeSlicer';
 import type { IndexedFeature } from './featureIndex';
 import { getCellKey } from './screenGrid';
 
@@ -24,6 +25,8 @@ interface GraphNode {
 const NODE_CELL_SIZE = 3;
 /** Gaps up to about these sizes are closed, in turn, while there are too many components. */
 const GAP_CELL_SIZES = [6, 12];
+/** Vertices or edges that are processed between two chances to yield. */
+const STEP_SIZE = 2000;
 
 function findRoot(node: GraphNode): GraphNode {
   let current = node;
@@ -47,25 +50,47 @@ function connectNodes(first: GraphNode, second: GraphNode): void {
   }
 }
 
-function buildGraph(routes: IndexedFeature[], cellsPerWorld: number): GraphNode[] {
+function addRoute(
+  nodesByCell: Map<number, GraphNode>,
+  route: IndexedFeature,
+  cellsPerWorld: number,
+): void {
+  const { path } = route;
+  let previous: GraphNode | null = null;
+  let previousKey = -1;
+  for (let index = 0; index < path.length; index++) {
+    const point = path[index]!;
+    const cellKey = getCellKey(point, cellsPerWorld);
+    if (cellKey === previousKey) continue;
+    let node = nodesByCell.get(cellKey);
+    if (!node) {
+      const position = route.outline[index]!;
+      node = { point, position, neighbors: [], startingRoutes: [], parent: null };
+      nodesByCell.set(cellKey, node);
+    }
+    if (previous) {
+      connectNodes(previous, node);
+    } else {
+      node.startingRoutes.push(route);
+    }
+    previous = node;
+    previousKey = cellKey;
+  }
+}
+
+async function buildGraph(
+  routes: IndexedFeature[],
+  cellsPerWorld: number,
+  slicer: TimeSlicer,
+): Promise<GraphNode[]> {
   const nodesByCell = new Map<number, GraphNode>();
+  let vertexCount = 0;
   for (const route of routes) {
-    let previous: GraphNode | null = null;
-    for (let index = 0; index < route.path.length; index++) {
-      const point = route.path[index]!;
-      const cellKey = getCellKey(point, cellsPerWorld);
-      let node = nodesByCell.get(cellKey);
-      if (!node) {
-        const position = route.outline[index]!;
-        node = { point, position, neighbors: [], startingRoutes: [], parent: null };
-        nodesByCell.set(cellKey, node);
-      }
-      if (previous) {
-        connectNodes(previous, node);
-      } else {
-        node.startingRoutes.push(route);
-      }
-      previous = node;
+    addRoute(nodesByCell, route, cellsPerWorld);
+    vertexCount += route.path.length;
+    if (vertexCount > STEP_SIZE) {
+      vertexCount = 0;
+      await slicer.yieldIfDue();
     }
   }
   return [...nodesByCell.values()];
@@ -87,28 +112,35 @@ function getRoots(nodes: GraphNode[]): GraphNode[] {
   return nodes.filter((node) => !node.parent);
 }
 
-/** Depth-first traversal that retraces its edges, so one polyline covers a branched component. */
-function traceComponent(root: GraphNode): MergedLine {
-  const positions = [root.position];
-  const routes = root.startingRoutes.splice(0);
-  const stack = [root];
-  let coveringLength = 1;
-  while (stack.length > 0) {
-    const node = stack[stack.length - 1]!;
-    const next = node.neighbors.pop();
-    if (next) {
-      next.neighbors.splice(next.neighbors.indexOf(node), 1);
-      while (next.startingRoutes.length > 0) routes.push(next.startingRoutes.pop()!);
-      stack.push(next);
-      coveringLength = positions.push(next.position);
-    } else {
-      stack.pop();
-      if (stack.length > 0) {
-        positions.push(stack[stack.length - 1]!.position);
+/** Depth-first traversals that retrace their edges, so one polyline covers a branched component. */
+async function traceComponents(roots: GraphNode[], slicer: TimeSlicer): Promise<MergedLine[]> {
+  const lines: MergedLine[] = [];
+  let stepCount = 0;
+  for (const root of roots) {
+    const positions = [root.position];
+    const routes = root.startingRoutes.splice(0);
+    const stack = [root];
+    let coveringLength = 1;
+    while (stack.length > 0) {
+      if (++stepCount % STEP_SIZE === 0) await slicer.yieldIfDue();
+      const node = stack[stack.length - 1]!;
+      const next = node.neighbors.pop();
+      if (next) {
+        next.neighbors.splice(next.neighbors.indexOf(node), 1);
+        while (next.startingRoutes.length > 0) routes.push(next.startingRoutes.pop()!);
+        stack.push(next);
+        coveringLength = positions.push(next.position);
+      } else {
+        stack.pop();
+        if (stack.length > 0) {
+          positions.push(stack[stack.length - 1]!.position);
+        }
       }
     }
+    positions.length = coveringLength;
+    lines.push({ positions, routes });
   }
-  return { positions: positions.slice(0, coveringLength), routes };
+  return lines;
 }
 
 /**
@@ -116,19 +148,22 @@ function traceComponent(root: GraphNode): MergedLine {
  * a single position stands for routes smaller than a node. Gaps are closed only while there are
  * more than `targetLineCount` lines.
  */
-export function mergeRoutes(
+export async function mergeRoutes(
   routes: IndexedFeature[],
   zoom: number,
+  slicer: TimeSlicer,
   targetLineCount = Infinity,
-): MergedLine[] {
+): Promise<MergedLine[]> {
   const worldSize = getWorldSize(zoom);
-  const nodes = buildGraph(routes, worldSize / NODE_CELL_SIZE);
+  const nodes = await buildGraph(routes, worldSize / NODE_CELL_SIZE, slicer);
+  let roots = getRoots(nodes);
   for (const cellSize of GAP_CELL_SIZES) {
-    if (getRoots(nodes).length > targetLineCount) {
+    if (roots.length > targetLineCount) {
+      await slicer.yieldIfDue();
       closeGaps(nodes, worldSize / cellSize);
+      roots = getRoots(roots);
     }
   }
-  return getRoots(nodes)
-    .map(traceComponent)
-    .sort((first, second) => second.positions.length - first.positions.length);
+  const lines = await traceComponents(roots, slicer);
+  return lines.sort((first, second) => second.positions.length - first.positions.length);
 }

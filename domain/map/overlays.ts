@@ -1,7 +1,9 @@
+import type { FeatureKind } from '../entities';
 import { getWorldSize } from '../geometry/mercator';
 import type { Position } from '../geometry/types';
+import type { TimeSlicer } from '../timeSlicer';
 import type { Viewport } from './camera';
-import { clusterFeatures, type Cluster } from './clustering';
+import { createCluster, groupFeatures, type Cluster } from './clustering';
 import {
   declutterObjects,
   placeLengthLabels,
@@ -35,6 +37,8 @@ export interface Overlays {
 
 export type FeaturePredicate = (feature: MapFeature) => boolean;
 
+export const isAnyFeature: FeaturePredicate = () => true;
+
 /** The most children that the native map view receives. */
 export const MAX_OVERLAY_COUNT = 300;
 
@@ -64,19 +68,18 @@ export function getDetailZoom({ camera }: Viewport): number {
 function selectAreas(entries: IndexedFeature[], zoom: number, maxCount: number) {
   const getBoxArea = (entry: IndexedFeature) =>
     (entry.maxX - entry.minX) * (entry.maxY - entry.minY);
-  const entriesBySize = [...entries].sort((a, b) => getBoxArea(b) - getBoxArea(a));
   const minBoxArea =
     entries.length > maxCount ? (MIN_CROWDED_AREA_SIZE / getWorldSize(zoom)) ** 2 : 0;
-  const count = Math.min(
-    entries.filter((entry) => getBoxArea(entry) >= minBoxArea).length,
-    maxCount,
-  );
-  const overlays = entriesBySize.slice(0, count).map((entry): AreaOverlay => {
+  const largestEntries = entries
+    .filter((entry) => getBoxArea(entry) >= minBoxArea)
+    .sort((first, second) => getBoxArea(second) - getBoxArea(first));
+  const drawnEntries = new Set(largestEntries.slice(0, maxCount));
+  const overlays = [...drawnEntries].map((entry): AreaOverlay => {
     const { geometry } = entry.feature;
     const holes = geometry.type === 'Polygon' ? geometry.coordinates.slice(1) : [];
     return { feature: entry.feature, rings: [simplifyOutline(entry, zoom), ...holes] };
   });
-  return { overlays, omitted: entriesBySize.slice(count) };
+  return { overlays, omitted: entries.filter((entry) => !drawnEntries.has(entry)) };
 }
 
 function isDrawable(line: MergedLine): boolean {
@@ -89,20 +92,26 @@ function createMergedOverlay(line: MergedLine, status: RouteOverlay['status']): 
 }
 
 /** The whole network in one colour, and over it the largest connected parts of each status. */
-function selectMergedRoutes(entries: IndexedFeature[], zoom: number, maxCount: number) {
+async function selectMergedRoutes(
+  entries: IndexedFeature[],
+  zoom: number,
+  maxCount: number,
+  slicer: TimeSlicer,
+) {
   const maxBaseCount = Math.floor(maxCount * 0.75);
-  const lines = mergeRoutes(entries, zoom, maxBaseCount);
+  const lines = await mergeRoutes(entries, zoom, slicer, maxBaseCount);
   const baseLines = new Set(lines.filter(isDrawable).slice(0, maxBaseCount));
   const statuses = [...new Set(entries.map((entry) => entry.feature.status))];
   const baseStatus = statuses.length === 1 ? statuses[0]! : null;
-  const statusOverlays = (baseStatus ? [] : statuses)
-    .flatMap((status) => {
-      const statusEntries = entries.filter((entry) => entry.feature.status === status);
-      return mergeRoutes(statusEntries, zoom)
-        .filter(isDrawable)
-        .slice(0, maxCount)
-        .map((line) => createMergedOverlay(line, status));
-    })
+  const candidates: RouteOverlay[] = [];
+  for (const status of baseStatus ? [] : statuses) {
+    const statusEntries = entries.filter((entry) => entry.feature.status === status);
+    const statusLines = await mergeRoutes(statusEntries, zoom, slicer);
+    for (const line of statusLines.filter(isDrawable).slice(0, maxCount)) {
+      candidates.push(createMergedOverlay(line, status));
+    }
+  }
+  const statusOverlays = candidates
     .sort((first, second) => second.positions.length - first.positions.length)
     .slice(0, maxCount - baseLines.size);
   const baseOverlays = [...baseLines].map((line) => createMergedOverlay(line, baseStatus));
@@ -116,9 +125,14 @@ function selectMergedRoutes(entries: IndexedFeature[], zoom: number, maxCount: n
   };
 }
 
-function selectRoutes(entries: IndexedFeature[], zoom: number, maxCount: number) {
+async function selectRoutes(
+  entries: IndexedFeature[],
+  zoom: number,
+  maxCount: number,
+  slicer: TimeSlicer,
+) {
   if (entries.length > maxCount) {
-    return selectMergedRoutes(entries, zoom, maxCount);
+    return selectMergedRoutes(entries, zoom, maxCount, slicer);
   }
   const overlays = entries.map((entry): RouteOverlay => ({
     id: entry.feature.id,
@@ -134,13 +148,11 @@ function selectMarkers(entries: IndexedFeature[], zoom: number, maxCount: number
   if (entries.length <= maxCount && entries.every(isObject)) {
     return { objects: declutterObjects(entries, zoom), clusters: [] };
   }
-  const groups = clusterFeatures(entries, zoom, maxCount);
-  const isSingleObject = (group: Cluster) =>
-    group.entries.length === 1 && isObject(group.entries[0]!);
-  const singleObjects = groups.filter(isSingleObject).flatMap((group) => group.entries);
+  const groups = groupFeatures(entries, zoom, maxCount);
+  const isSingleObject = (group: IndexedFeature[]) => group.length === 1 && isObject(group[0]!);
   return {
-    objects: declutterObjects(singleObjects, zoom),
-    clusters: groups.filter((group) => !isSingleObject(group)),
+    objects: declutterObjects(groups.filter(isSingleObject).flat(), zoom),
+    clusters: groups.filter((group) => !isSingleObject(group)).map(createCluster),
   };
 }
 
@@ -148,27 +160,30 @@ function selectMarkers(entries: IndexedFeature[], zoom: number, maxCount: number
  * Chooses at most `maxCount` overlays for `viewport`. Every feature in view is either drawn, part
  * of a merged line, or counted in a cluster.
  */
-export function selectOverlays(
+export async function selectOverlays(
   index: FeatureIndex,
   viewport: Viewport,
   maxCount: number,
-  isVisible: FeaturePredicate = () => true,
-): Overlays {
-  const entries = index
-    .searchBox(getViewBox(index, viewport))
-    .filter((entry) => isVisible(entry.feature));
-  const filterByKind = (kind: MapFeature['kind']) =>
-    entries.filter((entry) => entry.feature.kind === kind);
+  slicer: TimeSlicer,
+  isVisible = isAnyFeature,
+): Promise<Overlays> {
+  const entries = await index.source.loadBox(getViewBox(index, viewport), slicer);
+  await slicer.yieldIfDue();
+  const entriesByKind: Record<FeatureKind, IndexedFeature[]> = { area: [], route: [], object: [] };
+  entries.forEach((entry) => {
+    if (isVisible(entry.feature)) entriesByKind[entry.feature.kind].push(entry);
+  });
+  const { area: areaEntries, route: routeEntries, object: objectEntries } = entriesByKind;
   const zoom = getDetailZoom(viewport);
   const maxMarkerCount = Math.floor(maxCount * MARKER_SHARE);
   const maxLabelCount = Math.floor(maxCount * LABEL_SHARE);
 
-  const routeEntries = filterByKind('route');
-  const objectEntries = filterByKind('object');
   const maxShapeCount = maxCount - maxMarkerCount - maxLabelCount;
   const maxAreaCount = Math.max(maxShapeCount - routeEntries.length, maxCount * AREA_SHARE);
-  const areas = selectAreas(filterByKind('area'), zoom, Math.floor(maxAreaCount));
-  const routes = selectRoutes(routeEntries, zoom, maxShapeCount - areas.overlays.length);
+  const areas = selectAreas(areaEntries, zoom, Math.floor(maxAreaCount));
+  const maxRouteCount = maxShapeCount - areas.overlays.length;
+  const routes = await selectRoutes(routeEntries, zoom, maxRouteCount, slicer);
+  await slicer.yieldIfDue();
   const markerEntries = objectEntries.concat(routes.omitted, areas.omitted);
   const { objects, clusters } = selectMarkers(markerEntries, zoom, maxMarkerCount);
 

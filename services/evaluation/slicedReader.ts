@@ -1,10 +1,11 @@
 import type { Database } from '@/db/types';
+import type { TimeSlicer } from '@/domain/timeSlicer';
 
 const SLICE_BUDGET_MS = 12;
 const DEFAULT_BATCH_SIZE = 100;
 
 /** Runs the many synchronous queries of one evaluation without blocking the UI. */
-export class SlicedReader {
+export class SlicedReader implements TimeSlicer {
   private deadline = Date.now() + SLICE_BUDGET_MS;
 
   constructor(

@@ -1,4 +1,5 @@
-import { getProjectBounds, listFeatureIdsBySize, listFeatureShapes } from '@/db/queries/pdfReport';
+import { getFeatureTotals } from '@/db/queries/mapFeatures';
+import { listFeatureIdsBySize, listFeatureShapes } from '@/db/queries/pdfReport';
 import type { FeatureStatus } from '@/domain/entities';
 import { getMetersPerPoint } from '@/domain/geometry/mercator';
 import { getOutline } from '@/domain/geometry/positions';
@@ -59,7 +60,7 @@ export async function loadNetworkDrawing(
   const allIds = await reader.runQuery((db) => listFeatureIdsBySize(db, projectId, before));
   if (allIds.length === 0) return null;
   const drawnIds = allIds.slice(0, MAX_FEATURE_COUNT);
-  const bounds = await reader.runQuery((db) => getProjectBounds(db, projectId));
+  const { bounds } = await reader.runQuery((db) => getFeatureTotals(db, projectId));
   const viewport = { camera: fitCamera(bounds, DRAWING_SIZE, INSETS, 20), size: DRAWING_SIZE };
   const gapsByRoute = new Map(routes.map((route) => [route.id, route.gaps]));
   const drawing: NetworkDrawing = {

@@ -1,6 +1,24 @@
-import { createPoint } from '@/dev/testing/mapFeatures';
+import {
+  NO_SLICING,
+  createMapFeature,
+  createNetwork,
+  createPoint,
+  createViewport,
+  getOffsetPosition,
+} from '@/dev/testing/mapFeatures';
+import { pullFeatures } from '@/dev/testing/pullFeatures';
 import { createSignedInServices } from '@/dev/testing/services';
 import { TOWN_CENTER } from '@/dev/town/streetGrid';
+import type { Position } from '@/domain/geometry/types';
+import type { Viewport } from '@/domain/map/camera';
+import {
+  createFeatureIndex,
+  type FeatureIndex,
+  type IndexedFeature,
+  type MapFeature,
+} from '@/domain/map/featureIndex';
+import { findFeatureAt } from '@/domain/map/hitTesting';
+import { getViewBox, isAnyFeature } from '@/domain/map/overlays';
 
 import { FeatureIndexLoader } from './featureIndexLoader';
 
@@ -19,10 +37,13 @@ async function createLoadedIndex(featureCount: number) {
     ),
   );
   const loader = new FeatureIndexLoader(store, projectId);
-  const refreshIndex = () => loader.refresh();
+  let entries: IndexedFeature[] = [];
+  async function refreshIndex() {
+    const index = await loader.loadIndex(NO_SLICING);
+    entries = await index.source.loadBox(getViewBox(index, createViewport(5)), NO_SLICING);
+  }
   await refreshIndex();
-  const listIndexed = () =>
-    loader.index.searchAround(TOWN_CENTER, 5, 100).map((entry) => entry.feature);
+  const listIndexed = () => entries.map((entry) => entry.feature);
   return { ...context, writer, featureId: featureIds[0]!, refreshIndex, listIndexed };
 }
 
@@ -41,7 +62,7 @@ describe('FeatureIndexLoader', () => {
     ]);
   });
 
-  it('drops a deleted feature from a packed index', async () => {
+  it('drops a deleted feature', async () => {
     const { writer, featureId, refreshIndex, listIndexed } = await createLoadedIndex(250);
     writer.remove('feature', featureId);
     await refreshIndex();
@@ -78,5 +99,64 @@ describe('FeatureIndexLoader', () => {
     writer.create('fieldReport', projectId, { featureId, status: 'built' });
     await refreshIndex();
     expect(listIndexed()).toMatchObject([{ status: 'built' }]);
+  });
+});
+
+describe('an index over the database', () => {
+  async function loadIndex(features: MapFeature[]) {
+    const { user, projectId } = await createSignedInServices();
+    pullFeatures(user.store, projectId, features);
+    return new FeatureIndexLoader(user.store, projectId).loadIndex(NO_SLICING);
+  }
+
+  async function listIdsInView(index: FeatureIndex, viewport: Viewport) {
+    const entries = await index.source.loadBox(getViewBox(index, viewport), NO_SLICING);
+    return entries.map((entry) => entry.feature.id).sort();
+  }
+
+  const network = createNetwork(1000);
+  const coordinates: Position[] = [
+    [179.99, -16],
+    [179.999, -16],
+    [-179.999, -16],
+    [-179.98, -16],
+  ];
+  const antimeridian = [
+    createMapFeature('Crossing', { type: 'LineString', coordinates }),
+    createMapFeature('West', { type: 'Point', coordinates: [179.9995, -16] }),
+    createMapFeature('East', { type: 'Point', coordinates: [-179.9995, -16] }),
+    createMapFeature('Far', { type: 'Point', coordinates: [179.991, -16] }),
+  ];
+
+  it.each([
+    ['a street', network, createViewport(18, getOffsetPosition(130, -70))],
+    ['a district', network, createViewport(16)],
+    ['the whole world', network, createViewport(1)],
+    ['the antimeridian', antimeridian, createViewport(18, [-180, -16])],
+  ])('finds the same features as one in memory in a view of %s', async (_, features, viewport) => {
+    const expectedIds = await listIdsInView(createFeatureIndex(features), viewport);
+
+    const ids = await listIdsInView(await loadIndex(features), viewport);
+
+    expect(ids.length).toBeGreaterThan(2);
+    expect(ids).toEqual(expectedIds);
+  });
+
+  it('has the bounds of its features', async () => {
+    expect((await loadIndex(network)).getBounds()).toEqual(createFeatureIndex(network).getBounds());
+  });
+
+  it('has narrow bounds on the antimeridian', async () => {
+    const { west, east } = (await loadIndex(antimeridian)).getBounds()!;
+
+    expect([west, east]).toEqual([expect.closeTo(179.99, 6), expect.closeTo(180.02, 6)]);
+  });
+
+  it('finds the tapped feature among many that it has not read yet', async () => {
+    const expected = findFeatureAt(createFeatureIndex(network), TOWN_CENTER, 11, isAnyFeature);
+
+    const feature = findFeatureAt(await loadIndex(network), TOWN_CENTER, 11, isAnyFeature);
+
+    expect(feature).toEqual(expected);
   });
 });

@@ -63,11 +63,11 @@ export function createFeatureShapes(
   formatter: Formatter,
   isOnImagery: boolean,
 ): Partial<MapShapes> {
-  const clusterMarkers = overlays.clusters.map(({ position, entries }): MapMarker => ({
-    id: `cluster:${position.join()}:${entries.length}`,
+  const clusterMarkers = overlays.clusters.map(({ position, featureCount }): MapMarker => ({
+    id: `cluster:${position.join()}:${featureCount}`,
     position,
     zIndex: Z_INDEX.object,
-    content: <ClusterBadge count={entries.length} />,
+    content: <ClusterBadge count={featureCount} />,
   }));
   const labelMarkers = overlays.labels.map(({ feature, position, lengthM }): MapMarker => {
     const text = formatter.formatCompactLength(lengthM);

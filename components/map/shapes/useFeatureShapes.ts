@@ -6,6 +6,7 @@ import { MAX_OVERLAY_COUNT, type FeaturePredicate } from '@/domain/map/overlays'
 import { OverlaySelector } from '@/domain/map/overlaySelector';
 import type { IndexSnapshot } from '@/hooks/useFeatureIndex';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useOverlays } from '@/hooks/useOverlays';
 
 import { createFeatureShapes } from './featureShapes';
 import { countShapes, mergeShapes } from './mapShapes';
@@ -32,10 +33,10 @@ export function useFeatureShapes(
   const usedCount = countShapes(foreground) + BASEMAP_OVERLAY_COUNT;
   const maxCount = MAX_OVERLAY_COUNT - Math.ceil(usedCount / RESERVATION_STEP) * RESERVATION_STEP;
   const selector = useMemo(
-    () => new OverlaySelector(snapshot.index, maxCount, isVisible),
+    () => new OverlaySelector(snapshot.index, maxCount, isVisible, snapshot.overviews),
     [snapshot, maxCount, isVisible],
   );
-  const overlays = selector.getOverlays(viewport);
+  const overlays = useOverlays(selector, viewport);
   const featureShapes = useMemo(() => {
     const labels = hasLabels ? overlays.labels : [];
     return createFeatureShapes({ ...overlays, labels }, formatter, isOnImagery);
