@@ -34,6 +34,17 @@ it("passes on a fix with the receiver's own timestamp", () => {
   expect(onFix).toHaveBeenCalledWith({ lat: 52.6, lon: 9.6, accuracyM: 4, timestamp: 1000 });
 });
 
+it('drops a fix that iOS marks as invalid', () => {
+  watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+  const onFix = jest.fn();
+  phoneLocation.watchPosition(onFix, jest.fn());
+  const location = { coords: { latitude: 0, longitude: 0, accuracy: -1 }, timestamp: 1000 };
+
+  watchPositionAsync.mock.lastCall?.[1](location as Location.LocationObject);
+
+  expect(onFix).not.toHaveBeenCalled();
+});
+
 it('removes a watch that is stopped before it has started', async () => {
   const removal = Promise.withResolvers<string>();
   watchPositionAsync.mockResolvedValue({ remove: () => removal.resolve('removed') });

@@ -19,13 +19,16 @@ export const phoneLocation: LocationAdapter = {
   watchPosition(onFix, onError) {
     const subscription = Location.watchPositionAsync(
       WATCH_OPTIONS,
-      ({ coords, timestamp }) =>
+      ({ coords, timestamp }) => {
+        // iOS marks invalid coordinates with a negative accuracy.
+        if (coords.accuracy !== null && coords.accuracy < 0) return;
         onFix({
           lat: coords.latitude,
           lon: coords.longitude,
           accuracyM: coords.accuracy,
           timestamp,
-        }),
+        });
+      },
       (reason) => onError(new Error(reason)),
     ).catch(onError);
     return () => void subscription.then((activeSubscription) => activeSubscription?.remove());

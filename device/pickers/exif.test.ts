@@ -13,7 +13,14 @@ describe('parsePhotoMetadata', () => {
     expect(capturedAt).toBe(new Date(2026, 6, 3, 14, 5, 9).toISOString());
   });
 
-  it.each([undefined, '', '0000:00:00 00:00:00'])('has no time for %p', (DateTimeOriginal) => {
+  it.each([
+    undefined,
+    '',
+    '0000:00:00 00:00:00',
+    '0001:01:01 00:00:00',
+    '1899:12:30 00:00:00',
+    '9999:12:30 00:00:00',
+  ])('has no time for %p', (DateTimeOriginal) => {
     expect(parsePhotoMetadata({ DateTimeOriginal }).capturedAt).toBeNull();
   });
 

@@ -4,6 +4,9 @@ type ExifTags = Record<string, unknown>;
 
 const DATE_TIME_PATTERN = /^(\d{4}):(\d{2}):(\d{2}) (\d{2}:\d{2}:\d{2})/;
 const UTC_OFFSET_PATTERN = /^[+-]\d{2}:\d{2}$/;
+// The server's range for timestamps. Cameras without a clock write dates such as 0001:01:01.
+const MIN_YEAR = 1900;
+const MAX_YEAR = 2999;
 
 /** Without an offset tag, the time is read in the phone's time zone. */
 function parseCaptureTime(tags: ExifTags): string | null {
@@ -12,7 +15,8 @@ function parseCaptureTime(tags: ExifTags): string | null {
   const [, year, month, day, time] = match;
   const offset = UTC_OFFSET_PATTERN.exec(String(tags.OffsetTimeOriginal))?.[0] ?? '';
   const date = new Date(`${year}-${month}-${day}T${time}${offset}`);
-  return Number.isNaN(date.getTime()) ? null : date.toISOString();
+  const utcYear = date.getUTCFullYear();
+  return utcYear >= MIN_YEAR && utcYear <= MAX_YEAR ? date.toISOString() : null;
 }
 
 /** iOS gives an unsigned value with a hemisphere; Android gives both a sign and a hemisphere. */
