@@ -8,6 +8,8 @@ import {
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 
+import { roundProgress } from '@/domain/progress';
+
 import { i18n, type Language } from '.';
 
 /** An ISO date (read as a local day), an ISO timestamp, epoch milliseconds or a Date. */
@@ -145,7 +147,7 @@ function createFormatter(language: Language) {
 
     /** `percent` is 0 to 100. Unfinished work never rounds up to 100%. */
     formatPercent(percent: number): string {
-      const rounded = percent < 100 ? Math.min(Math.round(percent), 99) : Math.round(percent);
+      const rounded = roundProgress(percent);
       return language === 'de' ? formatQuantity(rounded, '%') : `${formatNumber(rounded)}%`;
     },
 
