@@ -19,15 +19,16 @@ const routes = getMockContext('./app');
 routes.keys().forEach((path) => routes(path));
 
 /** `renderRouter` would turn on fake timers, which stop the services. */
-async function launchApp() {
+async function launchApp({ isSignedIn = false, location = '/' } = {}) {
   const server = createFakeServer();
   const account = server.auth.addAccount({ email: EMAIL, displayName: 'Jana Keller' });
   server.rows.createProject(account);
   const device = disposeAfterTest(createTestDevice());
   const services = await launchServices(device, server);
+  if (isSignedIn) await services.auth.signIn(EMAIL, TEST_PASSWORD);
   await render(
     <ServicesContext value={{ device, services }}>
-      <ExpoRoot context={routes} location="/" />
+      <ExpoRoot context={routes} location={location} />
     </ServicesContext>,
   );
 }
@@ -42,4 +43,21 @@ it("leads from sign-in to a project's tabs", async () => {
   await userEvent.press(await screen.findByRole('tab', { name: 'Work' }));
 
   expect(await screen.findByRole('tab', { name: 'Work', selected: true })).toBeOnTheScreen();
+});
+
+it('opens sign-in without a router warning', async () => {
+  const warn = jest.spyOn(console, 'warn');
+
+  await launchApp();
+
+  await screen.findByLabelText('Email');
+  expect(warn).not.toHaveBeenCalled();
+});
+
+it('goes back to the project list from a screen that a link opened', async () => {
+  await launchApp({ isSignedIn: true, location: '/settings' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Pipe Lane')).toBeOnTheScreen();
 });

@@ -6,8 +6,6 @@ import { RootLayout } from '@/components/navigation/RootLayout';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
-export const unstable_settings = { anchor: 'index' };
-
 void SplashScreen.preventAutoHideAsync();
 
 export default RootLayout;
