@@ -92,7 +92,7 @@ function createScanDetails(phone: Phone, world: World) {
   };
 }
 
-async function captureSeries(phone: Phone, world: World): Promise<void> {
+export async function captureSeries(phone: Phone, world: World): Promise<void> {
   const context = getScanContext(phone, world);
   const photos = await storePhotos(phone, world, 2 + world.random.getInteger(2));
   await saveCapture(phone, world, { entity: 'scan', fileHashes: listHashes(photos) }, () =>

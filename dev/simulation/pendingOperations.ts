@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { PendingItem } from '@/services/sync/pendingItems';
 
+import { captureSeries } from './captureOperations';
 import type { Phone } from './phone';
 import { countEvent, markCaptureOptional, type Operation, type World } from './world';
 
@@ -54,7 +57,6 @@ export function resolvePendingItems(phone: Phone, world: World): void {
   }
 }
 
-/** Discards any item, also one whose request is under way or whose response was lost. */
 function discardRandomItem(phone: Phone, world: World): void {
   const items = phone
     .listPending()
@@ -69,6 +71,18 @@ function discardRandomItem(phone: Phone, world: World): void {
   countEvent(world, 'randomDiscards');
 }
 
+/** The server receives the cover's row, and the phone never stores the response. */
+async function discardSeriesDuringRequest(phone: Phone, world: World): Promise<void> {
+  await phone.user.sync.syncNow();
+  await captureSeries(phone, world);
+  await setImmediate();
+  const item = phone.listPending().findLast(({ entity }) => entity === 'scan');
+  if (!item) return;
+  discardItem(phone, world, item);
+  countEvent(world, 'randomDiscards');
+}
+
 export const PENDING_OPERATIONS: Operation[] = [
-  { weight: 5, permission: 'canComment', run: discardRandomItem },
+  { weight: 4, permission: 'canComment', run: discardRandomItem },
+  { weight: 1.5, permission: 'canContribute', run: discardSeriesDuringRequest },
 ];

@@ -24,6 +24,7 @@ export class Phone {
   readonly device: HeadlessTestDevice;
   process: AppProcess;
   restartCount = 0;
+  private userServices: UserServices | null = null;
   private readonly databaseDirectory = mkdtempSync(join(tmpdir(), 'trenchline-simulation-'));
 
   constructor(
@@ -38,10 +39,10 @@ export class Phone {
     this.process = this.launchApp();
   }
 
+  /** Stays usable if the session expires during an operation, as it does for an open screen. */
   get user(): UserServices {
-    const { userServices } = this.process.services.auth.state.getState();
-    if (!userServices) throw new Error(`${this.account.email} is signed out`);
-    return userServices;
+    if (!this.userServices) throw new Error(`${this.account.email} has not signed in`);
+    return this.userServices;
   }
 
   /** Restarts a killed app and signs in again where the session has ended. */
@@ -57,7 +58,8 @@ export class Phone {
         if (auth.state.getState().status === 'signedIn') return;
         await auth.signIn(this.account.email, this.account.password).catch(ignoreInjectedFault);
       });
-      if (!this.process.isKilled && auth.state.getState().status === 'signedIn') return;
+      this.userServices = auth.state.getState().userServices;
+      if (!this.process.isKilled && this.userServices) return;
     }
   }
 
