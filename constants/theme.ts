@@ -19,6 +19,7 @@ export const colors = {
   ink: '#14202E',
   muted: tones.neutral.text,
   border: '#DFE5EC',
+  track: '#8994A3',
   night: '#0D141D',
   scrim: 'rgba(20, 32, 46, 0.45)',
   duct: '#F2A024',

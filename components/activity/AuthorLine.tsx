@@ -17,14 +17,16 @@ export function AuthorLine({ userId, captionParts, trailing }: AuthorLineProps) 
     <View className="flex-row items-center gap-2.5">
       <Avatar name={name} size={36} />
       <View className="flex-1">
-        <Text variant="callout" weight="semibold" numberOfLines={1}>
-          {name}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="callout" weight="semibold" numberOfLines={1} className="max-w-full">
+            {name}
+          </Text>
+          {trailing}
+        </View>
         <Text variant="caption" color="muted">
           {captionParts.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {trailing}
     </View>
   );
 }

@@ -6,7 +6,6 @@ import {
   ChipGroup,
   EmptyState,
   ErrorState,
-  Icon,
   ListRow,
   SearchField,
   Sheet,
@@ -100,7 +99,7 @@ function LinkPicker({ projectId, value, onChange, onClose, only }: LinkPickerPro
               key={link.taskId ?? link.featureId}
               flush
               {...row}
-              trailing={isSelected && <Icon name="checkmark-circle" size={22} color="primary" />}
+              selected={isSelected}
               onPress={() => {
                 onChange(link);
                 onClose();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, SearchField, Text } from '@/components/ui';
+import { Chip, ChipRow, IconButton, SearchField, Text } from '@/components/ui';
 import type { ProjectWithRole } from '@/db/queries/projects';
 import type { ProjectStatus } from '@/domain/entities';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -57,43 +57,23 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
 
   return (
     <View className="gap-2">
-      <View>
-        <Text variant="callout" color="muted" numberOfLines={1}>
-          {t(`projects.greeting.${getDayPeriod(new Date().getHours())}`, {
-            name: displayName.split(' ')[0] ?? '',
-          })}
-        </Text>
-        <Text role="heading" variant="display">
-          {activeCount > 0
-            ? t('projects.activeCount', { count: activeCount })
-            : t('projects.count', { count: projects.length })}
-        </Text>
-      </View>
-      <View className="flex-row items-center gap-2">
-        <View className="-ml-gutter shrink overflow-hidden pl-gutter">
-          <ChipRow>
-            <Chip
-              label={t('common.all')}
-              count={projects.length}
-              selected={filter.status === null}
-              onPress={() => onChange({ ...filter, status: null })}
-            />
-            {STATUS_ORDER.filter((status) => countProjects(status) > 0).map((status) => (
-              <Chip
-                key={status}
-                label={t(`common.status.${status}`)}
-                count={countProjects(status)}
-                selected={filter.status === status}
-                onPress={() => onChange({ ...filter, status })}
-              />
-            ))}
-          </ChipRow>
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1">
+          <Text variant="callout" color="muted" numberOfLines={1}>
+            {t(`projects.greeting.${getDayPeriod(new Date().getHours())}`, {
+              name: displayName.split(' ')[0] ?? '',
+            })}
+          </Text>
+          <Text role="heading" variant="display">
+            {activeCount > 0
+              ? t('projects.activeCount', { count: activeCount })
+              : t('projects.count', { count: projects.length })}
+          </Text>
         </View>
-        <Chip
-          iconOnly
-          icon="search"
-          label={t('common.search')}
-          selected={isSearching}
+        <IconButton
+          variant={isSearching ? 'dark' : 'raised'}
+          icon={isSearching ? 'close' : 'search'}
+          label={t(isSearching ? 'common.close' : 'common.search')}
           onPress={() => onChange({ ...filter, query: isSearching ? null : '' })}
         />
       </View>
@@ -105,6 +85,23 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
           onChangeText={(query) => onChange({ ...filter, query })}
         />
       )}
+      <ChipRow>
+        <Chip
+          label={t('common.all')}
+          count={projects.length}
+          selected={filter.status === null}
+          onPress={() => onChange({ ...filter, status: null })}
+        />
+        {STATUS_ORDER.filter((status) => countProjects(status) > 0).map((status) => (
+          <Chip
+            key={status}
+            label={t(`common.status.${status}`)}
+            count={countProjects(status)}
+            selected={filter.status === status}
+            onPress={() => onChange({ ...filter, status })}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import {
   Button,
   ChipField,
   DateField,
+  FieldRow,
   FormScreen,
   NumberField,
   SelectField,
@@ -106,18 +106,14 @@ export function ProjectForm({
         options={SECTORS.map((value) => ({ value, label: t(`common.sector.${value}`) }))}
       />
       <ChipField
+        segmented
         control={control}
         name="status"
         label={t('projects.form.status')}
         options={PROJECT_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
       />
-      <View className="flex-row gap-2.5">
-        <DateField
-          control={control}
-          name="startDate"
-          label={t('projects.form.startDate')}
-          className="flex-1"
-        />
+      <FieldRow>
+        <DateField control={control} name="startDate" label={t('projects.form.startDate')} />
         <DateField
           clearable
           control={control}
@@ -125,9 +121,8 @@ export function ProjectForm({
           label={t('projects.form.endDate')}
           placeholder={t('projects.form.noEndDate')}
           minimumDate={minimumEndDate}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <NumberField
         control={control}
         name="evidenceIntervalM"

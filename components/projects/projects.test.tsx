@@ -76,7 +76,7 @@ describe('EditProjectScreen', () => {
   test('guards against leaving once something is typed', async () => {
     await renderScreen(<EditProjectScreen />, await createScreenContext());
 
-    await fillField('Description', 'Phase 2');
+    await fillField('Description (optional)', 'Phase 2');
 
     expect(usePreventRemove).toHaveBeenLastCalledWith(true, expect.any(Function));
   });

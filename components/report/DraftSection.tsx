@@ -12,14 +12,15 @@ interface DraftSectionProps {
 
 export function DraftSection({ drafts, onOpen }: DraftSectionProps) {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatDayAndTime } = useFormatter();
 
   function describeDraft({ subject, photos, updatedAt }: ReportDraft): string {
     const parts = [
       subject.taskId && subject.feature?.name,
       photos.length > 0 && t('camera.photoCount', { count: photos.length }),
+      formatDayAndTime(updatedAt),
     ];
-    return [parts.filter(Boolean).join(' · '), formatDateTime(updatedAt)].join('\n').trim();
+    return parts.filter(Boolean).join(' · ');
   }
 
   if (drafts.length === 0) return null;

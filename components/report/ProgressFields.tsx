@@ -2,14 +2,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { NumberField } from '@/components/ui';
+import { FieldRow, NumberField, SegmentedControl } from '@/components/ui';
 import { listReportStatuses, type ReportStatus, type ReportSubject } from '@/domain/report';
 import { getStatusForProgress } from '@/domain/tasks';
 import { useFormatter } from '@/hooks/useFormatter';
 import { parseDecimal } from '@/i18n/decimal';
 
 import { ProgressSteps } from './ProgressSteps';
-import { SegmentedControl } from './SegmentedControl';
 import type { ReportForm } from './useReportForm';
 
 interface FieldsProps {
@@ -47,7 +46,6 @@ function BuiltLengthField({ form, subject }: FieldsProps) {
       label={t('report.builtLength')}
       unit="m"
       hint={getHint()}
-      className="flex-1"
     />
   );
 }
@@ -87,7 +85,7 @@ export function ProgressFields({ form, subject, canManage }: FieldsProps & { can
         onChange={changeStatus}
       />
       {(isTask || isRoute) && (
-        <View className="flex-row gap-2.5">
+        <FieldRow>
           {isTask && (
             <NumberField
               integer
@@ -96,11 +94,10 @@ export function ProgressFields({ form, subject, canManage }: FieldsProps & { can
               label={t('report.progress')}
               unit="%"
               onChangeText={changeProgress}
-              className="flex-1"
             />
           )}
           {isRoute && <BuiltLengthField form={form} subject={subject} />}
-        </View>
+        </FieldRow>
       )}
       {isTask && !isRoute && (
         <ProgressSteps

@@ -22,7 +22,7 @@ import {
 import { toRecordedPosition } from '@/domain/position';
 import { hasReportValues, omitUnchangedState, type ReportValues } from '@/domain/report';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useNetworkType } from '@/hooks/useNetworkType';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePosition } from '@/hooks/usePosition';
 import { useDevice } from '@/hooks/useServices';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -47,7 +47,7 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { haptics } = useDevice();
-  const isOffline = useNetworkType() === 'none';
+  const isOffline = useIsOffline();
   const position = usePosition({ shouldPrompt: true });
   const form = useReportForm(session);
   const libraryImport = useLibraryImport(session);
@@ -143,6 +143,7 @@ export function ReportEditor({ session, canManage, onChangeSubject }: ReportEdit
       )}
       {subject.correctedReport?.reviewNote ? (
         <Banner
+          tone="danger"
           icon="arrow-undo"
           title={t('report.returned')}
           message={subject.correctedReport.reviewNote}

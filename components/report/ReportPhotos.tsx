@@ -19,18 +19,20 @@ import type { LibraryImport } from './useLibraryImport';
 interface TileProps {
   label: string;
   disabled?: boolean;
+  /** Takes half of the row instead of a quarter. */
+  isWide?: boolean;
   onPress(): void;
 }
 
-function Tile({ label, disabled, onPress, children }: TileProps & { children: ReactNode }) {
+function Tile({ label, disabled, isWide, onPress, children }: TileProps & { children: ReactNode }) {
   return (
-    <View className="w-1/4 p-1">
+    <View className={`p-1 ${isWide ? 'w-1/2' : 'w-1/4'}`}>
       <Pressable
         role="button"
         aria-label={label}
         disabled={disabled}
         onPress={() => onPress()}
-        className="aspect-square items-center justify-center gap-1 overflow-hidden rounded-control bg-primary-tint active:opacity-70"
+        className={`items-center justify-center gap-1 overflow-hidden rounded-control bg-primary-tint active:opacity-70 ${isWide ? 'min-h-[74px]' : 'aspect-square'}`}
       >
         {children}
       </Pressable>
@@ -113,9 +115,15 @@ export function ReportPhotos(props: { session: DraftSession; libraryImport: Libr
         ))}
         {photos.length < MAX_REPORT_PHOTO_COUNT && (
           <>
-            <SourceTile icon="camera" label={t('report.photos.camera')} onPress={openCamera} />
+            <SourceTile
+              icon="camera"
+              isWide={photos.length === 0}
+              label={t('report.photos.camera')}
+              onPress={openCamera}
+            />
             <SourceTile
               icon="images"
+              isWide={photos.length === 0}
               label={t('report.photos.library')}
               disabled={libraryImport.isPending}
               onPress={() => libraryImport.mutate()}

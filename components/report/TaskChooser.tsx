@@ -14,6 +14,7 @@ import {
   SearchField,
   StackHeader,
 } from '@/components/ui';
+import { getFeatureCaption } from '@/components/work/getFeatureCaption';
 import { statusTones } from '@/constants/statusTones';
 import type { TaskChoice } from '@/db/queries/reportSubjects';
 import type { Position } from '@/domain/geometry/types';
@@ -51,13 +52,15 @@ function TaskSection({ title, tasks, onChoose }: TaskSectionProps) {
   const footer = tasks.length === TASK_CHOICE_LIMIT ? t('report.chooser.more') : undefined;
   return (
     <ListSection title={title} footer={footer}>
-      {tasks.map(({ id, status, featureName, distanceM, ...task }) => (
+      {tasks.map(({ id, status, distanceM, ...task }) => (
         <ListRow
           key={id}
           icon="checkbox-outline"
           tone={statusTones[status]}
           title={task.title}
-          subtitle={[featureName, t(`common.status.${status}`)].filter(Boolean).join(' · ')}
+          subtitle={[getFeatureCaption(task), t(`common.status.${status}`)]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={
             distanceM === null ? undefined : (
               <Pill icon="navigate" label={formatCompactLength(distanceM)} />

@@ -21,7 +21,10 @@ export function DarkScreen({ children, panel, ...headerProps }: DarkScreenProps)
         {children}
       </View>
       {panel && (
-        <View className="gap-3 rounded-t-sheet bg-card px-gutter pt-5" style={{ paddingBottom }}>
+        <View
+          className="shrink gap-3 rounded-t-sheet bg-card px-gutter pt-5"
+          style={{ paddingBottom }}
+        >
           {panel}
         </View>
       )}

@@ -14,14 +14,12 @@ import type { Vector } from '@/domain/scan/vector';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenPoint, ViewportSize } from '@/services/model/orbit';
 
+import { getLabelLayout, LABEL_HEIGHT } from './labelLayout';
+
 export const MEASUREMENT_ICONS: Record<MeasurementKind, IconName> = {
   distance: 'resize',
   depth: 'arrow-down',
 };
-
-const LABEL_GAP = 14;
-const LABEL_HEIGHT = 32;
-const LABEL_SPACE = 130;
 
 interface MeasurementOverlayProps {
   measurements: ScanMeasurement[];
@@ -78,23 +76,19 @@ export function MeasurementOverlay(props: MeasurementOverlayProps) {
       </Svg>
       {shapes.map(({ measurement, from, to, other }, index) => {
         if (!from || !to || !other) return null;
-        const x = (from.x + to.x) / 2;
-        const prefersLeft = measurement.kind === 'depth' && other.x > x && x > LABEL_SPACE;
-        const side =
-          prefersLeft || x > viewport.width - LABEL_SPACE
-            ? { right: viewport.width - x + LABEL_GAP }
-            : { left: x + LABEL_GAP };
-        const top = (from.y + to.y - LABEL_HEIGHT) / 2;
+        const prefersLeft = measurement.kind === 'depth' && other.x > (from.x + to.x) / 2;
+        const layout = getLabelLayout([from, to], viewport.width, prefersLeft);
         return (
-          <View
-            key={index}
-            className="absolute flex-row items-center gap-1 rounded-full bg-card pl-2.5 pr-3"
-            style={[shadows.raised, side, { top, minHeight: LABEL_HEIGHT }]}
-          >
-            <Icon name={MEASUREMENT_ICONS[measurement.kind]} size={14} color="primary" />
-            <Text variant="callout" weight="bold" tabular numberOfLines={1}>
-              {formatMeasurement(measurement.valueM)}
-            </Text>
+          <View key={index} className="absolute" style={layout}>
+            <View
+              className="flex-row items-center gap-1 rounded-full bg-card pl-2.5 pr-3"
+              style={[shadows.raised, { minHeight: LABEL_HEIGHT }]}
+            >
+              <Icon name={MEASUREMENT_ICONS[measurement.kind]} size={14} color="primary" />
+              <Text variant="callout" weight="bold" tabular numberOfLines={1}>
+                {formatMeasurement(measurement.valueM)}
+              </Text>
+            </View>
           </View>
         );
       })}

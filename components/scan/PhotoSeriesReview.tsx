@@ -13,6 +13,7 @@ import {
 } from '@/services/scans/photoSeries';
 import type { ScanContext, SeriesDraft } from '@/services/scans/scanDraft';
 
+import { suggestScanName } from './createDraftDetails';
 import { DraftPhoto } from './DraftPhoto';
 import { ScanFields } from './ScanFields';
 import { ScanFigures } from './ScanFigures';
@@ -85,6 +86,7 @@ export function PhotoSeriesReview(props: PhotoSeriesReviewProps) {
               projectId={context.projectId}
               form={form}
               onChange={(values) => onChange({ ...draft, ...values })}
+              suggestName={(link) => suggestScanName(context, { ...draft, link })}
             />
             <SectionHeading title={t('scan.series.editHint')} />
           </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LinkField } from '@/components/links/LinkField';
 import { TextField } from '@/components/ui';
+import type { Link } from '@/db/queries/links';
 
 import type { ScanForm, ScanFormValues } from './useScanForm';
 
@@ -12,9 +13,11 @@ interface ScanFieldsProps {
   form: ScanForm;
   /** Reports every edit, valid or not, so that a draft can keep it. */
   onChange?(values: ScanFormValues): void;
+  /** With it, the name follows the link until the user edits the name. */
+  suggestName?(link: Link): string;
 }
 
-export function ScanFields({ projectId, form, onChange }: ScanFieldsProps) {
+export function ScanFields({ projectId, form, onChange, suggestName }: ScanFieldsProps) {
   const { t } = useTranslation();
   const { control, subscribe } = form;
   const { field: link } = useController({ control, name: 'link' });
@@ -26,10 +29,17 @@ export function ScanFields({ projectId, form, onChange }: ScanFieldsProps) {
     [subscribe],
   );
 
+  function changeLink(newLink: Link): void {
+    if (suggestName && form.getValues('name') === suggestName(link.value)) {
+      form.setValue('name', suggestName(newLink));
+    }
+    link.onChange(newLink);
+  }
+
   return (
     <>
       <TextField control={control} name="name" label={t('scan.name')} enterKeyHint="done" />
-      <LinkField projectId={projectId} value={link.value} onChange={link.onChange} />
+      <LinkField projectId={projectId} value={link.value} onChange={changeLink} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ModelProgress } from '@/components/model/ModelFileView';
-import { Banner, Button, confirmAction, IconButton } from '@/components/ui';
+import { Banner, Button, confirmAction, FormScrollView, IconButton } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { decodeModel, type Model } from '@/services/model/model';
 import {
@@ -15,6 +15,7 @@ import {
 } from '@/services/scans/modelScan';
 import type { ModelDraft, ScanContext } from '@/services/scans/scanDraft';
 
+import { suggestScanName } from './createDraftDetails';
 import { DarkScreen } from './DarkScreen';
 import { MeasuringView } from './MeasuringView';
 import { ScanFields } from './ScanFields';
@@ -23,8 +24,10 @@ import { ScanNotice } from './ScanNotice';
 import { DRAFT_FILE_SCOPE } from './useScanDraft';
 import { useScanForm } from './useScanForm';
 
-/** On a small phone the fields scroll, so that the model keeps room to be measured. */
-const MAX_FIELDS_HEIGHT_RATIO = 0.28;
+/** Taller fields scroll, so that the model keeps room to be measured. */
+const MAX_FIELDS_HEIGHT_RATIO = 0.3;
+/** In a lower window the figures would push the link field out of view. */
+const MIN_HEIGHT_FOR_FIGURES = 760;
 
 interface ScanPreviewStepProps {
   context: ScanContext;
@@ -50,7 +53,7 @@ function ScanPreview(props: ScanPreviewStepProps & { scan: EncodedScan; model: M
   function createSaveProps(shouldContinue: boolean) {
     const isPressed = save.isPending && save.variables.shouldContinue === shouldContinue;
     return {
-      className: 'flex-1',
+      className: 'shrink grow',
       loading: isPressed,
       disabled: save.isPending && !isPressed,
       onPress: form.handleSubmit((values) =>
@@ -97,23 +100,24 @@ function ScanPreview(props: ScanPreviewStepProps & { scan: EncodedScan; model: M
       }
       panel={
         <>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3"
-            style={{ maxHeight: height * MAX_FIELDS_HEIGHT_RATIO }}
-          >
-            <ScanFigures
-              pointCount={scan.pointCount}
-              lengthM={scan.lengthM}
-              sizeBytes={scan.glb.length}
-              position={draft.position}
-            />
-            <ScanFields
-              projectId={context.projectId}
-              form={form}
-              onChange={(values) => onChange({ ...draft, ...values })}
-            />
-          </ScrollView>
+          <FormScrollView style={{ maxHeight: height * MAX_FIELDS_HEIGHT_RATIO }}>
+            <View className="gap-3">
+              {height >= MIN_HEIGHT_FOR_FIGURES && (
+                <ScanFigures
+                  pointCount={scan.pointCount}
+                  lengthM={scan.lengthM}
+                  sizeBytes={scan.glb.length}
+                  position={draft.position}
+                />
+              )}
+              <ScanFields
+                projectId={context.projectId}
+                form={form}
+                onChange={(values) => onChange({ ...draft, ...values })}
+                suggestName={(link) => suggestScanName(context, { ...draft, link })}
+              />
+            </View>
+          </FormScrollView>
           {save.error && <Banner tone="danger" message={getErrorMessage(save.error)} />}
           <View className="flex-row gap-2.5">
             <Button

@@ -81,6 +81,38 @@ it("links a task's scan to the task and its feature", async () => {
   ]);
 });
 
+describe('choosing a link', () => {
+  async function openPreview() {
+    const context = await createScreenContext();
+    createRouteTask(context.user, context.projectId);
+    await renderScreen(<ScanScreen />, context);
+    await startScanning();
+    await pressButton(i18n.t('scan.capture.stop'));
+  }
+
+  async function linkRoute() {
+    await pressButton(i18n.t('links.label'));
+    await pressButton(/Lindenallee/);
+  }
+
+  it('names the scan after the linked feature', async () => {
+    await openPreview();
+
+    await linkRoute();
+
+    expect(screen.getByLabelText(i18n.t('scan.name'))).toHaveDisplayValue(/^Lindenallee/);
+  });
+
+  it('keeps a name that the user typed', async () => {
+    await openPreview();
+    await fillField(i18n.t('scan.name'), 'Gas crossing');
+
+    await linkRoute();
+
+    expect(screen.getByLabelText(i18n.t('scan.name'))).toHaveDisplayValue('Gas crossing');
+  });
+});
+
 it('does not save a scan without a name', async () => {
   const context = await createScreenContext('field');
   await renderScreen(<ScanScreen />, context);

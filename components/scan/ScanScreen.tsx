@@ -47,7 +47,11 @@ function RecoveryNotice(props: { draft: ScanDraft; onResume(): void; onDiscard()
       title={t(`scan.recovery.${draft.kind}`)}
       message={t('scan.recovery.message', { time: formatDayAndTime(draft.capturedAt) })}
       primaryAction={{ label: t('scan.recovery.resume'), onPress: onResume }}
-      secondaryAction={{ label: t('scan.recovery.discard'), onPress: confirmDiscard }}
+      secondaryAction={{
+        label: t('scan.recovery.discard'),
+        variant: 'dangerTinted',
+        onPress: confirmDiscard,
+      }}
     />
   );
 }
@@ -144,6 +148,7 @@ export function ScanScreen({ featureId, taskId }: { featureId?: string; taskId?:
         tone="neutral"
         title={t('scan.readOnly.title')}
         message={t('scan.readOnly.message')}
+        primaryAction={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}
       />
     );
   }

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LinkField } from '@/components/links/LinkField';
-import { SegmentedControl } from '@/components/report/SegmentedControl';
 import {
   Banner,
   Button,
+  ChipField,
   DateField,
-  Field,
+  FieldRow,
   FormScreen,
   goBack,
   NumberField,
@@ -143,24 +142,14 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
         name="description"
         label={t('task.form.description')}
       />
-      <Controller
+      <ChipField
+        segmented
         control={control}
         name="status"
-        render={({ field }) => (
-          <Field label={t('task.form.status')}>
-            <SegmentedControl
-              label={t('task.form.status')}
-              options={TASK_STATUSES.map((value) => ({
-                value,
-                label: t(`common.status.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
+        label={t('task.form.status')}
+        options={TASK_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))}
       />
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         {!isDone && (
           <NumberField
             integer
@@ -168,7 +157,6 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
             name="progress"
             unit="%"
             label={t('task.form.progress')}
-            className="flex-1"
           />
         )}
         <NumberField
@@ -177,9 +165,8 @@ export function TaskForm({ task, isDeleted, workPackages, initialLinks }: TaskFo
           name="weight"
           label={t('task.form.weight')}
           hint={t('task.form.weightHint')}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
     </FormScreen>
   );
 }

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressSteps } from '@/components/report/ProgressSteps';
-import { Card, Pill, ProgressBar, SectionHeading, StatusPill, Text } from '@/components/ui';
+import { Banner, Card, Pill, ProgressBar, SectionHeading, StatusPill, Text } from '@/components/ui';
 import { formatDueDate } from '@/components/work/formatDueDate';
 import type { TaskDetails } from '@/db/queries/taskDetails';
 import type { Task } from '@/db/types';
 import { isOverdue } from '@/domain/progress';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useToday } from '@/hooks/useToday';
 import { useUserName } from '@/hooks/useUserName';
 
@@ -39,12 +40,12 @@ function ProgressCard({ details, canContribute }: TaskOverviewProps) {
   const { setProgress } = useTaskUpdate(task);
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="figure" tabular>
           {formatPercent(task.progress)}
         </Text>
         {feature?.kind === 'route' && (
-          <Text variant="callout" color="muted" className="flex-1 text-right">
+          <Text variant="callout" color="muted" className="shrink">
             {t('task.builtOfLength', {
               built: formatNumber(builtLengthM ?? 0, 1),
               length: formatLength(feature.lengthM ?? 0),
@@ -63,8 +64,10 @@ export function TaskOverview({ details, canContribute }: TaskOverviewProps) {
   const { t } = useTranslation();
   const { task, workPackage, feature } = details;
   const assigneeName = useUserName(task.assigneeId);
+  const isOffline = useIsOffline();
   return (
     <View className="gap-3 px-gutter">
+      {isOffline && <Banner icon="cloud-offline" message={t('task.offline')} />}
       <View>
         <Text variant="caption" color="muted">
           {workPackage?.name}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { toast, type ToastAction } from 'sonner-native';
 
 import { comments } from '@/db/schema';
 import type { Task } from '@/db/types';
@@ -54,6 +55,30 @@ test('reopens a done task when its progress is lowered', async () => {
   const { waitForTask } = await openTask('field', { status: 'done', progress: 100 });
   await chooseProgress('75%');
   await waitForTask({ status: 'in_progress', progress: 75 });
+});
+
+test('restores status and progress when marking the task done is undone', async () => {
+  const { waitForTask } = await openTask('field', { status: 'in_progress', progress: 60 });
+  await pressButton('Change status: In progress');
+  await pressButton(/Done/);
+  await waitForTask({ status: 'done', progress: 100 });
+
+  const [, options] = jest.mocked(toast.success).mock.lastCall ?? [];
+  await act(() => (options?.action as ToastAction).onClick());
+
+  await waitForTask({ status: 'in_progress', progress: 60 });
+});
+
+test('marks the current status as selected for screen readers', async () => {
+  await openTask('field');
+  await pressButton('Change status: Open');
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/Open/);
+});
+
+test('says that changes are sent later while there is no signal', async () => {
+  const { device } = await openTask('field');
+  await act(() => device.controls.setNetwork('none'));
+  expect(await screen.findByText('No signal. We send your changes later.')).toBeOnTheScreen();
 });
 
 test('offers a viewer no control but the comment box', async () => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { Divider, ListRow } from './List';
 import { Sheet } from './Sheet';
 
@@ -40,14 +40,14 @@ export function ActionSheet({ actions, onClose, children, ...sheetProps }: Actio
       <View>
         {actions
           .filter((action) => action !== false)
-          .map(({ label, description, selected, onPress, ...rowProps }, index) => (
+          .map(({ label, description, onPress, ...rowProps }, index) => (
             <View key={index}>
               {index > 0 && <Divider />}
               <ListRow
                 flush
                 title={label}
                 subtitle={description}
-                trailing={selected ? <Icon name="checkmark" color="primary" /> : false}
+                trailing={false}
                 onPress={() => {
                   onClose();
                   setTimeout(onPress, DISMISSAL_DELAY_MS);

@@ -4,7 +4,8 @@ import { tones } from '@/constants/theme';
 
 import { Text } from './Text';
 
-const AVATAR_TONES = ['primary', 'scan', 'success', 'warning'] as const;
+/** Not amber, green or red, which read as a status beside a status pill. */
+const AVATAR_TONES = ['primary', 'scan', 'neutral'] as const;
 
 function getInitials(name: string): string {
   const letters = name

@@ -12,8 +12,6 @@ interface ChipProps {
   selected?: boolean;
   count?: number;
   icon?: IconName;
-  /** Shows only the icon; `label` remains the accessible name. */
-  iconOnly?: boolean;
   /** On a dark background the selected chip is blue instead of dark. */
   onDark?: boolean;
   /** `radio` for one choice of several, `checkbox` for a toggle. */
@@ -26,7 +24,6 @@ export function Chip({
   selected = false,
   count,
   icon,
-  iconOnly = false,
   onDark = false,
   role = 'button',
 }: ChipProps) {
@@ -49,11 +46,9 @@ export function Chip({
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${selected ? selectedClassName : 'border-border bg-card'}`}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        {!iconOnly && (
-          <Text variant="callout" weight="semibold" color={color} numberOfLines={1}>
-            {text}
-          </Text>
-        )}
+        <Text variant="callout" weight="semibold" color={color} numberOfLines={1}>
+          {text}
+        </Text>
       </View>
     </Pressable>
   );

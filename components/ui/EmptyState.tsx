@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text variant="callout" color="muted" className="mt-2 max-w-72 text-center">
         {message}
       </Text>
-      {action && <Button size="small" className="mt-5" {...action} />}
+      {action && <Button size="small" className="mt-5 min-w-32" {...action} />}
     </View>
   );
 }

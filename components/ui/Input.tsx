@@ -51,7 +51,7 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className="max-h-48 min-w-0 flex-1 px-3.5 py-3 font-normal text-[16px]"
+        className={`max-h-48 min-w-0 flex-1 px-3.5 font-normal text-[16px] ${multiline ? 'py-4' : 'py-3'}`}
         style={{ minHeight, color: colors.ink, outlineWidth: 0, outlineStyle: 'solid' }}
         {...props}
       />

@@ -73,6 +73,8 @@ export interface ListRowProps {
   action?: ReactNode;
   onPress?(): void;
   destructive?: boolean;
+  /** For a row that is one of several choices: whether it is the chosen one. */
+  selected?: boolean;
   /** Drops the horizontal padding, for a parent that has its own. */
   flush?: boolean;
 }
@@ -95,9 +97,10 @@ export function ListRow({
   trailing,
   action,
   onPress,
+  selected,
   flush = false,
 }: ListRowProps) {
-  const hasChevron = onPress !== undefined && !destructive && !action;
+  const hasChevron = onPress !== undefined && !destructive && !action && selected === undefined;
   const contentClassName = 'min-h-16 flex-1 flex-row items-center gap-3 py-2.5';
   const content = (
     <>
@@ -116,6 +119,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
+      {selected && <Icon name="checkmark" size={22} color="primary" />}
       {trailing ?? (hasChevron && <Icon name="chevron-forward" size={18} color="muted" />)}
     </>
   );
@@ -125,6 +129,7 @@ export function ListRow({
         <Pressable
           role="button"
           aria-label={subtitle || trailing ? undefined : title}
+          aria-selected={selected}
           onPress={() => onPress()}
           className={`${contentClassName} active:opacity-60`}
         >

@@ -1,17 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -119,14 +114,13 @@ export function ScreenScroll({
 }: ScreenScrollProps) {
   const bottomPadding = useBottomPadding();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomSpace ?? bottomPadding + 8 }}
       refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
       {...props}
     >
       <View className="grow gap-4 px-gutter pt-1.5">{children}</View>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

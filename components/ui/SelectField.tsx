@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { ChipGroup, type Option } from './Chip';
 import { Field, getFieldBoxClassName } from './Field';
 import { PickerField } from './PickerField';
+import { SegmentedControl } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import type { BoundFieldProps } from './TextField';
 
@@ -74,22 +75,24 @@ export function SelectField<Values extends FieldValues, Output>({
   );
 }
 
-/** A choice of a few options that are all visible. */
+/** A choice of a few options that are all visible. `segmented` fills one row with up to four. */
 export function ChipField<Values extends FieldValues, Output>({
   control,
   name,
   options,
+  segmented = false,
   ...fieldProps
-}: ChoiceFieldProps<Values, Output>) {
+}: ChoiceFieldProps<Values, Output> & { segmented?: boolean }) {
   const { field, fieldState } = useController({ control, name });
+  const groupProps = {
+    label: fieldProps.label,
+    options,
+    value: field.value,
+    onChange: field.onChange,
+  };
   return (
     <Field error={fieldState.error?.message} {...fieldProps}>
-      <ChipGroup
-        label={fieldProps.label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      {segmented ? <SegmentedControl {...groupProps} /> : <ChipGroup {...groupProps} />}
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -13,6 +13,7 @@ import { colors, radii, TRANSITION_DURATION_MS } from '@/constants/theme';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 
 import { AppModal } from './AppModal';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -97,13 +98,9 @@ function SheetPanel({ title, subtitle, onClose, children, footer, scrollable = t
           ) : null}
         </View>
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerClassName="gap-4 px-gutter pb-1"
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView style={styles.content}>
+            <View className="gap-4 px-gutter pb-1">{children}</View>
+          </FormScrollView>
         ) : (
           <View className="shrink px-gutter">{children}</View>
         )}
@@ -124,6 +121,7 @@ export function Sheet(props: SheetProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  content: { flexGrow: 0 },
   scrim: { backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,

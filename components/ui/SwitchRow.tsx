@@ -18,7 +18,8 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
           value={value}
           onValueChange={onValueChange}
           thumbColor={colors.white}
-          trackColor={{ false: colors.border, true: tones.primary.fill }}
+          trackColor={{ false: colors.track, true: tones.primary.fill }}
+          ios_backgroundColor={colors.track}
         />
       }
       {...rowProps}

@@ -35,6 +35,7 @@ export function TextField<Values extends FieldValues, Output>({
         label={label}
         value={value ?? ''}
         invalid={fieldState.invalid}
+        accessibilityHint={fieldState.error?.message ?? hint}
         onChangeText={onChange}
         onBlur={onBlur}
         {...inputProps}
@@ -49,9 +50,12 @@ export function NumberField<Values extends FieldValues, Output>({
   integer = false,
   ...props
 }: TextFieldProps<Values, Output> & { unit?: string; integer?: boolean }) {
+  const { t } = useTranslation();
   return (
     <TextField
       inputMode={integer ? 'numeric' : 'decimal'}
+      // The number pads of iOS have no key that closes them; this adds one above the pad.
+      inputAccessoryViewButtonLabel={t('common.done')}
       selectTextOnFocus
       trailing={
         unit ? (

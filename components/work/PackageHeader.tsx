@@ -6,6 +6,8 @@ import type { PackageSummary } from '@/db/queries/work';
 import { usePackageBuiltLength } from '@/hooks/useBuiltLength';
 import { useFormatter } from '@/hooks/useFormatter';
 
+import { useIsTitleInline } from './useIsTitleInline';
+
 interface PackageHeaderProps {
   summary: PackageSummary;
   isExpanded: boolean;
@@ -20,6 +22,7 @@ export function PackageHeader({ summary, isExpanded, matchCount, onToggle }: Pac
   const { workPackage, progress, taskCount, doneCount, overdueCount } = summary;
   const { id, projectId, name, plannedLengthM } = workPackage;
   const builtLengthM = usePackageBuiltLength(projectId, id);
+  const isTitleInline = useIsTitleInline(name);
 
   function formatCounts(): string {
     if (taskCount === 0) return t('work.package.noTasks');
@@ -41,6 +44,12 @@ export function PackageHeader({ summary, isExpanded, matchCount, onToggle }: Pac
     return t('work.package.built', { built: formatLength(builtLengthM, 0) });
   }
 
+  const title = (
+    <Text variant="headline" numberOfLines={3}>
+      {name}
+    </Text>
+  );
+
   return (
     <Pressable
       role="button"
@@ -48,11 +57,10 @@ export function PackageHeader({ summary, isExpanded, matchCount, onToggle }: Pac
       onPress={onToggle}
       className={`gap-2 pt-3.5 active:opacity-60 ${isExpanded ? 'pb-2' : 'pb-4'}`}
     >
+      {!isTitleInline && title}
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="headline" numberOfLines={2}>
-            {name}
-          </Text>
+          {isTitleInline && title}
           <Text variant="caption" color="muted">
             {[formatCounts(), formatLengths()].filter(Boolean).join(' · ')}
           </Text>

@@ -32,7 +32,7 @@ jest.mock('expo-router', () => ({
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('sonner-native', () => ({
-  toast: { success: jest.fn(), error: jest.fn() },
+  toast: { success: jest.fn(), error: jest.fn(), dismiss: jest.fn() },
   Toaster: () => null,
 }));
 

@@ -116,7 +116,7 @@ export const scan: Translation<typeof english> = {
     retake: 'Neu scannen',
     retakeTitle: 'Abschnitt neu scannen?',
     retakeMessage: 'Dieser Scan und seine Messungen werden verworfen.',
-    save: 'Scan speichern',
+    save: 'Speichern',
     saveAndContinue: 'Speichern und weiter',
   },
   measure: {

@@ -10,6 +10,9 @@ export const task: Translation<typeof english> = {
   formerMember: '{{name}} (kein Mitglied mehr)',
   changeStatus: 'Status ändern',
   statusButton: 'Status ändern: {{status}}',
+  statusChanged: 'Status: {{status}}',
+  progressChanged: 'Fortschritt: {{progress}}',
+  offline: 'Kein Netz. Wird später gesendet.',
   builtOfLength: '{{built}} von {{length}} gebaut',
   attachments: 'Anhänge',
   allAttachments: 'Alle {{count}} Anhänge',
@@ -24,7 +27,7 @@ export const task: Translation<typeof english> = {
   missingMessage: 'Sie wurde gelöscht. Die Meldungen und Fotos dazu bleiben im Projekt.',
   form: {
     title: 'Titel',
-    titlePlaceholder: 'Rohrverband verlegen',
+    titlePlaceholder: 'z. B. Rohrverband verlegen',
     description: 'Beschreibung (optional)',
     workPackage: 'Arbeitspaket',
     feature: 'Auf der Karte (optional)',

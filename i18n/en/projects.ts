@@ -35,10 +35,10 @@ export const projects = {
   },
   form: {
     name: 'Name',
-    namePlaceholder: 'Fibre rollout north',
+    namePlaceholder: 'e.g. Fibre rollout north',
     sector: 'Sector',
     status: 'Status',
-    description: 'Description',
+    description: 'Description (optional)',
     startDate: 'Start date',
     endDate: 'End date',
     noEndDate: 'Open',

@@ -36,7 +36,7 @@ export const scan = {
   recovery: {
     model: 'Your last scan was kept',
     series: 'Your photo series was kept',
-    message: 'You started it {{time}} and have not saved it yet.',
+    message: 'Started {{time}}. Not saved yet.',
     resume: 'Review and save',
     discard: 'Discard and start again',
     discardTitle: 'Discard the unsaved scan?',

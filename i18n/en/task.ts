@@ -7,6 +7,9 @@ export const task = {
   formerMember: '{{name}} (no longer a member)',
   changeStatus: 'Change status',
   statusButton: 'Change status: {{status}}',
+  statusChanged: 'Status: {{status}}',
+  progressChanged: 'Progress: {{progress}}',
+  offline: 'No signal. We send your changes later.',
   builtOfLength: '{{built}} of {{length}} built',
   attachments: 'Attachments',
   allAttachments: 'All {{count}} attachments',
@@ -20,7 +23,7 @@ export const task = {
   missingMessage: 'It was deleted. Its reports and photos are kept in the project.',
   form: {
     title: 'Title',
-    titlePlaceholder: 'Lay duct bundle',
+    titlePlaceholder: 'e.g. Lay duct bundle',
     description: 'Description (optional)',
     workPackage: 'Work package',
     feature: 'On the map (optional)',
