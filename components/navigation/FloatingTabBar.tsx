@@ -12,6 +12,7 @@ import { useDevice } from '@/hooks/useServices';
 import { CaptureButton } from './CaptureButton';
 import { FirstSyncNotice } from './FirstSyncNotice';
 import { CAPTURE_BUTTON_RISE, TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarMetrics';
+import { TabBarScrim } from './TabBarScrim';
 
 export const TAB_NAMES = ['map', 'work', 'documents', 'reports'] as const;
 type TabName = (typeof TAB_NAMES)[number];
@@ -71,7 +72,8 @@ export function FloatingTabBar({ state, descriptors, emitter, navigateToTab }: B
   const { role } = useCurrentProject();
   const bottom = useTabBarOffset();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const activeKey = state.routes[state.index]?.key ?? '';
+  const activeRoute = state.routes[state.index];
+  const activeKey = activeRoute?.key ?? '';
 
   // useHideTabBar is the only source of tabBarStyle.
   if (isKeyboardVisible || descriptors[activeKey]?.options.tabBarStyle) return null;
@@ -97,23 +99,26 @@ export function FloatingTabBar({ state, descriptors, emitter, navigateToTab }: B
   );
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-gutter gap-2" style={{ bottom }}>
-      <FirstSyncNotice />
-      {/* The row includes the raised button, because Android drops touches outside a parent. */}
-      <View
-        role="tablist"
-        pointerEvents="box-none"
-        className="flex-row items-end px-1"
-        style={{ height: TAB_BAR_HEIGHT + CAPTURE_BUTTON_RISE }}
-      >
+    <>
+      {activeRoute?.name !== 'map' && <TabBarScrim />}
+      <View pointerEvents="box-none" className="absolute inset-x-gutter gap-2" style={{ bottom }}>
+        <FirstSyncNotice />
+        {/* The row includes the raised button, because Android drops touches outside a parent. */}
         <View
-          className="absolute inset-x-0 bottom-0 rounded-sheet bg-card"
-          style={{ height: TAB_BAR_HEIGHT, ...shadows.floating }}
-        />
-        {tabs.slice(0, 2)}
-        {getPermissions(role).canContribute && <CaptureButton />}
-        {tabs.slice(2)}
+          role="tablist"
+          pointerEvents="box-none"
+          className="flex-row items-end px-1"
+          style={{ height: TAB_BAR_HEIGHT + CAPTURE_BUTTON_RISE }}
+        >
+          <View
+            className="absolute inset-x-0 bottom-0 rounded-sheet bg-card"
+            style={{ height: TAB_BAR_HEIGHT, ...shadows.floating }}
+          />
+          {tabs.slice(0, 2)}
+          {getPermissions(role).canContribute && <CaptureButton />}
+          {tabs.slice(2)}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
