@@ -1,12 +1,14 @@
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Banner, Button, PasswordField, TextField } from '@/components/ui';
+import { Banner, Button, confirmDiscard, PasswordField, TextField } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { useCurrentUser } from '@/hooks/useSession';
 import { createSubmitHandler, useZodForm } from '@/hooks/useZodForm';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
 
 import { displayNameSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from './accountSchemas';
 import { AuthLayout } from './AuthLayout';
@@ -25,6 +27,25 @@ export function WelcomeScreen() {
     await auth.updateProfile({ displayName });
     await auth.changePassword({ newPassword });
     router.dismissTo('/');
+  });
+
+  /** Returns whether the typed name is stored. */
+  async function saveDisplayName(): Promise<boolean> {
+    const { data: displayName } = displayNameSchema.safeParse(form.getValues('displayName'));
+    if (!displayName || displayName === user.displayName) return true;
+    try {
+      await auth.updateProfile({ displayName });
+      return true;
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+      return false;
+    }
+  }
+
+  const skipPassword = useMutation({
+    async mutationFn() {
+      if ((await saveDisplayName()) || (await confirmDiscard())) router.dismissTo('/');
+    },
   });
 
   return (
@@ -47,6 +68,8 @@ export function WelcomeScreen() {
         label={t('auth.newPassword')}
         hint={t('auth.passwordHint', { count: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
+        enterKeyHint="done"
+        onSubmitEditing={() => !isSubmitting && submit()}
       />
       {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
       <View className="gap-2 pt-1">
@@ -54,7 +77,8 @@ export function WelcomeScreen() {
         <Button
           variant="plain"
           label={t('auth.welcome.skip')}
-          onPress={() => router.dismissTo('/')}
+          loading={skipPassword.isPending}
+          onPress={skipPassword.mutate}
         />
       </View>
     </AuthLayout>

@@ -9,6 +9,7 @@ import { createTestDevice } from '@/dev/testing/testDevice';
 
 import { MagicLinkScreen } from './MagicLinkScreen';
 import { SignInScreen } from './SignInScreen';
+import { WelcomeScreen } from './WelcomeScreen';
 
 async function createSignedOutContext({ hasPassword = true } = {}) {
   const device = createTestDevice();
@@ -100,5 +101,31 @@ describe('MagicLinkScreen', () => {
 
     expect(await screen.findByText('You are already signed in')).toBeOnTheScreen();
     expect(context.server.auth.magicCodes.has('code-1')).toBe(true);
+  });
+});
+
+describe('WelcomeScreen', () => {
+  test('keeps the typed name when the password is skipped', async () => {
+    const context = await createScreenContext();
+    await renderScreen(<WelcomeScreen />, context);
+
+    await fillField('Your name', 'Mira Sommer');
+    await pressButton('Do this later');
+
+    await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/'));
+    expect(context.services.auth.state.getState().user?.displayName).toBe('Mira Sommer');
+  });
+
+  test('asks before discarding a name that could not be saved', async () => {
+    const context = await createScreenContext();
+    jest.spyOn(context.services.auth, 'updateProfile').mockRejectedValue(new Error('Unreachable'));
+    await renderScreen(<WelcomeScreen />, context);
+
+    await fillField('Your name', 'Mira Sommer');
+    await pressButton('Do this later');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Mira Sommer')).toBeOnTheScreen();
+    expect(router.dismissTo).not.toHaveBeenCalled();
   });
 });
