@@ -1,5 +1,6 @@
 import { deleteRow } from '@/dev/demo/apiClient';
 
+import { pressButton } from '../support/controls';
 import { launchApp, openProject, setPhone } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshots';
 
@@ -43,6 +44,9 @@ test('project form', async ({ openPhone, team, t, saveScreenshot }) => {
   await page.getByLabel(t('projects.form.evidenceInterval')).fill('1,500');
   await createButton.click();
   await saveScreenshot(page, 'projects-form-errors');
+  await pressButton(page, t('common.close'));
+  await saveScreenshot(page, 'projects-form-discard');
+  await pressButton(page, t('common.discardChanges.keepEditing'));
 
   await nameField.fill('Fernwärmeverbindungsleitung Heizkraftwerk Süd, Bauabschnitt 2');
   await page.getByLabel(t('projects.form.evidenceInterval')).fill('25');

@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { createRow, updateRow } from '@/dev/demo/apiClient';
 import { getJunction } from '@/dev/town/streetGrid';
 
+import { pressButton } from '../support/controls';
 import { openProject, restartApp, setPhone } from '../support/phone';
 import { addLibraryPhotos } from '../support/reports';
 import { expect, getDemoAccount, test } from '../support/screenshots';
 
 const [lon, lat] = getJunction('Lindenallee', 'Schillerstraße');
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 test('field report', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   const page = await openPhone(getDemoAccount('field'), { position: { lat, lon } });
@@ -33,10 +28,7 @@ test('field report', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await saveScreenshot(page, 'report-camera-disk-full');
   await setPhone(page, { isDiskFull: false, accuracyM: 4, cameraPermission: 'blocked' });
   await saveScreenshot(page, 'report-camera-denied');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('common.close') })
-    .click();
+  await pressButton(page, t('common.close'));
 
   await page.getByLabel(t('report.note')).fill('Reached the cabinet. Sand bed laid.');
   await page.getByLabel(t('report.builtLength')).fill('243,5');
@@ -44,10 +36,7 @@ test('field report', async ({ openPhone, demoProject, saveScreenshot, t }) => {
 
   await pressButton(page, t('report.photos.photo', { number: 1 }));
   await saveScreenshot(page, 'report-photo');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t('common.close') })
-    .click();
+  await pressButton(page, t('common.close'));
 
   await page.getByLabel(t('report.builtLength')).fill('900');
   await pressButton(page, t('report.save'));
@@ -71,6 +60,10 @@ test('field report', async ({ openPhone, demoProject, saveScreenshot, t }) => {
 
   await pressButton(page, /Lay duct bundle/);
   await saveScreenshot(page, 'report-chooser-draft');
+
+  await restartApp(page, `/projects/${demoProject.id}/work`);
+  await expect(page.getByText(t('report.chooser.drafts'))).toBeVisible();
+  await saveScreenshot(page, 'report-draft-on-work-tab');
 });
 
 test('field report states of a small project', async ({
@@ -115,4 +108,8 @@ test('field report states of a small project', async ({
   await openProject(viewerPage, project, 'report');
   await expect(viewerPage.getByText(t('report.readOnlyTitle'))).toBeVisible();
   await saveScreenshot(viewerPage, 'report-read-only');
+
+  await restartApp(viewerPage, `/projects/${project.id}/scan`);
+  await expect(viewerPage.getByText(t('scan.readOnly.title'))).toBeVisible();
+  await saveScreenshot(viewerPage, 'scan-read-only');
 });

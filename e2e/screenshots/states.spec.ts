@@ -1,10 +1,12 @@
+import { writeFile } from 'node:fs/promises';
+
 import { createRows } from '@/dev/demo/apiClient';
 import { createNetwork } from '@/dev/testing/mapFeatures';
 import { LARGE_FILE_BYTES } from '@/domain/transfers';
 
+import { pressButton } from '../support/controls';
 import { getEnvironment } from '../support/environment';
 import { openProject, restartApp, setPhone, signIn } from '../support/phone';
-import { choosePlan } from '../support/plans';
 import { expect, test } from '../support/screenshots';
 
 test('first load and expired session', async ({ openPhone, team, t, saveScreenshot }) => {
@@ -59,11 +61,16 @@ test('map loading and error', async ({ openPhone, team, project, t, saveScreensh
   await saveScreenshot(page, 'states-map-error');
 });
 
-test('large upload', async ({ openPhone, team, project, t, saveScreenshot }) => {
+test('large upload', async ({ openPhone, team, project, t, saveScreenshot }, testInfo) => {
   const page = await openPhone(team.manager, { network: 'cellular' });
   await openProject(page, project, 'import');
-  const plan = { name: 'Network north.dxf', text: '0'.repeat(LARGE_FILE_BYTES + 1) };
-  await choosePlan(page, t('gis.list.choose'), plan);
+  // Playwright hands a path to the browser at once, but takes many seconds for a buffer this large.
+  const planName = 'Network north.dxf';
+  const planPath = testInfo.outputPath(planName);
+  await writeFile(planPath, '0'.repeat(LARGE_FILE_BYTES + 1));
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, t('gis.list.choose'));
+  await (await fileChooser).setFiles(planPath);
   await expect(page.getByText(t('gis.upload.sendNow'))).toBeVisible();
   await saveScreenshot(page, 'states-plan-needs-wifi');
 
@@ -74,7 +81,7 @@ test('large upload', async ({ openPhone, team, project, t, saveScreenshot }) => 
   // Every chunk after the first stays unanswered.
   await page.route(/\/files\/.*offset=[1-9]/, () => undefined);
   await setPhone(page, { network: 'wifi' });
-  await expect(page.getByRole('button', { name: plan.name })).toContainText('%');
+  await expect(page.getByRole('button', { name: planName })).toContainText('%');
   await saveScreenshot(page, 'states-upload-progress');
 });
 

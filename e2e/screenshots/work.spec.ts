@@ -1,24 +1,12 @@
 import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
 
 import { createDocument, createRow, updateRow } from '@/dev/demo/apiClient';
 import { createTextPdf, createTrenchPhoto } from '@/dev/demo/files';
 
+import { getButtonByPrefix, pickFiles, pressButton } from '../support/controls';
 import { openProject, restartApp, setPhone } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshots';
 import { createRouteTask } from '../support/work';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function pressDialogButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name }).last().click();
-}
-
-function closeDialog(page: Page, t: TFunction) {
-  return pressDialogButton(page, t('common.close'));
-}
 
 async function scrollDown(page: Page, distance: number) {
   await page.mouse.move(180, 350);
@@ -32,22 +20,22 @@ test('planning', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await saveScreenshot(page, 'work-manager');
   await setPhone(page, { network: 'none' });
 
-  const packageOptions = t('work.package.options', { name: '' }).trim();
+  const packageOptions = t('work.package.options', { name: 'Civil works north' });
   await pressButton(page, packageOptions);
   await saveScreenshot(page, 'work-package-menu');
-  await pressDialogButton(page, t('work.reorder.tasks'));
+  await pressButton(page, t('work.reorder.tasks'));
   await expect(page.getByText(t('work.reorder.tasksHint'))).toBeVisible();
   await saveScreenshot(page, 'work-reorder');
-  await closeDialog(page, t);
+  await pressButton(page, t('common.close'));
   await pressButton(page, packageOptions);
-  await pressDialogButton(page, t('work.package.edit'));
+  await pressButton(page, t('work.package.edit'));
   await expect(page.getByLabel(t('work.package.plannedLength'))).toBeVisible();
   await saveScreenshot(page, 'work-package-form');
-  await closeDialog(page, t);
+  await pressButton(page, t('common.close'));
 
   await pressButton(page, t('work.add'));
   await saveScreenshot(page, 'work-add');
-  await pressDialogButton(page, t('work.bulk.title'));
+  await getButtonByPrefix(page, t('work.bulk.title')).click();
   await page.getByRole('checkbox', { name: /\d/ }).first().click();
   await saveScreenshot(page, 'work-feature-tasks');
   await pressButton(page, t('work.bulk.next', { count: 1 }));
@@ -62,7 +50,10 @@ test('planning', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await restartApp(page, `/projects/${demoProject.id}/work?due=overdue`);
   await expect(page.getByText('Cross Parkstraße')).toBeVisible();
   await saveScreenshot(page, 'work-overdue');
-  await page.getByRole('button', { name: t('common.search'), exact: true }).click();
+  await pressButton(page, t('work.filter.overdue'));
+  await saveScreenshot(page, 'work-due-filter');
+  await pressButton(page, t('common.close'));
+  await pressButton(page, t('common.search'));
   await page.getByRole('searchbox').fill('Helicopter');
   await saveScreenshot(page, 'work-no-match');
 });
@@ -81,17 +72,27 @@ test('task', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await page.getByTestId('report-card').getByRole('button').first().click();
   await saveScreenshot(page, 'task-photo');
   await setPhone(page, { network: 'none' });
-  await pressDialogButton(page, t('photos.next'));
+  await pressButton(page, t('photos.next'));
   await saveScreenshot(page, 'task-photo-offline');
-  await closeDialog(page, t);
+  await pressButton(page, t('common.close'));
 
   await scrollDown(page, -2000);
-  await pressButton(page, t('task.changeStatus'));
+  await getButtonByPrefix(page, t('task.changeStatus')).click();
   await saveScreenshot(page, 'task-status');
-  await closeDialog(page, t);
+  await pressButton(page, t('common.close'));
   await page.getByLabel(t('task.comment.label')).fill('We need two more couplings tomorrow.');
   await page.getByRole('radio', { name: /100/ }).click();
   await saveScreenshot(page, 'task-confirm-done');
+  await pressButton(page, t('report.confirmDone.confirm'));
+  await saveScreenshot(page, 'task-undo');
+
+  await pressButton(page, t('task.comment.send'));
+  await pressButton(page, t('task.report'));
+  await page.getByLabel(t('report.note')).fill('Trench backfilled and compacted.');
+  await pressButton(page, t('report.save'));
+  await expect(page.getByText(t('common.syncState.local'))).toBeVisible();
+  await expect(page.getByText(t('report.saved'))).toBeHidden();
+  await saveScreenshot(page, 'task-unsent');
 });
 
 test('review', async ({ team, project, openPhone, saveScreenshot, t }) => {
@@ -126,10 +127,10 @@ test('review', async ({ team, project, openPhone, saveScreenshot, t }) => {
   await pressButton(manager, t('review.pendingCount', { count: 1 }));
   await expect(manager.getByText('+2')).toBeVisible();
   await saveScreenshot(manager, 'review');
-  await pressButton(manager, new RegExp(`^${t('review.return')}$`));
+  await pressButton(manager, t('review.return'));
   await manager.getByLabel(t('review.reason')).fill('The duct ends at 113.5 m. Please re-measure.');
   await saveScreenshot(manager, 'review-return');
-  await pressDialogButton(manager, t('review.returnSubmit'));
+  await pressButton(manager, t('review.returnSubmit'));
   await saveScreenshot(manager, 'review-empty');
 
   const author = await openPhone(team.field);
@@ -167,18 +168,15 @@ test('long names and attachments', async ({ team, project, openPhone, saveScreen
 
   await pressButton(page, t('task.options'));
   await saveScreenshot(page, 'task-menu');
-  await pressDialogButton(page, t('task.addAttachment'));
+  await pressButton(page, t('task.addAttachment'));
   await pressButton(page, t('documents.add.first'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressDialogButton(page, t('documents.add.files'));
   const permit = await createTextPdf(name, ['Valid until 31 January']);
-  const file = { name: permit.name, mimeType: permit.mime, buffer: Buffer.from(permit.bytes) };
-  await (await fileChooser).setFiles(file);
+  await pickFiles(getButtonByPrefix(page, t('documents.add.files')), [permit]);
   await expect(page.getByText(t('documents.add.added', { count: 1 }))).toBeVisible();
   await pressButton(page, t('common.back'));
   await expect(page.getByText(t('task.attachments'))).toBeVisible();
   await saveScreenshot(page, 'task-long-names');
-  await pressButton(page, permit.name);
+  await getButtonByPrefix(page, permit.name).click();
   await expect(page.getByTestId('pdf-page').first()).toBeVisible();
   await saveScreenshot(page, 'task-attachment');
 });
