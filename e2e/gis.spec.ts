@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createRow } from '@/dev/demo/apiClient';
 import { TOWN_CENTER } from '@/dev/town/streetGrid';
 
-import { pressButton } from './support/controls';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openProject, restartApp, setPhone } from './support/phone';
 import {
@@ -31,7 +31,7 @@ test('an imported plan and its tasks reach a field user', async ({ openPhone, te
   await openProject(page, project);
   await pressButton(page, 'Import plan');
   await openOptions(page, createGeoJsonPlan(['Heideweg', 'Eichenweg']));
-  await page.getByLabel('One task per feature in').selectOption('A new work package');
+  await page.getByLabel('Work package for new tasks').selectOption('A new work package');
   await page.getByLabel('Name of the work package').fill('Trenching');
   await applyImport(page);
 
@@ -103,7 +103,9 @@ test('a GIS export requested offline is built once the network returns', async (
   const page = await openPhone(team.viewer);
   await openProject(page, project, 'gis-export');
   await setPhone(page, { network: 'none' });
-  await page.getByRole('radio', { name: 'GeoJSON' }).click();
+  await pressButton(page, /^Format/);
+  await pressButton(page, /^GeoJSON/);
+  await expect(getButton(page, /^Format.*GeoJSON/)).toBeVisible();
   await pressButton(page, 'Export');
 
   await setPhone(page, { network: 'wifi' });

@@ -1,17 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { getCoordinateSystem, listCoordinateSystems } from '@/services/api/generated';
+import { getCoordinateSystem } from '@/services/api/generated';
 
 import { useServices } from './useServices';
-
-export function useCommonCoordinateSystems() {
-  const { client } = useServices().api;
-  return useQuery({
-    queryKey: ['coordinateSystems'],
-    queryFn: async () => (await listCoordinateSystems({ client })).data,
-    staleTime: Infinity,
-  });
-}
 
 /** Looks up an EPSG code, and rejects with `unknown_crs` if there is no such system. */
 export function useCoordinateSystemLookup() {

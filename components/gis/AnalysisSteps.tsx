@@ -15,7 +15,8 @@ import {
 import { useFormatter } from '@/hooks/useFormatter';
 import { useImportActions, type ImportDetail } from '@/hooks/useImports';
 
-import { CrsPicker, CrsSheet, type SelectedCrs } from './CrsPicker';
+import type { Crs } from './coordinateSystems';
+import { CrsPicker, CrsSheet } from './CrsPicker';
 import { describeProblem } from './describeProblem';
 import { ImportStepScreen } from './ImportStepScreen';
 
@@ -23,7 +24,7 @@ const STEP_BY_SERVER_STEP = { analyse: 'read', apply: 'import', undo: undefined 
 
 export function useCrsChange(importId: string) {
   const { setCrs } = useImportActions(importId);
-  return ({ code }: SelectedCrs) => {
+  return ({ code }: Crs) => {
     if (!setCrs.isPending) setCrs.mutate(code, { onError: showErrorToast });
   };
 }
@@ -87,7 +88,11 @@ export function FailedStep({ detail }: { detail: ImportDetail }) {
           {isCrsProblem && (
             <Button label={t('gis.crs.change')} onPress={() => setIsChoosingCrs(true)} />
           )}
-          <Button variant="tinted" label={t('gis.failed.otherFile')} onPress={goBack} />
+          <Button
+            variant={isCrsProblem ? 'tinted' : 'filled'}
+            label={t('gis.failed.otherFile')}
+            onPress={goBack}
+          />
         </>
       }
     >
@@ -97,7 +102,13 @@ export function FailedStep({ detail }: { detail: ImportDetail }) {
         title={t('gis.failed.title')}
         message={error ? describeProblem(error) : t('errors.unknown')}
       />
-      {isChoosingCrs && <CrsSheet onSelect={changeCrs} onClose={() => setIsChoosingCrs(false)} />}
+      {isChoosingCrs && (
+        <CrsSheet
+          selectedCode={detail.crs}
+          onSelect={changeCrs}
+          onClose={() => setIsChoosingCrs(false)}
+        />
+      )}
     </ImportStepScreen>
   );
 }

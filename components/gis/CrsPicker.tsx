@@ -2,31 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import {
-  Banner,
-  Button,
-  ListRow,
-  ListSection,
-  ListSkeleton,
-  Sheet,
-  TextField,
-} from '@/components/ui';
-import {
-  useCommonCoordinateSystems,
-  useCoordinateSystemLookup,
-} from '@/hooks/useCoordinateSystems';
+import { Button, Icon, ListRow, ListSection, Sheet, TextField } from '@/components/ui';
+import { useCoordinateSystemLookup } from '@/hooks/useCoordinateSystems';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useZodForm } from '@/hooks/useZodForm';
 import { i18n } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import type { CoordinateSystem } from '@/services/api/generated';
 
-export interface SelectedCrs {
-  code: string;
-  name: string;
-}
+import { COMMON_SYSTEMS, type Crs } from './coordinateSystems';
 
 interface CrsPickerProps {
-  onSelect(crs: SelectedCrs): void;
+  selectedCode?: string | null;
+  onSelect(crs: Crs): void;
 }
 
 const codeSchema = z.object({
@@ -37,55 +24,44 @@ const codeSchema = z.object({
 });
 
 /** EPSG's own area names are long and only in English. */
-function describeSystem({ code }: CoordinateSystem): string {
-  const region = i18n.t(`gis.crs.region.${code?.replace('EPSG:', '')}`, { defaultValue: '' });
+function describeSystem({ code }: Crs): string {
+  const region = i18n.t(`gis.crs.region.${code.replace('EPSG:', '')}`, { defaultValue: '' });
   return [region, code].filter(Boolean).join(' · ');
 }
 
 /** Common systems by name, and a field for any other EPSG code. */
-export function CrsPicker({ onSelect }: CrsPickerProps) {
+export function CrsPicker({ selectedCode, onSelect }: CrsPickerProps) {
   const { t } = useTranslation();
-  const systems = useCommonCoordinateSystems();
+  const isOffline = useIsOffline();
   const lookup = useCoordinateSystemLookup();
   const form = useZodForm(codeSchema, { code: '' });
 
-  function selectSystem({ code, name }: CoordinateSystem) {
-    if (code) onSelect({ code, name });
-  }
-
-  const submitCode = form.handleSubmit(({ code }) =>
-    lookup.mutate(code, {
-      onSuccess: selectSystem,
+  const submitCode = form.handleSubmit((values) =>
+    lookup.mutate(values.code, {
+      onSuccess: ({ code, name }) => code && onSelect({ code, name }),
       onError: (error) => form.setError('code', { message: getErrorMessage(error) }),
     }),
   );
 
   return (
     <View className="gap-4">
-      {systems.isPending && <ListSkeleton />}
-      {systems.error && (
-        <Banner
-          message={getErrorMessage(systems.error)}
-          action={{ label: t('common.retry'), onPress: systems.refetch }}
-        />
-      )}
-      {systems.data && (
-        <ListSection title={t('gis.crs.common')}>
-          {systems.data.map((system) => (
-            <ListRow
-              key={system.code}
-              title={system.name}
-              subtitle={describeSystem(system)}
-              onPress={() => selectSystem(system)}
-            />
-          ))}
-        </ListSection>
-      )}
+      <ListSection title={t('gis.crs.common')}>
+        {COMMON_SYSTEMS.map((system) => (
+          <ListRow
+            key={system.code}
+            title={system.name}
+            subtitle={describeSystem(system)}
+            trailing={system.code === selectedCode && <Icon name="checkmark" color="primary" />}
+            onPress={() => onSelect(system)}
+          />
+        ))}
+      </ListSection>
       <View className="gap-2.5">
         <TextField
           control={form.control}
           name="code"
           label={t('gis.crs.code')}
+          hint={isOffline ? t('gis.crs.codeOffline') : undefined}
           placeholder="25832"
           inputMode="numeric"
           onSubmitEditing={() => submitCode()}
@@ -102,11 +78,13 @@ export function CrsPicker({ onSelect }: CrsPickerProps) {
 }
 
 /** Open while mounted. */
-export function CrsSheet({ onSelect, onClose }: CrsPickerProps & { onClose(): void }) {
+export function CrsSheet(props: CrsPickerProps & { onClose(): void }) {
+  const { selectedCode, onSelect, onClose } = props;
   const { t } = useTranslation();
   return (
     <Sheet visible title={t('gis.crs.title')} onClose={onClose}>
       <CrsPicker
+        selectedCode={selectedCode}
         onSelect={(crs) => {
           onClose();
           onSelect(crs);

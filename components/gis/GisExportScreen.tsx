@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { ExportJobStatus } from '@/components/reports/export/ExportJobStatus';
 import {
+  ActionSheet,
   Button,
   Card,
-  ChipGroup,
   ListRow,
   ListSection,
   Screen,
@@ -15,7 +15,6 @@ import {
   SectionHeading,
   showErrorToast,
   StackHeader,
-  Text,
 } from '@/components/ui';
 import { listRecentExportJobs } from '@/db/queries/exportJobs';
 import type { ExportJob } from '@/db/types';
@@ -24,10 +23,10 @@ import { useExportJobs } from '@/hooks/useExportJobs';
 import { useDevice, useUserServices } from '@/hooks/useServices';
 import { resolveLanguage } from '@/i18n';
 
-import { CrsSheet, type SelectedCrs } from './CrsPicker';
+import { getCrsName, WGS84, type Crs } from './coordinateSystems';
+import { CrsSheet } from './CrsPicker';
 
 const GIS_KINDS = ['geopackage', 'shapefile', 'geojson'] as const;
-const WGS84: SelectedCrs = { code: 'EPSG:4326', name: 'WGS 84' };
 
 type ExportFormat = Pick<ExportJob, 'kind' | 'crs'>;
 
@@ -43,9 +42,14 @@ export function GisExportScreen() {
   const { db, userId, writer } = useUserServices();
   const { projectId } = useCurrentProject();
   const { data: jobs = [] } = useExportJobs(projectId, GIS_KINDS);
-  const [kind, setKind] = useState<(typeof GIS_KINDS)[number]>('geopackage');
-  const [crs, setCrs] = useState(WGS84);
-  const [isChoosingCrs, setIsChoosingCrs] = useState(false);
+  const [chosenKind, setChosenKind] = useState<ExportJob['kind'] | null>(null);
+  const [chosenCrs, setChosenCrs] = useState<Crs | null>(null);
+  // A recipient expects the same format every time, so the latest export is the default.
+  const kind = GIS_KINDS.find((value) => value === (chosenKind ?? jobs[0]?.kind)) ?? 'geopackage';
+  const latestCode = jobs[0]?.crs ?? WGS84.code;
+  const crs = chosenCrs ?? { code: latestCode, name: getCrsName(latestCode) };
+  const [openSheet, setOpenSheet] = useState<'format' | 'crs' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const requestExport = useMutation({
     async mutationFn(format: ExportFormat) {
       // A second tap can arrive before `jobs` includes the first one's request.
@@ -72,26 +76,18 @@ export function GisExportScreen() {
     >
       <StackHeader title={t('navigation.menu.gisExport')} />
       <ScreenScroll bottomSpace={24}>
-        <Text variant="callout" color="muted">
-          {t('gis.export.explanation')}
-        </Text>
-        <View className="gap-2">
-          <ChipGroup
-            label={t('gis.export.format')}
-            options={GIS_KINDS.map((value) => ({ value, label: t(`gis.export.kind.${value}`) }))}
-            value={kind}
-            onChange={(value) => setKind(value)}
+        <ListSection footer={t('gis.export.explanation')}>
+          <ListRow
+            icon="document-outline"
+            title={t('gis.export.format')}
+            subtitle={t(`gis.export.kind.${kind}`)}
+            onPress={() => setOpenSheet('format')}
           />
-          <Text variant="caption" color="muted">
-            {t(`gis.export.hint.${kind}`)}
-          </Text>
-        </View>
-        <ListSection>
           <ListRow
             icon="globe-outline"
             title={t('gis.crs.title')}
-            subtitle={`${crs.name} · ${crs.code}`}
-            onPress={() => setIsChoosingCrs(true)}
+            subtitle={crs.name === crs.code ? crs.code : `${crs.name} · ${crs.code}`}
+            onPress={() => setOpenSheet('crs')}
           />
         </ListSection>
         {jobs.length > 0 && (
@@ -102,7 +98,7 @@ export function GisExportScreen() {
                 <Card key={job.id} className="p-3.5">
                   <ExportJobStatus
                     job={job}
-                    title={t(`gis.export.kind.${job.kind}`)}
+                    title={`${t(`gis.export.kind.${job.kind}`)}, ${getCrsName(job.crs ?? WGS84.code)}`}
                     onRetry={() => requestExport.mutate({ kind: job.kind, crs: job.crs })}
                   />
                 </Card>
@@ -111,7 +107,20 @@ export function GisExportScreen() {
           </View>
         )}
       </ScreenScroll>
-      {isChoosingCrs && <CrsSheet onSelect={setCrs} onClose={() => setIsChoosingCrs(false)} />}
+      <ActionSheet
+        visible={openSheet === 'format'}
+        title={t('gis.export.format')}
+        onClose={closeSheet}
+        actions={GIS_KINDS.map((value) => ({
+          label: t(`gis.export.kind.${value}`),
+          description: t(`gis.export.hint.${value}`),
+          selected: value === kind,
+          onPress: () => setChosenKind(value),
+        }))}
+      />
+      {openSheet === 'crs' && (
+        <CrsSheet selectedCode={crs.code} onSelect={setChosenCrs} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

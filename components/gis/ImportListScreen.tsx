@@ -8,6 +8,7 @@ import {
   EmptyState,
   ListRow,
   ListSection,
+  ListSkeleton,
   Pill,
   Screen,
   ScreenScroll,
@@ -39,22 +40,34 @@ function openImport({ projectId, id }: ImportSummary) {
   router.push(`/projects/${projectId}/imports/${id}`);
 }
 
+function Introduction() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="map-outline" title={t('gis.list.heading')} message={t('gis.list.formats')} />
+  );
+}
+
+/** The introduction stands in until there is an import to list. */
 function EarlierImports() {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
-  const { data: imports = [], error, refetch } = useImports();
+  const { data: imports = [], isPending, error, refetch } = useImports();
+  if (isPending) return <ListSkeleton rowCount={2} />;
   if (error) {
     return (
-      <Banner
-        title={t('gis.list.loadFailed')}
-        message={getErrorMessage(error)}
-        action={{ label: t('common.retry'), onPress: refetch }}
-      />
+      <>
+        <Banner
+          title={t('gis.list.loadFailed')}
+          message={getErrorMessage(error)}
+          action={{ label: t('common.retry'), onPress: refetch }}
+        />
+        <Introduction />
+      </>
     );
   }
-  if (imports.length === 0) return null;
+  if (imports.length === 0) return <Introduction />;
   return (
-    <ListSection title={t('gis.list.earlier')}>
+    <ListSection title={t('gis.list.earlier')} footer={t('gis.list.formats')}>
       {imports.map((item) => (
         <ListRow
           key={item.id}
@@ -100,12 +113,7 @@ export function ImportListScreen() {
         {isOffline && <Banner icon="cloud-offline" message={t('gis.list.offline')} />}
         {hasFailed && <Banner tone="danger" message={getErrorMessage(mutation.error)} />}
         {activeFile && <PlanUploadCard file={activeFile} />}
-        <EmptyState
-          icon="map-outline"
-          title={t('gis.list.heading')}
-          message={t('gis.list.formats')}
-        />
-        {!isOffline && <EarlierImports />}
+        {isOffline ? <Introduction /> : <EarlierImports />}
       </ScreenScroll>
     </Screen>
   );

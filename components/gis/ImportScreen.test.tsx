@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { randomUUID } from 'node:crypto';
 import { BackHandler, Platform } from 'react-native';
 
-import { pressButton } from '@/dev/testing/interactions';
+import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import type { Role } from '@/domain/entities';
 import type { ImportDetail, ImportLayer } from '@/services/api/generated';
@@ -36,8 +36,6 @@ async function renderImport(overrides: Partial<ImportDetail> = {}, role: Role = 
     layers: [createLayer(1, 'Ducts'), createLayer(2, 'Cabinets')],
     ...overrides,
   };
-  const systems = [{ code: 'EPSG:27700', name: 'British National Grid', areaName: null }];
-  server.injectFault('/coordinate-systems', { status: 200, body: systems });
   server.injectFault('/preview', { status: 200, body: { features: [], isSample: false } });
   server.injectFault(`/imports/${detail.id}`, { status: 200, body: detail });
   jest.mocked(useLocalSearchParams).mockReturnValue({ importId: detail.id });
@@ -95,6 +93,27 @@ test('returns from the options to the preview on Android’s back gesture', asyn
   await act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
   expect(await screen.findByText('Total length')).toBeOnTheScreen();
+});
+
+test('keeps the options after a return to the preview', async () => {
+  await renderImport({ options: { newWorkPackageName: 'Plan' } });
+  await pressButton('Continue');
+  await fillField('Name of the work package', 'Ducts north');
+
+  await pressButton('Back');
+  await pressButton('Continue');
+
+  expect(await screen.findByDisplayValue('Ducts north')).toBeOnTheScreen();
+});
+
+test('keeps the chosen layers after the screen was left', async () => {
+  const context = await renderImport();
+  await fireEvent(await screen.findByLabelText('Cabinets'), 'valueChange', false);
+
+  await screen.unmount();
+  await renderScreen(<ImportScreen />, context);
+
+  expect(await screen.findByLabelText('Cabinets')).not.toBeChecked();
 });
 
 test('is closed to a field user who follows a link', async () => {

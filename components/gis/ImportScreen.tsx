@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ManagersOnlyScreen } from '@/components/navigation/ManagersOnlyScreen';
@@ -9,6 +9,7 @@ import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useImport, type ImportDetail } from '@/hooks/useImports';
 
 import { CrsStep, FailedStep, RunningStep } from './AnalysisSteps';
+import { updateImportDraft, useDraftLayerIds } from './importDrafts';
 import { OptionsStep } from './OptionsStep';
 import { PreviewStep } from './PreviewStep';
 import { AppliedStep, UndoneStep } from './ResultSteps';
@@ -16,9 +17,13 @@ import { AppliedStep, UndoneStep } from './ResultSteps';
 /** After a failed attempt the import is ready again, and has the options that were tried. */
 function ReadySteps({ detail }: { detail: ImportDetail }) {
   const [isConfiguring, setIsConfiguring] = useState(detail.error !== null);
-  const [layerIds, setLayerIds] = useState(
-    detail.options?.layerIds ??
+  const draftLayerIds = useDraftLayerIds(detail.id);
+  const layerIds = useMemo(
+    () =>
+      draftLayerIds ??
+      detail.options?.layerIds ??
       detail.layers.filter((layer) => !layer.isAnnotation).map(({ id }) => id),
+    [draftLayerIds, detail],
   );
   const layers = detail.layers.filter(({ id }) => layerIds.includes(id));
 
@@ -28,7 +33,7 @@ function ReadySteps({ detail }: { detail: ImportDetail }) {
     <PreviewStep
       detail={detail}
       layerIds={layerIds}
-      onLayerIdsChange={setLayerIds}
+      onLayerIdsChange={(ids) => updateImportDraft(detail.id, { layerIds: ids })}
       onContinue={() => setIsConfiguring(true)}
     />
   );

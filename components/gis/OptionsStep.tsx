@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,10 +17,12 @@ import type { ImportColumn } from '@/services/api/generated';
 
 import { ChangeFigures } from './ChangeFigures';
 import { describeProblem } from './describeProblem';
+import { getDraftForm, updateImportDraft } from './importDrafts';
 import { listColumns, listIdColumns, sumLayers } from './importLayers';
 import {
+  clearMissingColumns,
   convertToOptions,
-  getInitialForm,
+  getSuggestedForm,
   importFormSchema,
   NEW_WORK_PACKAGE,
 } from './importOptions';
@@ -39,7 +42,10 @@ export function OptionsStep({ detail, layers, onBack }: OptionsStepProps) {
   const { t } = useTranslation();
   const { apply } = useImportActions(detail.id);
   const { data: workPackages = [] } = useWorkPackages(detail.projectId);
-  const { control, handleSubmit } = useZodForm(importFormSchema, getInitialForm(detail, layers));
+  const { control, handleSubmit, subscribe } = useZodForm(
+    importFormSchema,
+    clearMissingColumns(getDraftForm(detail.id) ?? getSuggestedForm(detail), layers),
+  );
   const [nameColumn, typeColumn, idColumn, workPackage] = useWatch({
     control,
     name: ['nameColumn', 'typeColumn', 'idColumn', 'workPackage'],
@@ -51,6 +57,14 @@ export function OptionsStep({ detail, layers, onBack }: OptionsStepProps) {
   const problem = comparison.data?.error ?? detail.error;
   const requestError = apply.error ?? comparison.error;
   useAndroidBack(true, onBack);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => updateImportDraft(detail.id, { form: { ...values } }),
+      }),
+    [subscribe, detail.id],
+  );
 
   return (
     <ImportStepScreen
@@ -107,6 +121,7 @@ export function OptionsStep({ detail, layers, onBack }: OptionsStepProps) {
         control={control}
         name="workPackage"
         label={t('gis.options.tasks')}
+        hint={t('gis.options.tasksHint')}
         emptyLabel={t('gis.options.noTasks')}
         options={[
           { value: NEW_WORK_PACKAGE, label: t('gis.options.newPackage') },

@@ -94,7 +94,13 @@ export function PreviewStep({
         />
       </ListSection>
       <LayerList {...layerProps} />
-      {isChoosingCrs && <CrsSheet onSelect={changeCrs} onClose={() => setIsChoosingCrs(false)} />}
+      {isChoosingCrs && (
+        <CrsSheet
+          selectedCode={detail.crs}
+          onSelect={changeCrs}
+          onClose={() => setIsChoosingCrs(false)}
+        />
+      )}
     </ImportStepScreen>
   );
 }

@@ -23,22 +23,32 @@ export const importFormSchema = z
     error: () => i18n.t('gis.options.packageNameRequired'),
   });
 
-type ImportForm = z.infer<typeof importFormSchema>;
+export type ImportForm = z.infer<typeof importFormSchema>;
 
 /** The options of a failed attempt if there was one, else the server's suggestions. */
-export function getInitialForm(detail: ImportDetail, layers: ImportLayer[]): ImportForm {
+export function getSuggestedForm(detail: ImportDetail): ImportForm {
   const options: ImportOptions = detail.options ?? {
     nameColumn: detail.suggestedNameColumn,
     typeColumn: detail.suggestedTypeColumn,
   };
-  const findColumn = (name: string | null | undefined, columns = listColumns(layers)) =>
-    columns.find((column) => column.name === name)?.name ?? null;
   return {
-    nameColumn: findColumn(options.nameColumn),
-    typeColumn: findColumn(options.typeColumn),
-    idColumn: findColumn(options.idColumn, listIdColumns(layers)),
+    nameColumn: options.nameColumn ?? null,
+    typeColumn: options.typeColumn ?? null,
+    idColumn: options.idColumn ?? null,
     workPackage: options.newWorkPackageName ? NEW_WORK_PACKAGE : (options.workPackageId ?? null),
     newWorkPackageName: options.newWorkPackageName ?? '',
+  };
+}
+
+/** Clears each column choice of `form` that `layers` do not offer. */
+export function clearMissingColumns(form: ImportForm, layers: ImportLayer[]): ImportForm {
+  const findColumn = (name: string | null, columns = listColumns(layers)) =>
+    columns.find((column) => column.name === name)?.name ?? null;
+  return {
+    ...form,
+    nameColumn: findColumn(form.nameColumn),
+    typeColumn: findColumn(form.typeColumn),
+    idColumn: findColumn(form.idColumn, listIdColumns(layers)),
   };
 }
 

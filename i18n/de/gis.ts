@@ -62,6 +62,7 @@ export const gis: Translation<typeof english> = {
     code: 'EPSG-Code eines anderen Systems',
     useCode: 'Code verwenden',
     codeFormat: 'Geben Sie die Ziffern des Codes ein, etwa 25832.',
+    codeOffline: 'Zum Nachschlagen eines Codes brauchen Sie eine Verbindung.',
     change: 'Anderes System wählen',
   },
   failed: {
@@ -99,7 +100,8 @@ export const gis: Translation<typeof english> = {
     idColumn: 'Neuer Planstand: Zuordnung über Spalte',
     addAll: 'Keine: alles neu anlegen',
     idHint: 'Passende Elemente werden aktualisiert und behalten Status, Aufgaben und Nachweise.',
-    tasks: 'Arbeitspaket für eine Aufgabe je Element',
+    tasks: 'Arbeitspaket für neue Aufgaben',
+    tasksHint: 'Wählen Sie eines, damit jedes Element eine eigene Aufgabe erhält.',
     noTasks: 'Keine Aufgaben anlegen',
     newPackage: 'Neues Arbeitspaket',
     packageName: 'Name des Arbeitspakets',

@@ -58,6 +58,7 @@ export const gis = {
     code: 'Another system’s EPSG code',
     useCode: 'Use this code',
     codeFormat: 'Enter the code’s digits, such as 25832.',
+    codeOffline: 'Looking up a code needs a connection.',
     change: 'Choose another system',
   },
   failed: {
@@ -95,7 +96,8 @@ export const gis = {
     idColumn: 'Revised plan: match by column',
     addAll: 'None: add all as new',
     idHint: 'Matching features are updated and keep their status, tasks and evidence.',
-    tasks: 'One task per feature in',
+    tasks: 'Work package for new tasks',
+    tasksHint: 'Choose one to give each feature a task of its own.',
     noTasks: 'Create no tasks',
     newPackage: 'A new work package',
     packageName: 'Name of the work package',
