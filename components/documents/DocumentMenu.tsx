@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -92,6 +93,12 @@ function DocumentActions({ entry, onEdit, onDelete, onClose }: DocumentActionsPr
           description: isPinned ? undefined : t('documents.offline.keepDescription'),
           icon: 'cloud-offline-outline',
           onPress: () => files.forEach((file) => downloads.setPinned(file, !isPinned)),
+        },
+        document.featureId !== null && {
+          label: t('documents.showOnMap'),
+          icon: 'map-outline',
+          onPress: () =>
+            router.dismissTo(`/projects/${project.id}/map?featureId=${document.featureId}`),
         },
         canEdit && { label: t('documents.edit.action'), icon: 'create-outline', onPress: onEdit },
         canEdit && {

@@ -27,8 +27,9 @@ export function DocumentRow({ entry, onOpenMenu }: DocumentRowProps) {
   const details = [
     transfer.files.length > 1 && t('camera.photoCount', { count: transfer.files.length }),
     formatBytes(transfer.sizeBytes),
-    formatTags(document.tags) || formatRelativeDay(document.createdAt),
+    formatRelativeDay(document.createdAt),
     transfer.isPinned && t('documents.offline.kept'),
+    formatTags(document.tags),
   ];
   const menuLabels = [
     t('documents.options', { name: document.name }),

@@ -10,7 +10,7 @@ import { SavedScanScreen } from '@/components/scan/SavedScanScreen';
 import { EmptyState, goBack, IconButton, Screen, StackHeader } from '@/components/ui';
 import type { Document } from '@/db/types';
 import { getFileKind, isRasterImage } from '@/domain/documents/fileKind';
-import { getExtension } from '@/domain/documents/fileName';
+import { getExtension, splitFileName } from '@/domain/documents/fileName';
 import { getModelFormat, type ModelFormat } from '@/domain/modelFormats';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -88,7 +88,7 @@ function FileScreen({ document }: { document: Document }) {
     <Screen>
       <StackHeader
         hasTwoActions
-        title={document.name}
+        title={splitFileName(document.name).stem}
         actions={<HeaderActions document={document} />}
       />
       <DownloadGate document={document}>{renderFile}</DownloadGate>

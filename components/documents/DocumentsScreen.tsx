@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { IconButton, Screen, SectionHeading, Text } from '@/components/ui';
+import { Button, IconButton, Screen, SectionHeading, Text } from '@/components/ui';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDocumentOverview } from '@/hooks/useDocuments';
 
@@ -43,16 +43,28 @@ export function DocumentsScreen() {
           entries={recent}
           paddingBottom={paddingBottom}
           header={
-            <View className="gap-5">
-              <FolderTiles counts={overview.data?.counts} />
-              <SectionHeading title={t('documents.recent')} />
-            </View>
+            <>
+              <View className="pb-5">
+                <FolderTiles counts={overview.data?.counts} />
+              </View>
+              {recent.length > 0 && <SectionHeading title={t('documents.recent')} />}
+            </>
           }
           emptyState={
             <ListPlaceholder query={overview}>
-              <Text variant="callout" color="muted" className="px-1">
-                {t(adding.isAllowed ? 'documents.empty.recent' : 'documents.empty.readOnly')}
-              </Text>
+              <View className="items-center gap-3 px-4">
+                <Text variant="callout" color="muted" className="text-center">
+                  {t(adding.isAllowed ? 'documents.empty.recent' : 'documents.empty.readOnly')}
+                </Text>
+                {adding.isAllowed && (
+                  <Button
+                    size="small"
+                    icon="add"
+                    label={t('documents.add.first')}
+                    onPress={adding.open}
+                  />
+                )}
+              </View>
             </ListPlaceholder>
           }
         />

@@ -35,10 +35,15 @@ export function PdfPreview({ path, onShare }: { path: string; onShare(): void })
         onPageChange={setPageNumber}
         onError={() => setHasFailed(true)}
       />
-      {pageCount === null ? (
+      {pageCount === null && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.muted} />
-      ) : (
-        <View className="absolute rounded-full bg-ink px-3.5 py-1.5" style={{ bottom }}>
+      )}
+      {pageCount !== null && pageCount > 1 && (
+        <View
+          pointerEvents="none"
+          className="absolute rounded-full bg-ink px-3.5 py-1.5"
+          style={{ bottom }}
+        >
           <Text variant="caption" weight="semibold" color="white" tabular>
             {t('documents.preview.page', { number: pageNumber, total: pageCount })}
           </Text>

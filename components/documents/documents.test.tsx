@@ -6,6 +6,7 @@ import { findRow } from '@/db/rows';
 import { documents } from '@/db/schema';
 import type { Document } from '@/db/types';
 import { createPickedFile, seedDocuments } from '@/dev/testing/documentFixtures';
+import { createRowFactory } from '@/dev/testing/evaluationFixtures';
 import { fillField, pressButton } from '@/dev/testing/interactions';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import type { Role } from '@/domain/entities';
@@ -172,4 +173,23 @@ describe('a photo series', () => {
     await screen.findByText('Joint.jpg');
     expect(listRows()).toMatchObject([{ name: 'Joint.jpg' }, { name: 'Joint 002.jpg' }]);
   });
+});
+
+test('shows the date of a tagged file', async () => {
+  const context = await createOfflineContext('viewer');
+  context.seedDocument({ tags: ['permit'], createdAt: new Date().toISOString() });
+  await renderScreen(<FolderScreen folder="plans" />, context);
+  expect(await screen.findByText(/today · permit$/)).toBeOnTheScreen();
+});
+
+test("shows a file's feature on the map", async () => {
+  const context = await createOfflineContext('viewer');
+  const { user, projectId } = context;
+  const featureId = createRowFactory(user.db, projectId, user.userId).insertRoute(100);
+  context.seedDocument({ featureId });
+  await renderScreen(<FolderScreen folder="plans" />, context);
+  await pressButton(/^Options for Plan/);
+  await pressButton('Show on the map');
+  const expectedRoute = `/projects/${projectId}/map?featureId=${featureId}`;
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith(expectedRoute));
 });

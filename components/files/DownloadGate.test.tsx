@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { Text } from '@/components/ui';
+import { findLocalPath } from '@/db/queries/localFiles';
 import type { Document } from '@/db/types';
 import { pressButton } from '@/dev/testing/interactions';
 import { createRemoteDocument } from '@/dev/testing/remoteDocuments';
@@ -13,7 +14,7 @@ async function setUpDocument(fields?: Partial<Document>) {
   const context = await createScreenContext('viewer');
   const document = await createRemoteDocument(context, fields);
   const gate = <DownloadGate document={document}>{() => <Text>Preview</Text>}</DownloadGate>;
-  return { ...context, renderGate: () => renderScreen(gate, context) };
+  return { ...context, document, renderGate: () => renderScreen(gate, context) };
 }
 
 test('shows progress until the file has arrived', async () => {
@@ -61,6 +62,19 @@ test('downloads as soon as the signal returns', async () => {
   await act(() => device.controls.setNetwork('wifi'));
 
   expect(await screen.findByText('Preview')).toBeOnTheScreen();
+});
+
+test('downloads a file requested without a signal after its screen was left', async () => {
+  const { device, user, document, renderGate } = await setUpDocument();
+  device.controls.setNetwork('none');
+  await renderGate();
+  await pressButton('Download later');
+  await screen.findByText(/is then kept offline/);
+
+  await screen.unmount();
+  device.controls.setNetwork('wifi');
+
+  await waitFor(() => expect(findLocalPath(user.db, document.fileRef)).not.toBeNull());
 });
 
 test("says when the sender's phone has not uploaded the file yet", async () => {

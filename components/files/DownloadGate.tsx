@@ -8,6 +8,7 @@ import { requiresWifi } from '@/domain/transfers';
 import { useLocalFile } from '@/hooks/useFiles';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNetworkType } from '@/hooks/useNetworkType';
+import { useUserServices } from '@/hooks/useServices';
 
 interface DownloadGateProps {
   document: Document;
@@ -19,12 +20,16 @@ interface DownloadGateProps {
 export function DownloadGate({ document, children }: DownloadGateProps) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatter();
+  const { downloads } = useUserServices();
   const networkType = useNetworkType();
   const { isUploaded, sizeBytes } = document;
   const isNetworkSuitable =
     networkType === 'wifi' || (networkType === 'cellular' && !requiresWifi(sizeBytes));
   const file = useLocalFile(document, { autoDownload: isUploaded && isNetworkSuitable });
   const size = formatBytes(sizeBytes);
+  const scheduledMessageKey = requiresWifi(sizeBytes)
+    ? 'download.scheduledForWifi'
+    : 'download.scheduled';
 
   function renderState() {
     if (file.isDownloading) {
@@ -45,9 +50,18 @@ export function DownloadGate({ document, children }: DownloadGateProps) {
       return (
         <EmptyState
           icon="cloud-offline-outline"
-          tone="neutral"
+          tone={file.isPinned ? 'primary' : 'neutral'}
           title={t('download.missingTitle')}
-          message={t('download.offline', { size })}
+          message={t(file.isPinned ? scheduledMessageKey : 'download.offline', { size })}
+          action={
+            file.isPinned
+              ? undefined
+              : {
+                  label: t('download.schedule'),
+                  icon: 'cloud-download-outline',
+                  onPress: () => downloads.setPinned(document, true),
+                }
+          }
         />
       );
     }

@@ -10,6 +10,7 @@ export const documents: Translation<typeof english> = {
   fileCount_other: '{{number}} Dateien',
   options: 'Optionen für {{name}}',
   evidence: 'Teil einer Meldung',
+  showOnMap: 'Auf der Karte zeigen',
   sendNow: 'Jetzt senden',
   sendNowDescription: 'Ohne WLAN. Verbraucht bis zu {{size}} mobile Daten.',
   uploadFailed: 'Das Hochladen ist fehlgeschlagen. Die Datei ist noch auf diesem Telefon.',
@@ -62,7 +63,7 @@ export const documents: Translation<typeof english> = {
     othersAdded_one: 'Die andere Datei wurde hinzugefügt.',
     othersAdded_other: 'Die anderen {{count}} Dateien wurden hinzugefügt.',
     acceptedTypes:
-      'Möglich sind Fotos, PDF-, Office-, Text-, CSV-, ZIP-, DXF-, DWG- und GIS-Dateien bis 200 MB sowie GLB-, USDZ- und PLY-Modelle bis 2 GB.',
+      'Möglich sind Fotos, PDF-, Office-, Text-, CSV-, ZIP-, DXF-, DWG- und GIS-Dateien bis 200\u00a0MB sowie GLB-, USDZ- und PLY-Modelle bis 2\u00a0GB.',
   },
   camera: {
     title: 'Für „{{folderName}}“',
@@ -72,7 +73,7 @@ export const documents: Translation<typeof english> = {
   },
   offline: {
     keep: 'Offline behalten',
-    keepDescription: 'Bleibt auf dem Telefon, wenn Sie den Cache leeren.',
+    keepDescription: 'Öffnet sich immer auch ohne Empfang.',
     release: 'Nicht mehr offline behalten',
     kept: 'bleibt offline',
     keepPlans: 'Alle Pläne offline behalten',
@@ -80,7 +81,7 @@ export const documents: Translation<typeof english> = {
     withPlans: 'Bleibt mit allen Plänen offline verfügbar.',
   },
   edit: {
-    action: 'Name, Schlagwörter, Verknüpfung',
+    action: 'Angaben bearbeiten',
     title: 'Datei bearbeiten',
     name: 'Name',
     tags: 'Schlagwörter',

@@ -7,6 +7,7 @@ export const documents = {
   fileCount_other: '{{number}} files',
   options: 'Options for {{name}}',
   evidence: 'Part of a field report',
+  showOnMap: 'Show on the map',
   sendNow: 'Send now',
   sendNowDescription: 'Without Wi-Fi. Uses up to {{size}} of mobile data.',
   uploadFailed: 'The upload failed. The file is still on this phone.',
@@ -59,7 +60,7 @@ export const documents = {
     othersAdded_one: 'The other file was added.',
     othersAdded_other: 'The other {{count}} files were added.',
     acceptedTypes:
-      'You can add photos, PDF, Office, text, CSV, ZIP, DXF, DWG and GIS files up to 200 MB, and GLB, USDZ and PLY models up to 2 GB.',
+      'You can add photos, PDF, Office, text, CSV, ZIP, DXF, DWG and GIS files up to 200\u00a0MB, and GLB, USDZ and PLY models up to 2\u00a0GB.',
   },
   camera: {
     title: 'Add to {{folderName}}',
@@ -69,7 +70,7 @@ export const documents = {
   },
   offline: {
     keep: 'Keep offline',
-    keepDescription: 'Stays on this phone when you clear the cache.',
+    keepDescription: 'Always opens without a signal.',
     release: 'Stop keeping offline',
     kept: 'kept offline',
     keepPlans: 'Keep all plans offline',
