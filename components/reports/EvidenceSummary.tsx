@@ -53,7 +53,7 @@ export function EvidenceSummary({ evidence }: { evidence: ProjectEvidence }) {
             <Text variant="callout" numberOfLines={1} className="shrink">
               {route.name}
             </Text>
-            <Text variant="caption" weight="semibold" color="warning">
+            <Text variant="caption" weight="semibold" color="danger">
               {route.gaps.length > 0
                 ? describeGaps(route.gaps, formatter)
                 : t('reports.evidence.missing', {

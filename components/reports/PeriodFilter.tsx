@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { Chip, ChipRow, DateField, FormSheet } from '@/components/ui';
@@ -10,6 +11,8 @@ import { i18n } from '@/i18n';
 
 const PRESETS = ['week', 'month', 'all'] as const;
 const PRESET_DAY_COUNTS = { week: 7, month: 30 };
+/** Below this width, divided by the font scale, four labelled chips do not fit. */
+const MIN_LABELLED_WIDTH = 390;
 
 interface CustomPeriod {
   start: string;
@@ -83,12 +86,16 @@ export function PeriodFilter(props: PeriodFilterProps) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
   const [isEditing, setIsEditing] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
   const isCustom = typeof choice === 'object';
+  const isIconOnly = !isCustom && width / fontScale < MIN_LABELLED_WIDTH;
   // The chosen range comes first, where a narrow screen cannot cut it off.
   const customChip = (
     <Chip
       role="radio"
       selected={isCustom}
+      icon={isIconOnly ? 'calendar-outline' : undefined}
+      iconOnly={isIconOnly}
       label={
         isCustom
           ? `${formatShortDate(choice.start)} – ${formatShortDate(choice.end)}`

@@ -98,7 +98,9 @@ export function ReportCharts({ figures, trendQuery, evidenceQuery, onSelect }: R
             <Button
               size="small"
               variant="tinted"
-              label={t('reports.packages.showMore')}
+              label={t('reports.packages.showMore', {
+                count: Math.min(packages.length - packageLimit, PACKAGE_PAGE_SIZE),
+              })}
               onPress={() => setPackageLimit(packageLimit + PACKAGE_PAGE_SIZE)}
             />
           )}

@@ -72,3 +72,23 @@ it('lets a viewer share the PDF', async () => {
   const expectedFile = expect.objectContaining({ mime: 'application/pdf' });
   await waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalledWith(expectedFile));
 });
+
+it('lets a viewer read the PDF in the app', async () => {
+  await setUpScreen('viewer');
+  await exportPdf();
+
+  await pressButton(t('reports.export.openPdf'));
+
+  expect(await screen.findByRole('heading', { name: 'PDF report' })).toBeOnTheScreen();
+});
+
+it('asks before closing the sheet aborts an export', async () => {
+  const { device } = await setUpScreen();
+  jest.spyOn(device.printer, 'printToPdf').mockReturnValue(new Promise(() => {}));
+  await exportPdf();
+  await screen.findByText(t('reports.export.working'));
+
+  await pressButton(t('common.close'));
+
+  expect(await screen.findByText('Stop the export?')).toBeOnTheScreen();
+});

@@ -43,7 +43,7 @@ export const reports: Translation<typeof english> = {
     title: 'Fortschritt je Arbeitspaket',
     doneCount_one: '{{doneCount}} von 1 Aufgabe erledigt',
     doneCount_other: '{{doneCount}} von {{count}} Aufgaben erledigt',
-    showMore: 'Weitere anzeigen',
+    showMore: '{{count}} mehr anzeigen',
   },
   trend: {
     title: 'Gebaute Länge im Verlauf',
@@ -86,9 +86,15 @@ export const reports: Translation<typeof english> = {
     working: 'PDF wird erstellt',
     workingHint: 'Bitte geöffnet lassen. Viele Fotos brauchen etwas Zeit.',
     failed: 'Das PDF wurde nicht erstellt',
+    ready: 'Ihr PDF ist fertig',
     openPdf: 'Öffnen',
     notStored: 'nicht im Projekt gespeichert',
     latestZip: 'Ihr letztes ZIP',
-    zipOf: 'ZIP, {{period}}',
+    stop: {
+      title: 'Export abbrechen?',
+      message: 'Das PDF ist noch nicht fertig. Sie müssten von vorn beginnen.',
+      confirm: 'Export abbrechen',
+      keepGoing: 'Fortsetzen',
+    },
   },
 };

@@ -39,7 +39,7 @@ export const reports = {
     title: 'Progress by work package',
     doneCount_one: '{{doneCount}} of 1 task done',
     doneCount_other: '{{doneCount}} of {{count}} tasks done',
-    showMore: 'Show more',
+    showMore: 'Show {{count}} more',
   },
   trend: {
     title: 'Built length over time',
@@ -81,9 +81,15 @@ export const reports = {
     working: 'Creating the PDF',
     workingHint: 'Keep this open. Many photos take a moment.',
     failed: 'The PDF was not created',
+    ready: 'Your PDF is ready',
     openPdf: 'Open',
     notStored: 'not stored in the project',
     latestZip: 'Your latest ZIP',
-    zipOf: 'ZIP, {{period}}',
+    stop: {
+      title: 'Stop the export?',
+      message: 'The PDF is not finished. You would have to start again.',
+      confirm: 'Stop export',
+      keepGoing: 'Keep going',
+    },
   },
 } as const;

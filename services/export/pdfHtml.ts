@@ -11,7 +11,7 @@ import { DRAWING_SIZE, type NetworkDrawing } from './networkDrawing';
 import type { ChartImage, PdfContent } from './pdfContent';
 import { NO_VALUE, renderNotice, splitIntoRows } from './pdfElements';
 import { renderFieldReports } from './pdfFieldReports';
-import { pdfColorProperties, pdfStyles } from './pdfStyles';
+import { createFooterProperty, pdfColorProperties, pdfStyles } from './pdfStyles';
 import { renderOverdueTable, renderPackageTable, renderRouteTable } from './pdfTables';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
@@ -127,9 +127,13 @@ function renderNetwork(network: NetworkDrawing, intervalM: number, formatter: Fo
 
 /** A self-contained document for `printToPdf`, in the app's current language. */
 export function renderPdfHtml(content: PdfContent, formatter: Formatter): string {
-  const { project, network, charts } = content;
+  const { project, figures, network, charts } = content;
+  const footer = `${project.name} · ${describePeriod(figures.period, formatter)}`;
   return html`<!doctype html>
-    <html lang="${formatter.language}" style="${pdfColorProperties}">
+    <html
+      lang="${formatter.language}"
+      style="${pdfColorProperties};${createFooterProperty(footer)}"
+    >
       <head>
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />

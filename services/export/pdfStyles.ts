@@ -6,6 +6,11 @@ export const pdfStyles = html`<style>
   @page {
     size: A4;
     margin: 14mm 14mm 16mm;
+    @bottom-left {
+      content: var(--footer);
+      font: 8pt sans-serif;
+      color: var(--muted);
+    }
     @bottom-right {
       content: counter(page) ' / ' counter(pages);
       font: 8pt sans-serif;
@@ -221,3 +226,9 @@ export const pdfColorProperties = [
   `--page: ${colors.page}`,
   `--accent: ${tones.primary.fill}`,
 ].join(';');
+
+/** The custom property with each page's footer. Every code point of `text` is a CSS escape. */
+export function createFooterProperty(text: string): string {
+  const escapes = [...text].map((character) => `\\${character.codePointAt(0)?.toString(16)} `);
+  return `--footer: '${escapes.join('')}'`;
+}

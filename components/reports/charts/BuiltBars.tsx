@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Rect, type RectProps } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
 import { tones } from '@/constants/theme';
@@ -13,6 +13,10 @@ const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 4;
 /** Part of one more bar shows that the chart scrolls. */
 const OVERFLOW_BAR_FRACTION = 0.4;
+const STROKE_WIDTH = 1;
+const BUILT_PAINT = { fill: tones.primary.fill, stroke: tones.primary.fill };
+/** Dashed like a planned route. The tint alone vanishes in sunlight and in print. */
+const PLANNED_PAINT = { ...BUILT_PAINT, fill: tones.primary.tint, strokeDasharray: [3, 3] };
 
 export function hasLength({ builtLengthM, plannedLengthM }: PackageFigures): boolean {
   return builtLengthM > 0 || plannedLengthM > 0;
@@ -31,17 +35,19 @@ export function BuiltBars({ packages, width, onSelect }: BuiltBarsProps) {
   const maxLengthM = Math.max(...packages.flatMap((row) => [row.builtLengthM, row.plannedLengthM]));
   const columnWidth = width / Math.min(packages.length, VISIBLE_BAR_COUNT + OVERFLOW_BAR_FRACTION);
 
-  function renderBar(lengthM: number, color: string) {
+  function renderBar(lengthM: number, paint: RectProps) {
     if (lengthM <= 0) return null;
     const height = Math.max((lengthM / maxLengthM) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
-    const radius = Math.min(6, height / 2);
+    // A stroke straddles the edge, so the rectangle is inset by half its width.
     return (
       <Rect
-        y={MAX_BAR_HEIGHT - height}
-        width={BAR_WIDTH}
-        height={height}
-        rx={radius}
-        fill={color}
+        x={STROKE_WIDTH / 2}
+        y={MAX_BAR_HEIGHT - height + STROKE_WIDTH / 2}
+        width={BAR_WIDTH - STROKE_WIDTH}
+        height={height - STROKE_WIDTH}
+        rx={Math.min(6, height / 2)}
+        strokeWidth={STROKE_WIDTH}
+        {...paint}
       />
     );
   }
@@ -59,8 +65,8 @@ export function BuiltBars({ packages, width, onSelect }: BuiltBarsProps) {
         style={{ width: columnWidth }}
       >
         <Svg width={BAR_WIDTH} height={MAX_BAR_HEIGHT}>
-          {renderBar(plannedLengthM, tones.primary.tint)}
-          {renderBar(builtLengthM, tones.primary.fill)}
+          {renderBar(plannedLengthM, PLANNED_PAINT)}
+          {renderBar(builtLengthM, BUILT_PAINT)}
         </Svg>
         <Text
           variant="caption"

@@ -56,7 +56,7 @@ export function StatusDonut({ figures, onSelect }: StatusDonutProps) {
   const { formatNumber } = useFormatter();
   const { statusCounts, taskCount } = figures;
   return (
-    <View className="flex-row items-center gap-5">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-5">
       <View>
         <Ring figures={figures} />
         <View accessible className="absolute inset-5 items-center justify-center">
@@ -68,7 +68,8 @@ export function StatusDonut({ figures, onSelect }: StatusDonutProps) {
           </Text>
         </View>
       </View>
-      <View className="flex-1">
+      {/* With large text the legend moves below the ring. */}
+      <View className="grow">
         {STATUS_ORDER.map((status) => (
           <Pressable
             key={status}
@@ -81,7 +82,7 @@ export function StatusDonut({ figures, onSelect }: StatusDonutProps) {
               className="h-2.5 w-2.5 rounded-full"
               style={{ backgroundColor: tones[statusTones[status]].fill }}
             />
-            <Text variant="callout" className="flex-1">
+            <Text variant="callout" className="grow">
               {t(`common.status.${status}`)}
             </Text>
             <Text variant="callout" weight="bold" tabular>

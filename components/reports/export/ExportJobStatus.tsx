@@ -21,7 +21,7 @@ const MIME_TYPES = {
   geopackage: 'application/geopackage+sqlite3',
 } as const;
 
-function FinishedJob({ job, file }: { job: ExportJob; file: RemoteFile }) {
+function FinishedJob({ job, file, title }: { job: ExportJob; file: RemoteFile; title: string }) {
   const { t } = useTranslation();
   const { formatBytes, formatDayAndTime } = useFormatter();
   const { sharing } = useDevice();
@@ -40,7 +40,7 @@ function FinishedJob({ job, file }: { job: ExportJob; file: RemoteFile }) {
     return (
       <ExportStatus
         state="working"
-        title={file.name}
+        title={title}
         message={t('download.received', { received, size })}
         percent={localFile.progress * 100}
       >
@@ -60,7 +60,7 @@ function FinishedJob({ job, file }: { job: ExportJob; file: RemoteFile }) {
   return (
     <ExportStatus
       state={hasFailed ? 'failed' : 'ready'}
-      title={file.name}
+      title={title}
       message={hasFailed ? getErrorMessage(share.error) : details.filter(Boolean).join(' · ')}
     >
       <Button
@@ -78,7 +78,7 @@ function FinishedJob({ job, file }: { job: ExportJob; file: RemoteFile }) {
 
 interface ExportJobStatusProps {
   job: ExportJob;
-  /** Names the export until it has a file. */
+  /** Says what the export holds, which its file name does not. */
   title: string;
   /** Requests a new export in place of this failed one. */
   onRetry(): void;
@@ -94,7 +94,13 @@ export function ExportJobStatus({ job, title, onRetry }: ExportJobStatusProps) {
   const { projectId, fileRef, fileName, sizeBytes } = job;
 
   if (job.state === 'done' && fileRef && fileName && sizeBytes !== null) {
-    return <FinishedJob job={job} file={{ projectId, fileRef, name: fileName, sizeBytes }} />;
+    return (
+      <FinishedJob
+        job={job}
+        title={title}
+        file={{ projectId, fileRef, name: fileName, sizeBytes }}
+      />
+    );
   }
 
   const failedItem = pendingItem?.state === 'failed' ? pendingItem : null;

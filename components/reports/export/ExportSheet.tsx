@@ -2,7 +2,15 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Divider, ListRow, SectionHeading, Sheet } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  confirmAction,
+  Divider,
+  ListRow,
+  SectionHeading,
+  Sheet,
+} from '@/components/ui';
 import type { ExportJob } from '@/db/types';
 import type { Period } from '@/domain/period';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -35,14 +43,29 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
     router.navigate(`/projects/${projectId}/${path}`);
   }
 
+  async function requestClose() {
+    const isConfirmed =
+      !mutation.isPending ||
+      (await confirmAction({
+        title: t('reports.export.stop.title'),
+        message: t('reports.export.stop.message'),
+        confirmLabel: t('reports.export.stop.confirm'),
+        cancelLabel: t('reports.export.stop.keepGoing'),
+        destructive: true,
+      }));
+    if (isConfirmed) onClose();
+  }
+
   function renderJob(job: ExportJob) {
     const jobPeriod = { start: job.periodStart, end: job.periodEnd ?? period.end };
     return (
       <View className="rounded-card bg-page p-3.5">
-        <SectionHeading title={t('reports.export.latestZip')} />
+        <View className="-mx-1">
+          <SectionHeading title={t('reports.export.latestZip')} />
+        </View>
         <ExportJobStatus
           job={job}
-          title={t('reports.export.zipOf', { period: describePeriod(jobPeriod, formatter) })}
+          title={describePeriod(jobPeriod, formatter)}
           onRetry={() => mutation.mutate({ format: 'zip', period: jobPeriod })}
         />
       </View>
@@ -87,7 +110,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
       return (
         <FinishedPdf
           pdf={mutation.data}
-          onOpen={(documentId) => openRoute(`files/${documentId}`)}
+          onOpenDocument={(documentId) => openRoute(`files/${documentId}`)}
         />
       );
     }
@@ -140,7 +163,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
         visible
         title={t('reports.export.title')}
         subtitle={describePeriod(period, formatter)}
-        onClose={onClose}
+        onClose={requestClose}
       >
         {renderContent()}
       </Sheet>

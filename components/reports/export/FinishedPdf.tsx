@@ -1,51 +1,91 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showErrorToast } from '@/components/ui';
+import { PdfPreview } from '@/components/documents/PdfPreview';
+import { AppModal, Button, IconButton, Screen, showErrorToast, StackHeader } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useDevice } from '@/hooks/useServices';
 import type { ExportedPdf } from '@/services/export/exportReport';
 
 import { ExportStatus } from './ExportStatus';
 
-export function FinishedPdf({
-  pdf,
-  onOpen,
-}: {
+interface UnstoredPdfViewerProps {
+  path: string;
+  onShare(): void;
+  onClose(): void;
+}
+
+/** Shows a viewer's PDF, which has no document and therefore no route. Open while mounted. */
+function UnstoredPdfViewer({ path, onShare, onClose }: UnstoredPdfViewerProps) {
+  const { t } = useTranslation();
+  const title = t('reports.export.pdf');
+  return (
+    <AppModal label={title} onClose={onClose}>
+      <Screen>
+        <StackHeader
+          title={title}
+          leading="close"
+          onBack={onClose}
+          actions={
+            <IconButton
+              variant="plain"
+              icon="share-outline"
+              label={t('common.share')}
+              onPress={onShare}
+            />
+          }
+        />
+        <PdfPreview path={path} onShare={onShare} />
+      </Screen>
+    </AppModal>
+  );
+}
+
+interface FinishedPdfProps {
   pdf: ExportedPdf;
-  onOpen(documentId: string): void;
-}) {
+  onOpenDocument(documentId: string): void;
+}
+
+export function FinishedPdf({ pdf: { file, documentId }, onOpenDocument }: FinishedPdfProps) {
   const { t } = useTranslation();
   const { formatBytes } = useFormatter();
   const { sharing } = useDevice();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const share = useMutation({
-    mutationFn: () => sharing.shareFile(pdf.file),
+    mutationFn: () => sharing.shareFile(file),
     onError: showErrorToast,
   });
-  const { documentId } = pdf;
   const location = t(documentId ? 'exportJob.stored' : 'reports.export.notStored');
   return (
-    <ExportStatus
-      state="ready"
-      title={pdf.file.name}
-      message={`${formatBytes(pdf.file.sizeBytes)} · ${location}`}
-    >
-      {documentId && (
+    <>
+      <ExportStatus
+        state="ready"
+        title={t('reports.export.ready')}
+        message={`${formatBytes(file.sizeBytes)} · ${location}`}
+      >
         <Button
-          className="flex-1"
+          className="grow"
           icon="document-text-outline"
           label={t('reports.export.openPdf')}
-          onPress={() => onOpen(documentId)}
+          onPress={() => (documentId ? onOpenDocument(documentId) : setIsViewerOpen(true))}
+        />
+        <Button
+          className="grow"
+          variant="tinted"
+          icon="share-outline"
+          label={t('common.share')}
+          loading={share.isPending}
+          onPress={share.mutate}
+        />
+      </ExportStatus>
+      {isViewerOpen && (
+        <UnstoredPdfViewer
+          path={file.path}
+          onShare={() => share.mutate()}
+          onClose={() => setIsViewerOpen(false)}
         />
       )}
-      <Button
-        className="flex-1"
-        variant={documentId ? 'tinted' : 'filled'}
-        icon="share-outline"
-        label={t('common.share')}
-        loading={share.isPending}
-        onPress={share.mutate}
-      />
-    </ExportStatus>
+    </>
   );
 }
