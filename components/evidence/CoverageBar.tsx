@@ -13,7 +13,7 @@ interface CoverageBarProps {
   gaps: Stretch[];
 }
 
-/** The route from left to right: green with evidence, amber in a gap, grey where none is due. */
+/** The route from left to right: green with evidence, red in a gap as on the map, grey where none is due. */
 export function CoverageBar({ lengthM, covered, gaps }: CoverageBarProps) {
   const renderStretch = ({ startM, endM }: Stretch, color: string) => {
     const widthPercent = Math.max(((endM - startM) / lengthM) * 100, MIN_WIDTH_PERCENT);
@@ -32,7 +32,7 @@ export function CoverageBar({ lengthM, covered, gaps }: CoverageBarProps) {
     <Svg aria-hidden width="100%" height={HEIGHT}>
       <Rect width="100%" height={HEIGHT} rx={3} fill={tones.neutral.tint} />
       {covered.map((stretch) => renderStretch(stretch, tones.success.fill))}
-      {gaps.map((stretch) => renderStretch(stretch, tones.warning.fill))}
+      {gaps.map((stretch) => renderStretch(stretch, tones.danger.fill))}
     </Svg>
   );
 }

@@ -25,7 +25,7 @@ export function EvidenceStrip({
 
   const { gaps, covered, unusableCount } = evidence;
   const isEmpty = gaps.length === 0 && covered.length === 0;
-  const gapColor: ContentColor = gaps.length > 0 ? 'warning' : 'success';
+  const gapColor: ContentColor = gaps.length > 0 ? 'danger' : 'success';
   return (
     <View accessible className="gap-1.5 pt-1">
       <View className="flex-row flex-wrap justify-between gap-x-3">
@@ -38,7 +38,7 @@ export function EvidenceStrip({
       </View>
       <CoverageBar lengthM={evidence.lengthM} covered={covered} gaps={gaps} />
       {isExpanded && gaps.length > 1 && (
-        <Text variant="caption" color="warning">
+        <Text variant="caption" color="danger">
           {formatStretchList(gaps, MAX_LISTED_GAP_COUNT, formatter)}
         </Text>
       )}

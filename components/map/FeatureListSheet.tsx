@@ -16,6 +16,7 @@ import { statusTones } from '@/constants/statusTones';
 import type { FeatureListItem } from '@/db/queries/features';
 import { useFeatureSearch } from '@/hooks/useFeatures';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 
 import { getFeatureIcon, getFeatureTypeName } from './featureAppearance';
 
@@ -73,7 +74,9 @@ function FeatureList({ projectId, onSelect, onClose }: FeatureListSheetProps) {
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
-          ListEmptyComponent={features && <EmptyState icon="search" {...emptyState} />}
+          ListEmptyComponent={
+            features && <EmptyState icon="search-outline" tone="neutral" {...emptyState} />
+          }
           onEndReached={() => {
             if (features?.length === limit) setSearch({ text, limit: limit * 2 });
           }}
@@ -95,7 +98,9 @@ function FeatureList({ projectId, onSelect, onClose }: FeatureListSheetProps) {
 /** The project's features, filtered by name. Closes itself when one is chosen. */
 export function FeatureListSheet(props: FeatureListSheetProps) {
   const { t } = useTranslation();
-  const { visible, footer, onClose } = props;
+  const { visible, onClose } = props;
+  // Above the keyboard, the results need the footer's room.
+  const footer = useIsKeyboardVisible() ? undefined : props.footer;
   return (
     <Sheet title={t('map.list.title')} scrollable={false} {...{ visible, footer, onClose }}>
       <FeatureList {...props} />

@@ -18,7 +18,7 @@ import { FEATURE_KINDS, FEATURE_STATUSES, type FeatureStatus } from '@/domain/en
 import { getObjectTypes } from '@/domain/objectTypes';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 
-import { KIND_ICONS, OBJECT_ICONS, getStatusColor } from './featureAppearance';
+import { OBJECT_ICONS, getStatusColor } from './featureAppearance';
 import { Disc } from './shapes/MarkerViews';
 import type { MapLayers } from './useMapLayers';
 
@@ -109,6 +109,16 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
   const { hiddenKinds, hiddenStatuses } = settings;
   return (
     <Sheet visible title={t('map.layers.title')} onClose={onClose}>
+      {role !== 'viewer' && (
+        <SwitchRow
+          flush
+          icon="person-outline"
+          title={t('map.layers.myTasks')}
+          subtitle={t('map.layers.myTasksHint')}
+          value={settings.showsOnlyMyTasks}
+          onValueChange={(showsOnlyMyTasks) => changeSettings({ showsOnlyMyTasks })}
+        />
+      )}
       <View>
         <SectionHeading title={t('map.layers.basemap')} />
         <BasemapChoice layers={layers} />
@@ -120,7 +130,6 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
             <Chip
               key={kind}
               role="checkbox"
-              icon={KIND_ICONS[kind]}
               label={t(`map.kinds.${kind}`)}
               selected={!hiddenKinds.includes(kind)}
               onPress={() => changeSettings({ hiddenKinds: toggleItem(hiddenKinds, kind) })}
@@ -150,16 +159,6 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
           value={settings.showsGaps}
           onValueChange={(showsGaps) => changeSettings({ showsGaps })}
         />
-        {role !== 'viewer' && (
-          <SwitchRow
-            flush
-            icon="person-outline"
-            title={t('map.layers.myTasks')}
-            subtitle={t('map.layers.myTasksHint')}
-            value={settings.showsOnlyMyTasks}
-            onValueChange={(showsOnlyMyTasks) => changeSettings({ showsOnlyMyTasks })}
-          />
-        )}
         <ListRow
           flush
           icon="cloud-download-outline"

@@ -66,7 +66,14 @@ function LocationNotice({ location: { fix, status } }: { location: MyLocation })
   return <MapNotice icon="locate" text={t('map.notices.accuracy', { accuracy })} />;
 }
 
-export function MapNotices({ layers, location }: { layers: MapLayers; location: MyLocation }) {
+interface MapNoticesProps {
+  layers: MapLayers;
+  location: MyLocation;
+  /** False while a panel needs the room. */
+  isBrowsing: boolean;
+}
+
+export function MapNotices({ layers, location, isBrowsing }: MapNoticesProps) {
   const { t } = useTranslation();
   return (
     <View pointerEvents="box-none" className="flex-1 gap-2">
@@ -85,6 +92,19 @@ export function MapNotices({ layers, location }: { layers: MapLayers; location: 
             action={{
               label: t('map.notices.showAll'),
               onPress: () => layers.changeSettings(NO_FILTERS),
+            }}
+          />
+        </FloatingBanner>
+      )}
+      {isBrowsing && layers.settings.showsGaps && (
+        <FloatingBanner>
+          <Banner
+            tone="neutral"
+            icon="camera-outline"
+            message={t('evidence.layerNotice')}
+            action={{
+              label: t('evidence.hideLayer'),
+              onPress: () => layers.changeSettings({ showsGaps: false }),
             }}
           />
         </FloatingBanner>

@@ -8,6 +8,7 @@ import type { MapViewProps } from '@/device/map/types';
 import type { EntityName, Fields, Role } from '@/domain/entities';
 
 import { MapScreen } from './MapScreen';
+import { showGapLayer } from './useMapLayers';
 
 /** A project with the route "Birkenweg", its task, and the building "Birkenweg 12". */
 async function createMapContext(role: Role) {
@@ -64,7 +65,32 @@ async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+it('explains the gap layer until it is hidden', async () => {
+  const context = await createMapContext('viewer');
+  showGapLayer(context.projectId);
+  await renderMap(context);
+  await screen.findByText('Red: no photo or scan');
+  await pressButton('Hide');
+  expect(screen.queryByText('Red: no photo or scan')).toBeNull();
+});
+
 describe('the feature sheet', () => {
+  it("leads to adding a feature's first file", async () => {
+    const { projectId, routeId } = await openMap('field');
+    await tapMap(0, 5);
+    await pressButton(/No scans or documents/);
+    expect(router.navigate).toHaveBeenCalledWith(
+      `/projects/${projectId}/files?featureId=${routeId}`,
+    );
+  });
+
+  it("leads a manager to adding a feature's first task", async () => {
+    await openMap('manager');
+    await tapMap(0, 60);
+    await pressButton(/No tasks/);
+    expect(router.navigate).toHaveBeenCalledWith(expect.stringContaining('task-form?featureId='));
+  });
+
   it('opens a report for the tapped route', async () => {
     const { projectId, routeId } = await openMap('field');
     await tapMap(0, 5);

@@ -149,7 +149,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
         )}
         {location.isDenied && <LocationDeniedBanner />}
         <View pointerEvents="box-none" className="flex-row gap-2.5">
-          <MapNotices layers={layers} location={location} />
+          <MapNotices layers={layers} location={location} isBrowsing={isBrowsing} />
           <MapControls
             layers={layers}
             isBrowsing={isBrowsing}

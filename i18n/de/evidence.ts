@@ -13,6 +13,8 @@ export const evidence: Translation<typeof english> = {
     '{{count}} Aufnahmen zählen nicht: Sie haben keine genaue Position auf dieser Trasse.',
   layer: 'Nachweislücken',
   layerHint: 'Rot, wo ein Foto oder Scan fehlt, die längsten zuerst',
+  layerNotice: 'Rot: Nachweis fehlt',
+  hideLayer: 'Ausblenden',
   hint: {
     gapTitle: 'Kein Foto bei {{stretch}}',
     gap_one: 'Fotografieren Sie dort, solange der Graben offen ist.',
@@ -24,6 +26,6 @@ export const evidence: Translation<typeof english> = {
     title_one: 'Diese Trasse hat eine Lücke',
     title_other: 'Diese Trasse hat {{count}} Lücken',
     message: 'Für {{length}} fehlt ein Foto oder Scan:\n{{stretches}}',
-    confirm: 'Trotzdem als dokumentiert markieren',
+    confirm: 'Trotzdem markieren',
   },
 };

@@ -10,6 +10,8 @@ export const evidence = {
     '{{count}} photos or scans do not count: they have no accurate position on this route.',
   layer: 'Evidence gaps',
   layerHint: 'Red where a photo or scan is missing, longest first',
+  layerNotice: 'Red: no photo or scan',
+  hideLayer: 'Hide',
   hint: {
     gapTitle: 'No photo at {{stretch}}',
     gap_one: 'Take one there while the trench is still open.',

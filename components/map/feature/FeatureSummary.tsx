@@ -8,6 +8,7 @@ import { getLengthM } from '@/domain/geometry/geodesy';
 import { getOutline } from '@/domain/geometry/positions';
 import type { FeatureDetails } from '@/hooks/useFeatures';
 import { useFormatter } from '@/hooks/useFormatter';
+import { usePermissions } from '@/hooks/usePermissions';
 
 import { UnitsRow } from '../units/UnitsRow';
 
@@ -58,10 +59,20 @@ function FeatureFigures({
 
 function TasksRow({ details: { feature, tasks }, onExpand }: FeatureSummaryProps) {
   const { t } = useTranslation();
+  const { canManage } = usePermissions(feature.projectId);
   const [firstTask] = tasks;
   if (!firstTask) {
+    const addTask = () =>
+      router.navigate(`/projects/${feature.projectId}/task-form?featureId=${feature.id}`);
     return (
-      <ListRow flush icon="checkbox-outline" tone="neutral" title={t('map.feature.noTasks')} />
+      <ListRow
+        flush
+        icon="checkbox-outline"
+        tone="neutral"
+        title={t('map.feature.noTasks')}
+        subtitle={canManage ? t('map.feature.addTask') : undefined}
+        onPress={canManage ? addTask : undefined}
+      />
     );
   }
   const openTask = () => router.navigate(`/projects/${feature.projectId}/tasks/${firstTask.id}`);
@@ -82,6 +93,7 @@ function TasksRow({ details: { feature, tasks }, onExpand }: FeatureSummaryProps
 function FilesRow({ details: { feature, scans, documentCounts } }: { details: FeatureDetails }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatter();
+  const { canContribute } = usePermissions(feature.projectId);
   const photoCount = documentCounts.find((row) => row.folder === 'photos')?.count ?? 0;
   const documentCount =
     documentCounts.reduce((sum, row) => sum + row.count, 0) - photoCount - scans.length;
@@ -89,8 +101,19 @@ function FilesRow({ details: { feature, scans, documentCounts } }: { details: Fe
     .flatMap((row) => row.latestAt ?? [])
     .sort()
     .at(-1);
+  const openFiles = () =>
+    router.navigate(`/projects/${feature.projectId}/files?featureId=${feature.id}`);
   if (!latestAt) {
-    return <ListRow flush icon="cube-outline" tone="neutral" title={t('map.feature.noFiles')} />;
+    return (
+      <ListRow
+        flush
+        icon="cube-outline"
+        tone="neutral"
+        title={t('map.feature.noFiles')}
+        subtitle={canContribute ? t('documents.add.title') : undefined}
+        onPress={canContribute ? openFiles : undefined}
+      />
+    );
   }
   const counts = [
     scans.length > 0 && t('map.feature.scanCount', { count: scans.length }),
@@ -104,9 +127,7 @@ function FilesRow({ details: { feature, scans, documentCounts } }: { details: Fe
       tone="scan"
       title={counts.filter(Boolean).join(', ')}
       subtitle={t('map.feature.latest', { time: formatDayAndTime(latestAt) })}
-      onPress={() =>
-        router.navigate(`/projects/${feature.projectId}/files?featureId=${feature.id}`)
-      }
+      onPress={openFiles}
     />
   );
 }
