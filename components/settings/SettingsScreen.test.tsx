@@ -53,6 +53,34 @@ test('sends a refused item on Retry', async () => {
   await waitFor(() => expect(server.rows.list('workPackage')).toHaveLength(1));
 });
 
+test('sends every refused item on Retry all', async () => {
+  const context = await createScreenContext();
+  const { server, projectId, user } = context;
+  server.refuseItem = () => new HttpError(403, 'permission_denied');
+  ['North', 'South'].forEach((name) => user.writer.create('workPackage', projectId, { name }));
+  await user.sync.syncNow();
+  server.refuseItem = () => undefined;
+  await renderScreen(<SettingsScreen />, context);
+
+  await pressButton('Retry all 2 that failed');
+
+  await waitFor(() => expect(server.rows.list('workPackage')).toHaveLength(2));
+});
+
+test('does not offer to send a waiting item without a network', async () => {
+  await renderUnsentItem();
+
+  await pressButton(new RegExp(ITEM_TITLE));
+
+  expect(await screen.findByRole('button', { name: 'Send now' })).toBeDisabled();
+});
+
+test('says that a project has no offline map', async () => {
+  await renderScreen(<SettingsScreen />, await createScreenContext());
+
+  expect(await screen.findByText('No map saved yet')).toBeOnTheScreen();
+});
+
 test('discards an item after confirmation', async () => {
   await renderRefusedItem();
   await pressButton(new RegExp(ITEM_TITLE));

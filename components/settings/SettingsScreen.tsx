@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SyncSection } from '@/components/sync/SyncSection';
@@ -13,31 +12,12 @@ import {
   Text,
 } from '@/components/ui';
 import { useManualSync } from '@/hooks/useManualSync';
-import { useProjects } from '@/hooks/useProjects';
 import { useDevice, useServices } from '@/hooks/useServices';
 import { usePendingItems } from '@/hooks/useSync';
 
 import { AccountSection } from './AccountSection';
+import { OfflineMapsSection } from './OfflineMapsSection';
 import { StorageSection } from './StorageSection';
-
-function OfflineMapsSection() {
-  const { t } = useTranslation();
-  const { data: projects = [] } = useProjects();
-  if (projects.length === 0) return null;
-  return (
-    <ListSection title={t('settings.offlineMaps')}>
-      {projects.map(({ id, name }) => (
-        <ListRow
-          key={id}
-          icon="map-outline"
-          tone="success"
-          title={name}
-          onPress={() => router.push(`/projects/${id}/offline-maps`)}
-        />
-      ))}
-    </ListSection>
-  );
-}
 
 function SignOutSection() {
   const { t } = useTranslation();

@@ -12,12 +12,12 @@ import {
   getItemTitle,
   getUploadPercent,
   hasProblem,
-  isTargetDeleted,
+  isRetryable,
 } from './describeItem';
 
 function getQuickAction(item: PendingItem) {
   if (item.state === 'needsWifi') return 'sendNow';
-  return item.state === 'failed' && !isTargetDeleted(item) ? 'retry' : null;
+  return isRetryable(item) ? 'retry' : null;
 }
 
 export function PendingItemRow({ item, onPress }: { item: PendingItem; onPress(): void }) {

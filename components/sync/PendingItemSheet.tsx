@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Banner, Button, confirmAction, ProgressBar, Sheet, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useNetworkType } from '@/hooks/useNetworkType';
 import { usePendingItemAction } from '@/hooks/usePendingItemAction';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import type { PendingItem } from '@/services/sync/pendingItems';
@@ -95,6 +96,9 @@ function UnsentItemSheet({ item, onClose }: PendingItemSheetProps) {
   const { requestDiscard, discardError } = useDiscard({ item, onClose });
   const { mutate, error: sendError } = usePendingItemAction(item);
   const sendAction = item.state === 'needsWifi' ? 'sendNow' : 'retry';
+  const hasNetwork = useNetworkType() !== 'none';
+  const canSend =
+    item.state === 'waiting' ? hasNetwork : item.state === 'failed' || item.state === 'needsWifi';
   const percent = getUploadPercent(item);
   const error = discardError ?? sendError;
 
@@ -114,8 +118,8 @@ function UnsentItemSheet({ item, onClose }: PendingItemSheetProps) {
             className="flex-1"
           />
           <Button
-            label={t(`sync.${sendAction}`)}
-            disabled={item.state === 'sending' || item.state === 'blocked'}
+            label={t(item.state === 'failed' ? 'sync.retry' : 'sync.sendNow')}
+            disabled={!canSend}
             onPress={() => mutate(sendAction, { onSuccess: onClose })}
             className="flex-1"
           />

@@ -9,8 +9,9 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useDevice, useUserServices } from '@/hooks/useServices';
 import { usePendingItems, useSyncStatus } from '@/hooks/useSync';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
+import type { PendingItem } from '@/services/sync/pendingItems';
 
-import { sortByUrgency } from './describeItem';
+import { isRetryable, sortByUrgency } from './describeItem';
 import { PendingItemRow } from './PendingItemRow';
 import { PendingItemSheet } from './PendingItemSheet';
 
@@ -79,7 +80,14 @@ export function SyncSection() {
     onError: showErrorToast,
   });
 
+  const retryAll = useMutation({
+    mutationFn: async (failedItems: PendingItem[]) =>
+      failedItems.forEach((item) => sync.retry(item)),
+    onError: showErrorToast,
+  });
+
   if (!items) return error && <Banner tone="danger" message={getErrorMessage(error)} />;
+  const retryableItems = items.filter(isRetryable);
   const openItem = items.find(({ key }) => key === openKey);
   return (
     <>
@@ -87,6 +95,14 @@ export function SyncSection() {
       {items.length > 0 && (
         <>
           <ListSection title={`${t('sync.pending.title')} · ${items.length}`}>
+            {retryableItems.length > 1 && (
+              <ListRow
+                icon="refresh"
+                title={t('sync.pending.retryAll', { count: retryableItems.length })}
+                trailing={false}
+                onPress={() => retryAll.mutate(retryableItems)}
+              />
+            )}
             {sortByUrgency(items)
               .slice(0, MAX_VISIBLE_ITEM_COUNT)
               .map((item) => (

@@ -28,6 +28,10 @@ export function isTargetDeleted({ state, errorCode }: PendingItem): boolean {
   return state === 'failed' && DELETION_CODES.includes(errorCode ?? '');
 }
 
+export function isRetryable(item: PendingItem): boolean {
+  return item.state === 'failed' && !isTargetDeleted(item);
+}
+
 export function hasProblem({ state }: PendingItem): boolean {
   return state === 'failed' || state === 'conflict';
 }

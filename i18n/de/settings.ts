@@ -20,6 +20,8 @@ export const settings: Translation<typeof english> = {
     de: 'Deutsch',
   },
   offlineMaps: 'Offline-Karten',
+  savedAreas_one: '1 Ausschnitt · {{size}}',
+  savedAreas_other: '{{count}} Ausschnitte · {{size}}',
   storage: {
     title: 'Speicher',
     unsent: 'Ungesendet',

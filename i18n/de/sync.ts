@@ -24,6 +24,7 @@ export const sync: Translation<typeof english> = {
   syncNow: 'Jetzt abgleichen',
   pending: {
     title: 'Wartet auf Versand',
+    retryAll: 'Alle {{count}} erneut senden',
     showAll: 'Alle {{count}} anzeigen',
     share: 'Ungesendete Daten teilen',
     shareDescription: 'Eine Kopie für Büro oder Support, ohne Dateien über 20 MB',

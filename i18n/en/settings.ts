@@ -17,6 +17,8 @@ export const settings = {
     de: 'Deutsch',
   },
   offlineMaps: 'Offline maps',
+  savedAreas_one: '1 area saved · {{size}}',
+  savedAreas_other: '{{count}} areas saved · {{size}}',
   storage: {
     title: 'Storage',
     unsent: 'Unsent',

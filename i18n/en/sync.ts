@@ -21,6 +21,7 @@ export const sync = {
   syncNow: 'Sync now',
   pending: {
     title: 'Waiting to send',
+    retryAll: 'Retry all {{count}} that failed',
     showAll: 'Show all {{count}}',
     share: 'Share unsent data',
     shareDescription: 'A copy for your office or support, without files over 20 MB',
