@@ -5,6 +5,7 @@ import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { DatabaseAdapter } from '@/device/database/types';
 
+import { previewStore } from './previewStore';
 import { createSqlJsConnection, enableForeignKeys } from './sqlJsConnection';
 
 const READ_QUERY_PATTERN = /^\s*select\b/i;
@@ -14,6 +15,13 @@ let saveQueue = Promise.resolve();
 
 export function flushDatabases(): Promise<void> {
   return saveQueue;
+}
+
+function throwIfUnreadable(query: string): void {
+  const { unreadableTable } = previewStore.getState();
+  if (unreadableTable && query.includes(`from "${unreadableTable}"`)) {
+    throw new Error(`Simulated read failure of table=${unreadableTable}`);
+  }
 }
 
 /** sql.js runs in memory, so the whole database is copied to IndexedDB after each write. */
@@ -39,7 +47,12 @@ export const browserDatabase: DatabaseAdapter = {
     }
 
     return createSqlJsConnection(client, {
-      logger: { logQuery: queueSave },
+      logger: {
+        logQuery(query) {
+          throwIfUnreadable(query);
+          queueSave(query);
+        },
+      },
       async close() {
         await flushDatabases();
         client.close();

@@ -10,6 +10,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   hasDepthSensor: true,
   depthFault: 'none',
   isDiskFull: false,
+  unreadableTable: null,
   position: { lat: TOWN_CENTER[1], lon: TOWN_CENTER[0] },
   accuracyM: 4,
 };

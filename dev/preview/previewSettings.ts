@@ -1,3 +1,4 @@
+import type { TableName } from '@/db/types';
 import type { PermissionState } from '@/device/common';
 import type { NetworkType } from '@/device/network/types';
 
@@ -11,6 +12,8 @@ export interface PreviewSettings {
   hasDepthSensor: boolean;
   depthFault: 'none' | 'trackingLost' | 'poseJump' | 'startFailure' | 'installRequired';
   isDiskFull: boolean;
+  /** Every query that selects from this table throws. */
+  unreadableTable: TableName | null;
   position: { lat: number; lon: number };
   /** Null simulates a receiver that has no fix. */
   accuracyM: number | null;

@@ -4,13 +4,14 @@ import { renderTrenchWalk } from '@/dev/fakes/depth/syntheticTrench';
 import { fuseFrames } from '@/dev/testing/scanFixtures';
 import { encodeGlb } from '@/domain/scan/glb';
 
-import { getButtonByPrefix } from '../support/controls';
+import { getButtonByPrefix, pressButton } from '../support/controls';
 import {
   addFiles,
   createLargeDrawing,
   createTextFile,
   openDocumentsTab,
   openFileMenu,
+  refuseUploads,
 } from '../support/documents';
 import { openProject, restartApp, setPhone } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshots';
@@ -52,6 +53,17 @@ test('browsing documents', async ({ openPhone, demoProject, t, saveScreenshot })
   await getButtonByPrefix(page, t('common.delete')).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await saveScreenshot(page, 'documents-delete-evidence');
+
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.more'));
+  await pressButton(page, t('documents.showOnMap'));
+  await expect(getButtonByPrefix(page, t('map.feature.expand'))).toBeVisible();
+  await pressButton(page, t('common.close'));
+  await openDocumentsTab(page, t);
+  await openFileMenu(page, t, 'Lindenallee east');
+  await pressButton(page, t('documents.showOnMap'));
+  await expect(getButtonByPrefix(page, t('map.feature.expand'))).toBeVisible();
+  await saveScreenshot(page, 'documents-shown-on-map');
 });
 
 test('adding and transferring', async ({ openPhone, team, project, t, saveScreenshot }) => {
@@ -78,13 +90,7 @@ test('adding and transferring', async ({ openPhone, team, project, t, saveScreen
   await saveScreenshot(page, 'documents-refused');
   await getButtonByPrefix(page, t('common.ok')).click();
   await expect(getButtonByPrefix(page, minutes.name)).toBeVisible();
-  await page.route('**/files', (route) =>
-    route.fulfill({
-      status: 415,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code: 'unsupported_file_type', message: 'Refused by the test' },
-    }),
-  );
+  await refuseUploads(page, 415, 'unsupported_file_type');
   await addFiles(page, t, [createTextFile('Splice list.csv', 'fibre;tray')]);
   await expect(
     page.getByText(t('documents.transfer.failed'), { exact: true }).last(),
@@ -109,6 +115,11 @@ test('adding and transferring', async ({ openPhone, team, project, t, saveScreen
     await saveScreenshot(page, `documents-${screenshotName}`);
     await page.goBack();
   }
+
+  await getButtonByPrefix(page, minutes.name).click();
+  await pressButton(page, t('download.schedule'));
+  await expect(page.getByText(t('download.scheduled'))).toBeVisible();
+  await saveScreenshot(page, 'documents-offline-scheduled');
 
   await restartApp(page, `/projects/${project.id}/files?taskId=${taskId}`);
   await expect(page.getByText(t('documents.empty.title'))).toBeVisible();

@@ -5,14 +5,13 @@ import path from 'node:path';
 import { getDateInDays } from '@/dev/demo/context';
 import { ROOT_DIRECTORY } from '@/dev/runner/settings';
 
-import { openProject, setPhone } from '../support/phone';
+import { getButtonByPrefix, openTab, pressButton } from '../support/controls';
+import { refuseUploads } from '../support/documents';
+import { getEnvironment } from '../support/environment';
+import { openProject, setPhone, signIn } from '../support/phone';
 import { expect, getDemoAccount, test } from '../support/screenshots';
 
 const PRINT_TIMEOUT_MS = 90_000;
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 function scrollToHeading(page: Page, name: string): Promise<void> {
   return page.getByRole('heading', { name }).evaluate((heading) => {
@@ -22,7 +21,7 @@ function scrollToHeading(page: Page, name: string): Promise<void> {
 }
 
 async function chooseDate(page: Page, t: TFunction, label: string, day: string): Promise<void> {
-  await pressButton(page, label);
+  await getButtonByPrefix(page, label).click();
   await page.getByTestId('date-picker').fill(day);
   await pressButton(page, t('common.done'));
 }
@@ -32,11 +31,13 @@ test('charts', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await openProject(page, demoProject, 'reports');
   await expect(page.getByText(t('reports.evidence.showOnMap'))).toBeAttached();
   await saveScreenshot(page, 'reports-1-top');
+  await scrollToHeading(page, t('reports.status.title'));
+  await saveScreenshot(page, 'reports-2-status');
   await scrollToHeading(page, t('reports.packages.title'));
   await saveScreenshot(page, 'reports-2-packages');
   await scrollToHeading(page, t('reports.evidence.title'));
   await saveScreenshot(page, 'reports-3-evidence');
-  await pressButton(page, `${t('reports.figures.built')}:`);
+  await getButtonByPrefix(page, `${t('reports.figures.built')}:`).click();
   await saveScreenshot(page, 'reports-tasks');
   await pressButton(page, t('common.close'));
 
@@ -53,8 +54,8 @@ test('evidence', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await pressButton(page, t('reports.evidence.showOnMap'));
   await expect(page.getByTestId('map-line').first()).toBeAttached();
   await saveScreenshot(page, 'evidence-map-layer');
-  await page.getByRole('tab', { name: t('reports.title') }).click();
-  await pressButton(page, 'Lindenallee east');
+  await openTab(page, t('reports.title'));
+  await getButtonByPrefix(page, 'Lindenallee east').click();
   await expect(page.getByText(t('evidence.title'))).toBeVisible();
   await saveScreenshot(page, 'evidence-strip');
 
@@ -66,7 +67,7 @@ test('evidence', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.close'));
   await pressButton(page, t('common.discard'));
-  await page.getByRole('button', { name: t('map.feature.report'), exact: true }).click();
+  await pressButton(page, t('map.feature.report'));
   await page.getByText(t('evidence.hint.gap', { count: 1 })).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'evidence-report-hint');
 });
@@ -79,7 +80,7 @@ test('export', async ({ openPhone, demoProject, saveScreenshot, t }, { project }
   await saveScreenshot(page, 'export-1-options');
 
   await page.route('**/print', (route) => route.abort(), { times: 1 });
-  await pressButton(page, t('reports.export.pdf'));
+  await getButtonByPrefix(page, t('reports.export.pdf')).click();
   await expect(page.getByText(t('reports.export.failed'))).toBeVisible({
     timeout: PRINT_TIMEOUT_MS,
   });
@@ -90,6 +91,10 @@ test('export', async ({ openPhone, demoProject, saveScreenshot, t }, { project }
     timeout: PRINT_TIMEOUT_MS,
   });
   await saveScreenshot(page, 'export-4-ready');
+  await pressButton(page, t('reports.export.openPdf'));
+  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
+  await saveScreenshot(page, 'export-4-viewer');
+  await pressButton(page, t('common.close'));
   const download = page.waitForEvent('download');
   await pressButton(page, t('common.share'));
   await (
@@ -99,16 +104,21 @@ test('export', async ({ openPhone, demoProject, saveScreenshot, t }, { project }
   await pressButton(page, t('common.close'));
   await setPhone(page, { network: 'none' });
   await pressButton(page, t('reports.export.open'));
-  await pressButton(page, t('reports.export.zip'));
+  await getButtonByPrefix(page, t('reports.export.zip')).click();
   await expect(page.getByText(t('exportJob.queuedOffline'))).toBeVisible({
     timeout: PRINT_TIMEOUT_MS,
   });
   await saveScreenshot(page, 'export-5-zip-queued');
+  await refuseUploads(page, 413, 'file_too_large');
   await setPhone(page, { network: 'wifi' });
+  await expect(page.getByText(t('errors.file_too_large'))).toBeVisible();
+  await saveScreenshot(page, 'export-6-zip-failed');
+  await page.unroute('**/files');
+  await pressButton(page, t('common.retry'));
   await expect(page.getByText(t('exportJob.downloadAndShare'))).toBeVisible({
     timeout: PRINT_TIMEOUT_MS,
   });
-  await saveScreenshot(page, 'export-6-zip-ready');
+  await saveScreenshot(page, 'export-7-zip-ready');
 });
 
 test('empty project', async ({ openPhone, team, project, saveScreenshot, t }) => {
@@ -116,4 +126,26 @@ test('empty project', async ({ openPhone, team, project, saveScreenshot, t }) =>
   await openProject(page, project, 'reports');
   await expect(page.getByText(t('reports.empty.title'))).toBeVisible();
   await saveScreenshot(page, 'reports-empty');
+});
+
+test('loading and load error', async ({ openPhone, team, project, saveScreenshot, t }) => {
+  const page = await openPhone();
+  const firstSync = Promise.withResolvers<void>();
+  await page.route(`${getEnvironment().apiUrl}/projects/*/sync*`, async (route) => {
+    await firstSync.promise;
+    await route.continue();
+  });
+  await signIn(page, team.viewer);
+  await openProject(page, project);
+  await openTab(page, t('reports.title'));
+  await expect(page.getByText(t('reports.incomplete'))).toBeVisible();
+  await saveScreenshot(page, 'reports-loading');
+
+  firstSync.resolve();
+  await expect(page.getByText(t('reports.empty.member'))).toBeVisible();
+  await saveScreenshot(page, 'reports-empty-viewer');
+  await setPhone(page, { unreadableTable: 'tasks' });
+  await page.getByRole('radio', { name: t('reports.period.week') }).click();
+  await expect(page.getByText(t('common.loadFailed')).last()).toBeVisible();
+  await saveScreenshot(page, 'reports-error');
 });

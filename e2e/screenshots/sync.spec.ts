@@ -1,5 +1,6 @@
 import { deleteRow, updateRow } from '@/dev/demo/apiClient';
 
+import { addFiles, createTextFile, refuseUploads } from '../support/documents';
 import { openProject, restartApp, setPhone } from '../support/phone';
 import { expect, test } from '../support/screenshots';
 import { createTasks, editTask, promoteViewer } from '../support/taskEdits';
@@ -46,4 +47,21 @@ test('unsent work and conflicts', async ({ openPhone, team, project, t, saveScre
   await saveScreenshot(page, 'sync-deleted');
   await page.getByRole('button', { name: t('sync.deleted.keep') }).click();
   await saveScreenshot(page, 'sync-problems');
+});
+
+test('failed uploads', async ({ openPhone, team, project, t, saveScreenshot }) => {
+  const page = await openPhone(team.field);
+  await openProject(page, project, 'documents');
+  await refuseUploads(page, 415, 'unsupported_file_type');
+  await addFiles(page, t, [
+    createTextFile('Splice list.csv', 'fibre;tray'),
+    createTextFile('Measurements Lindenallee east, cabinet 12 to no. 48.csv', 'fibre;loss'),
+  ]);
+  await expect(page.getByText(t('documents.transfer.failed'), { exact: true })).toHaveCount(2);
+
+  await restartApp(page, '/settings');
+  await expect(page.getByText(t('sync.pending.retryAll', { count: 2 }))).toBeVisible();
+  await saveScreenshot(page, 'sync-failed');
+  await page.getByText(t('settings.storage.clear')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'sync-storage');
 });

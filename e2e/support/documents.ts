@@ -27,3 +27,14 @@ export async function addFiles(page: Page, t: TFunction, files: FileContent[]): 
   await getButtonByPrefix(page, t('documents.add.title')).click();
   await pickFiles(getButtonByPrefix(page, t('documents.add.files')), files);
 }
+
+/** Answers the start of every upload with `status` and the error `code`, until it is unrouted. */
+export async function refuseUploads(page: Page, status: number, code: string): Promise<void> {
+  await page.route('**/files', (route) =>
+    route.fulfill({
+      status,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code, message: 'Refused by the test' },
+    }),
+  );
+}
