@@ -29,7 +29,7 @@ export function FolderTiles({ counts }: { counts?: { folder: Folder; count: numb
               <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
                 {t(`common.folder.${folder}`)}
               </Text>
-              <Text variant="caption" color="muted" tabular>
+              <Text variant="caption" color="muted" tabular numberOfLines={1} adjustsFontSizeToFit>
                 {counts ? t('documents.fileCount', { count, number: formatNumber(count) }) : ' '}
               </Text>
             </View>

@@ -112,8 +112,9 @@ test('keeps the chosen layers after the screen was left', async () => {
 
   await screen.unmount();
   await renderScreen(<ImportScreen />, context);
+  await pressButton('Continue');
 
-  expect(await screen.findByLabelText('Cabinets')).not.toBeChecked();
+  expect(await screen.findByRole('button', { name: 'Import 2 features' })).toBeOnTheScreen();
 });
 
 test('is closed to a field user who follows a link', async () => {

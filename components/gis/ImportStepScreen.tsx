@@ -40,6 +40,8 @@ function StepIndicator({ step }: { step: (typeof STEPS)[number] }) {
           />
           <Text
             variant="caption"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             weight={name === step ? 'bold' : 'normal'}
             color={name === step ? 'ink' : 'muted'}
           >

@@ -24,13 +24,13 @@ export function EmptyMapCard({ onDraw }: { onDraw(): void }) {
         </View>
       </View>
       {isManager && (
-        <View className="flex-row gap-2.5">
+        <View className="flex-row flex-wrap gap-2.5">
           <Button
             size="small"
             icon="pencil"
             label={t('map.empty.draw')}
             onPress={onDraw}
-            className="shrink grow"
+            className="grow"
           />
           <Button
             size="small"
@@ -38,7 +38,7 @@ export function EmptyMapCard({ onDraw }: { onDraw(): void }) {
             icon="download-outline"
             label={t('map.empty.import')}
             onPress={() => router.navigate(`/projects/${projectId}/import`)}
-            className="shrink grow"
+            className="grow"
           />
         </View>
       )}

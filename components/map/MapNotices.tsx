@@ -99,13 +99,10 @@ export function MapNotices({ layers, location, isBrowsing }: MapNoticesProps) {
       {isBrowsing && layers.settings.showsGaps && (
         <FloatingBanner>
           <Banner
-            tone="neutral"
+            tone="danger"
             icon="camera-outline"
             message={t('evidence.layerNotice')}
-            action={{
-              label: t('evidence.hideLayer'),
-              onPress: () => layers.changeSettings({ showsGaps: false }),
-            }}
+            onDismiss={() => layers.changeSettings({ showsGaps: false })}
           />
         </FloatingBanner>
       )}

@@ -65,12 +65,12 @@ async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-it('explains the gap layer until it is hidden', async () => {
+it('explains the gap layer until it is closed', async () => {
   const context = await createMapContext('viewer');
   showGapLayer(context.projectId);
   await renderMap(context);
   await screen.findByText('Red: no photo or scan');
-  await pressButton('Hide');
+  await pressButton('Close');
   expect(screen.queryByText('Red: no photo or scan')).toBeNull();
 });
 

@@ -60,7 +60,7 @@ export function KeyFigures({ figures, onSelect }: KeyFiguresProps) {
           className="shrink grow active:opacity-60"
         >
           <View className={`grow pr-1 ${index > 0 ? 'border-l border-border pl-3' : ''}`}>
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
             <Text variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>

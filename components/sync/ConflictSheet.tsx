@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Sheet } from '@/components/ui';
+import { Banner, Button, Sheet, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUserNames } from '@/hooks/useMembers';
 import { usePendingItemAction } from '@/hooks/usePendingItemAction';
@@ -31,7 +31,6 @@ export function ConflictSheet({ item, conflict, onClose }: ConflictSheetProps) {
     <Sheet
       visible
       title={t('sync.conflict.title')}
-      subtitle={t('sync.conflict.message', { name: theirName, label: getItemLabel(item) })}
       onClose={onClose}
       footer={
         <View className="flex-row gap-2.5">
@@ -48,6 +47,9 @@ export function ConflictSheet({ item, conflict, onClose }: ConflictSheetProps) {
         </View>
       }
     >
+      <Text variant="callout" color="muted">
+        {t('sync.conflict.message', { name: theirName, label: getItemLabel(item) })}
+      </Text>
       <FieldValues
         caption={`${t('sync.conflict.yours')} · ${formatDayAndTime(item.changedAt)}`}
         values={getValues('mine')}

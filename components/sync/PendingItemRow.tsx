@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, showErrorToast, Text } from '@/components/ui';
+import { Button, IconButton, ListRow, showErrorToast, Text } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePendingItemAction } from '@/hooks/usePendingItemAction';
@@ -15,17 +15,34 @@ import {
   isRetryable,
 } from './describeItem';
 
-function getQuickAction(item: PendingItem) {
-  if (item.state === 'needsWifi') return 'sendNow';
-  return isRetryable(item) ? 'retry' : null;
+function QuickAction({ item }: { item: PendingItem }) {
+  const { t } = useTranslation();
+  const { mutate } = usePendingItemAction(item);
+  if (isRetryable(item)) {
+    return (
+      <IconButton
+        variant="tinted"
+        icon="refresh"
+        label={t('sync.retry')}
+        onPress={() => mutate('retry', { onError: showErrorToast })}
+      />
+    );
+  }
+  return (
+    <Button
+      variant="plain"
+      size="small"
+      label={t('sync.sendNow')}
+      onPress={() => mutate('sendNow', { onError: showErrorToast })}
+      className="-mx-3 max-w-[40%]"
+    />
+  );
 }
 
 export function PendingItemRow({ item, onPress }: { item: PendingItem; onPress(): void }) {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const isOffline = useIsOffline();
-  const { mutate } = usePendingItemAction(item);
-  const quickAction = getQuickAction(item);
+  const hasQuickAction = item.state === 'needsWifi' || isRetryable(item);
   const percent = item.state === 'sending' ? getUploadPercent(item) : null;
 
   return (
@@ -42,17 +59,7 @@ export function PendingItemRow({ item, onPress }: { item: PendingItem; onPress()
           </Text>
         )
       }
-      action={
-        quickAction && (
-          <Button
-            variant="plain"
-            size="small"
-            label={t(`sync.${quickAction}`)}
-            onPress={() => mutate(quickAction, { onError: showErrorToast })}
-            className="-mx-3"
-          />
-        )
-      }
+      action={hasQuickAction && <QuickAction item={item} />}
     />
   );
 }

@@ -14,7 +14,6 @@ export const evidence: Translation<typeof english> = {
   layer: 'Nachweislücken',
   layerHint: 'Rot, wo ein Foto oder Scan fehlt, die längsten zuerst',
   layerNotice: 'Rot: Nachweis fehlt',
-  hideLayer: 'Ausblenden',
   hint: {
     gapTitle: 'Kein Foto bei {{stretch}}',
     gap_one: 'Fotografieren Sie dort, solange der Graben offen ist.',

@@ -30,7 +30,7 @@ export const gis: Translation<typeof english> = {
   step: {
     read: '1 Einlesen',
     check: '2 Prüfen',
-    import: '3 Übernehmen',
+    import: '3 Import',
   },
   running: {
     analyse: 'Datei wird gelesen',

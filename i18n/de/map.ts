@@ -28,14 +28,14 @@ export const map: Translation<typeof english> = {
   draw: 'Zeichnen',
   cluster: '{{count}} Elemente. Vergrößern',
   notices: {
-    locationDenied: 'Ohne Standortzugriff fehlt Ihre Position auf der Karte.',
-    settings: 'Einstellungen',
+    locationDenied: 'Ohne Zugriff auf den Standort fehlt Ihre Position.',
+    settings: 'Erlauben',
     locationUnavailable: 'Keine Position. Prüfen Sie, ob die Ortung eingeschaltet ist.',
     locating: 'Position wird gesucht …',
     accuracy: 'Ihre Position, ±{{accuracy}}',
     offline: 'Offline · keine Karte gespeichert',
     offlineTiles: 'Offline · gespeicherte Karte',
-    filtered: 'Einige Elemente sind ausgeblendet',
+    filtered: 'Ein Filter ist aktiv',
     showAll: 'Alle zeigen',
   },
   empty: {

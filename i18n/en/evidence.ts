@@ -11,7 +11,6 @@ export const evidence = {
   layer: 'Evidence gaps',
   layerHint: 'Red where a photo or scan is missing, longest first',
   layerNotice: 'Red: no photo or scan',
-  hideLayer: 'Hide',
   hint: {
     gapTitle: 'No photo at {{stretch}}',
     gap_one: 'Take one there while the trench is still open.',

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,9 +28,9 @@ import { mergeShapes } from '../shapes/mapShapes';
 import { useFeatureShapes } from '../shapes/useFeatureShapes';
 import { useMapCamera } from '../useMapCamera';
 
-const PANEL_HEIGHT = 210;
-const FRAME_INSETS = { top: 20, right: 20, bottom: PANEL_HEIGHT + 20, left: 20 };
-const FIT_INSETS = { top: 44, right: 44, bottom: PANEL_HEIGHT + 44, left: 44 };
+const MIN_PANEL_HEIGHT = 210;
+const FRAME_MARGINS = { top: 20, right: 20, bottom: 20, left: 20 };
+const FIT_INSETS = { top: 44, right: 44, bottom: MIN_PANEL_HEIGHT + 44, left: 44 };
 const MAX_OUTLINED_AREA_COUNT = 20;
 const STANDARD_BASEMAP = { type: 'standard' } as const;
 
@@ -62,7 +63,10 @@ function AreaPickerMap(props: AreaPickerProps & { snapshot: IndexSnapshot; size:
   const { shapes } = useFeatureShapes(snapshot, camera.viewport, {
     foreground: mergeShapes({ polygons }),
   });
-  const bounds = getVisibleBounds(camera.viewport, FRAME_INSETS);
+  // It never shrinks: the frame decides the panel's text, which could otherwise flip back and forth.
+  const [panelHeight, setPanelHeight] = useState(MIN_PANEL_HEIGHT);
+  const frameInsets = { ...FRAME_MARGINS, bottom: panelHeight + FRAME_MARGINS.bottom };
+  const bounds = getVisibleBounds(camera.viewport, frameInsets);
   const { tileCount, sizeBytes } = estimateArea(bounds, source);
   const isTooLarge = tileCount > MAX_AREA_TILE_COUNT;
 
@@ -84,15 +88,20 @@ function AreaPickerMap(props: AreaPickerProps & { snapshot: IndexSnapshot; size:
         {...camera.viewProps}
         basemap={STANDARD_BASEMAP}
         shapes={shapes}
-        bottomInset={PANEL_HEIGHT}
+        bottomInset={panelHeight}
       />
       <View
         pointerEvents="none"
         className="absolute rounded-card border-[3px] border-primary"
-        style={FRAME_INSETS}
+        style={frameInsets}
       />
       <View pointerEvents="box-none" className="justify-end" style={StyleSheet.absoluteFill}>
-        <MapPanel label={t('map.offline.choose')}>
+        <MapPanel
+          label={t('map.offline.choose')}
+          onLayout={({ nativeEvent }) =>
+            setPanelHeight(Math.max(panelHeight, nativeEvent.layout.height))
+          }
+        >
           <View className="gap-3.5 px-gutter pt-5">
             <View>
               <Text variant="display" tabular>

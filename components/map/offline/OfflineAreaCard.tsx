@@ -78,13 +78,13 @@ export function OfflineAreaCard({ area, source }: OfflineAreaCardProps) {
         <View className="gap-3 px-3.5 pb-3.5">
           <ProgressBar percent={percent} label={name} />
           {area.problem && <Banner message={t(`map.offline.problem.${area.problem}`)} />}
-          <View className="flex-row gap-2.5">
+          <View className="flex-row flex-wrap gap-2.5">
             <Button
               size="small"
               variant="neutral"
               label={t('common.cancel')}
               onPress={() => offlineAreas.deleteArea(projectId, area.id).catch(showErrorToast)}
-              className="flex-1"
+              className="grow"
             />
             {area.state === 'downloading' ? (
               <Button
@@ -93,7 +93,7 @@ export function OfflineAreaCard({ area, source }: OfflineAreaCardProps) {
                 icon="pause"
                 label={t('map.offline.pause')}
                 onPress={() => offlineAreas.pauseArea(area.id).catch(showErrorToast)}
-                className="flex-1"
+                className="grow"
               />
             ) : (
               <Button
@@ -105,7 +105,7 @@ export function OfflineAreaCard({ area, source }: OfflineAreaCardProps) {
                   source &&
                   offlineAreas.downloadArea(projectId, area.id, source).catch(showErrorToast)
                 }
-                className="flex-1"
+                className="grow"
               />
             )}
           </View>

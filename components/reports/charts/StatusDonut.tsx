@@ -60,10 +60,10 @@ export function StatusDonut({ figures, onSelect }: StatusDonutProps) {
       <View>
         <Ring figures={figures} />
         <View accessible className="absolute inset-5 items-center justify-center">
-          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit allowFontScaling={false}>
             {formatNumber(taskCount)}
           </Text>
-          <Text variant="micro" color="muted" numberOfLines={1}>
+          <Text variant="micro" color="muted" numberOfLines={1} allowFontScaling={false}>
             {t('reports.status.unit', { count: taskCount })}
           </Text>
         </View>

@@ -47,7 +47,7 @@ function FinishedJob({ job, file, title }: { job: ExportJob; file: RemoteFile; t
         <Button
           size="small"
           variant="neutral"
-          className="grow"
+          className="flex-1"
           label={t('common.cancel')}
           onPress={localFile.cancel}
         />
@@ -66,7 +66,7 @@ function FinishedJob({ job, file, title }: { job: ExportJob; file: RemoteFile; t
       <Button
         size="small"
         variant="tinted"
-        className="grow"
+        className="flex-1"
         icon={localFile.path ? 'share-outline' : 'cloud-download-outline'}
         label={t(localFile.path ? 'common.share' : 'exportJob.downloadAndShare')}
         loading={share.isPending}
@@ -118,7 +118,7 @@ export function ExportJobStatus({ job, title, onRetry }: ExportJobStatusProps) {
         <Button
           size="small"
           variant="tinted"
-          className="grow"
+          className="flex-1"
           icon="refresh"
           label={t('common.retry')}
           onPress={retryJob}

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type HostInstance } from 'react-native';
+import { useWindowDimensions, View, type HostInstance } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useDevice } from '@/hooks/useServices';
 import type { ProjectFigures, TrendPoint } from '@/services/evaluation/projectFigures';
 import type { ChartImage } from '@/services/export/pdfContent';
@@ -29,6 +30,8 @@ function waitForFrame(): Promise<unknown> {
 export function PrintedCharts({ request }: { request: CaptureRequest }) {
   const { t } = useTranslation();
   const { viewCapture } = useDevice();
+  // The PDF scales each image to its column, which cancels out the user's text size.
+  const width = CHART_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const views = useRef<(HostInstance | null)[]>([]);
   const { figures, trend } = request;
   const measuredPackages = figures.packages.filter(hasLength);
@@ -39,13 +42,11 @@ export function PrintedCharts({ request }: { request: CaptureRequest }) {
     measuredPackages.length > 0 && {
       title: t('reports.built.title'),
       note: describeLimit(VISIBLE_BAR_COUNT, measuredPackages.length),
-      chart: (
-        <BuiltBars packages={measuredPackages.slice(0, VISIBLE_BAR_COUNT)} width={CHART_WIDTH} />
-      ),
+      chart: <BuiltBars packages={measuredPackages.slice(0, VISIBLE_BAR_COUNT)} width={width} />,
     },
     hasTrend(trend) && {
       title: t('reports.trend.title'),
-      chart: <TrendChart points={trend} width={CHART_WIDTH} />,
+      chart: <TrendChart points={trend} width={width} />,
     },
     figures.taskCount > 0 && {
       title: t('reports.status.title'),
@@ -76,12 +77,7 @@ export function PrintedCharts({ request }: { request: CaptureRequest }) {
   }, [request]);
 
   return (
-    <View
-      aria-hidden
-      pointerEvents="none"
-      className="absolute top-0"
-      style={{ left: -2 * CHART_WIDTH }}
-    >
+    <View aria-hidden pointerEvents="none" className="absolute top-0" style={{ left: -2 * width }}>
       {charts.map(({ title, chart }, index) => (
         <View
           key={title}
@@ -90,7 +86,7 @@ export function PrintedCharts({ request }: { request: CaptureRequest }) {
           }}
           collapsable={false}
           className="bg-card"
-          style={{ width: CHART_WIDTH }}
+          style={{ width }}
         >
           {chart}
         </View>
