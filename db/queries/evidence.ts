@@ -8,7 +8,7 @@ import { isInList } from '../rows';
 import { documents, features, fieldReports, scans, tasks } from '../schema';
 import type { Database } from '../types';
 import { aggregateObjects } from './jsonAggregates';
-import { getFeatureStatusAsOf, hasFeatureExisted } from './pastState';
+import { getFeatureStatusAsOf, hasFeatureExisted, IS_FEATURE_REPORT } from './pastState';
 
 export const EVIDENCE_TABLES = ['features', 'documents', 'scans', 'tasks', 'fieldReports'] as const;
 
@@ -35,9 +35,7 @@ export function listRouteSummaries(
     // The unary plus keeps SQLite from walking all reports of the project in the order of capture.
     .select({ capturedAt: sql`max(+${fieldReports.capturedAt})` })
     .from(fieldReports)
-    .where(
-      and(eq(fieldReports.projectId, features.projectId), eq(fieldReports.featureId, features.id)),
-    );
+    .where(IS_FEATURE_REPORT);
   const routes = aggregateObjects<RouteSummary>({
     id: features.id,
     name: features.name,

@@ -1,10 +1,16 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { FeatureStatus, TaskStatus } from '@/domain/entities';
 
 import { features, fieldReports, historyEntries, rowPatches, serverRows, tasks } from '../schema';
 import type { Database } from '../types';
+
+/** Names the project too, because the index `fieldReports_feature` begins with it. */
+export const IS_FEATURE_REPORT = and(
+  eq(fieldReports.projectId, features.projectId),
+  eq(fieldReports.featureId, features.id),
+);
 
 /**
  * The value that `column` had at the instant `before`, or its current value without one. That is
@@ -42,15 +48,13 @@ function getPastValue<Value>(
 /** A row created offline reaches the server after its first reports were captured. */
 function hasExisted(
   table: typeof tasks | typeof features,
-  reportLink: SQLiteColumn,
+  isOwnReport: SQL | undefined,
   before: string | undefined,
 ): SQL | undefined {
   if (!before) return undefined;
   // The unary plus keeps SQLite from walking all earlier reports of the project for each row.
   return sql`(${table.createdAt} < ${before} or exists (
-    select 1 from ${fieldReports}
-    where ${reportLink} = ${table.id} and ${fieldReports.projectId} = ${table.projectId}
-      and +${fieldReports.capturedAt} < ${before}))`;
+    select 1 from ${fieldReports} where ${isOwnReport} and +${fieldReports.capturedAt} < ${before}))`;
 }
 
 /** The tasks that meet `condition` now, as they were at `before`. Deleted tasks are absent. */
@@ -74,7 +78,7 @@ export function selectTasksAsOf(
       dueDate: getValue<string | null>(tasks.dueDate),
     })
     .from(tasks)
-    .where(and(condition, hasExisted(tasks, fieldReports.taskId, before)));
+    .where(and(condition, hasExisted(tasks, eq(fieldReports.taskId, tasks.id), before)));
   // A limit stops SQLite from inlining the subquery and evaluating a past value once per use.
   return (before ? query.limit(Number.MAX_SAFE_INTEGER) : query).as('tasksAsOf');
 }
@@ -84,5 +88,5 @@ export function getFeatureStatusAsOf(before: string | undefined): SQL<FeatureSta
 }
 
 export function hasFeatureExisted(before: string | undefined): SQL | undefined {
-  return hasExisted(features, fieldReports.featureId, before);
+  return hasExisted(features, IS_FEATURE_REPORT, before);
 }

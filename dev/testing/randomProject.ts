@@ -21,13 +21,15 @@ function getTime(daysAgo: number): string {
 
 /**
  * Inserts `routeCount` routes, built over 90 days. On average each has two tasks, two reports and
- * two photos, but unevenly: many have none, and one package holds half of the tasks.
+ * two photos, but unevenly: many have none, and one package holds half of the tasks. A fifth of
+ * the routes and tasks were created while work was under way.
  */
 export function insertRandomProject(db: Database, projectId: string, routeCount: number): void {
   const random = createRandom(routeCount);
   const getInteger = (limit: number) => Math.floor(random() * limit);
   const pickItem = <Item>(items: readonly Item[]) => items[getInteger(items.length)]!;
   const createdAt = getTime(DAY_COUNT + 10);
+  const pickCreationTime = (updatedAt: string) => (random() < 0.2 ? updatedAt : createdAt);
   const rowsByEntity = new Map<EntityName, Fields[]>();
   const entries: Fields[] = [];
 
@@ -71,6 +73,7 @@ export function insertRandomProject(db: Database, projectId: string, routeCount:
       status,
       progress,
       updatedAt,
+      createdAt: pickCreationTime(updatedAt),
     });
     addHistoryEntry('task', taskId, updatedAt, {
       status: { from: 'open', to: status },
@@ -103,6 +106,7 @@ export function insertRandomProject(db: Database, projectId: string, routeCount:
       geometry,
       status,
       updatedAt,
+      createdAt: pickCreationTime(updatedAt),
     });
     addHistoryEntry('feature', featureId, updatedAt, { status: { from: 'planned', to: status } });
     const taskIds = Array.from({ length: getInteger(5) }, () => addTask(featureId, getWorkTime()));

@@ -222,6 +222,13 @@ describe('task figures', () => {
     expect(figures.map(({ progress }) => progress)).toEqual([10, 40, 90]);
   });
 
+  it('counts a task that reached the server after its first report was captured', async () => {
+    const { insertTask, insertReport, packageId, loadFigures } = await setUpProject();
+    insertReport(5, { taskId: insertTask(packageId, { createdAt: getPastTime(3) }) });
+
+    expect((await loadFigures(null, 4)).taskCount).toBe(1);
+  });
+
   it('leaves out a task that was created after the last day', async () => {
     const { insertTask, packageId, loadFigures } = await setUpProject();
     insertTask(packageId, { createdAt: getPastTime(3) });
