@@ -2,13 +2,16 @@ import { LENGTH_TABLES } from '@/db/queries/routeLengths';
 import { loadBuiltLength, loadPackageBuiltLengths } from '@/services/evaluation/builtLengths';
 
 import { useDeferredQuery } from './useDeferredQuery';
+import { useProjectSyncStatus } from './useSync';
 
-/** Undefined while it loads. */
+/** Undefined while it loads, and during a first sync, whose pages would invalidate it again. */
 export function useProjectBuiltLength(projectId: string): number | undefined {
+  const { firstSyncProgress } = useProjectSyncStatus(projectId);
   return useDeferredQuery({
     queryKey: ['projectBuiltLength', projectId],
     tables: LENGTH_TABLES,
     queryFn: (reader) => loadBuiltLength(reader, projectId),
+    enabled: firstSyncProgress === null,
   });
 }
 
