@@ -8,7 +8,8 @@ CREATE TABLE `builtLengthSpans` (
 	`builtLengthM` real NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `builtLengthSpans_route` ON `builtLengthSpans` (`projectId`,`routeId`,`endAt`,`startAt`,`countsForProject`,`builtLengthM`,`workPackageId`);--> statement-breakpoint
+CREATE INDEX `builtLengthSpans_route` ON `builtLengthSpans` (`projectId`,`routeId`);--> statement-breakpoint
+CREATE INDEX `builtLengthSpans_package` ON `builtLengthSpans` (`projectId`,`workPackageId`,`routeId`,`endAt`,`startAt`,`countsForProject`,`builtLengthM`);--> statement-breakpoint
 CREATE TABLE `evidenceGaps` (
 	`projectId` text NOT NULL,
 	`routeId` text NOT NULL,
@@ -38,7 +39,8 @@ CREATE TABLE `plannedLengths` (
 	`lengthM` real
 );
 --> statement-breakpoint
-CREATE INDEX `plannedLengths_route` ON `plannedLengths` (`projectId`,`routeId`,`workPackageId`,`lengthM`);--> statement-breakpoint
+CREATE INDEX `plannedLengths_route` ON `plannedLengths` (`projectId`,`routeId`);--> statement-breakpoint
+CREATE INDEX `plannedLengths_package` ON `plannedLengths` (`projectId`,`workPackageId`,`routeId`,`lengthM`);--> statement-breakpoint
 CREATE TABLE `routeCoverages` (
 	`projectId` text NOT NULL,
 	`routeId` text NOT NULL,

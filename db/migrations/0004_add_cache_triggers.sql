@@ -1,5 +1,6 @@
 -- These triggers invalidate the tables of db/schema/caches.ts. INSERT OR REPLACE fires no delete
--- trigger, so each insert trigger also looks up the row that is about to be replaced.
+-- trigger, so each insert trigger also looks up the row that is about to be replaced. They use
+-- single-row VALUES, because INSERT ... SELECT would open a temporary table for each written row.
 
 -- Inserting into this view invalidates the lengths and the coverage of one route.
 CREATE VIEW changedRoutes (projectId, routeId) AS SELECT NULL, NULL;
@@ -7,6 +8,15 @@ CREATE VIEW changedRoutes (projectId, routeId) AS SELECT NULL, NULL;
 CREATE TRIGGER changedRoutes_insert INSTEAD OF INSERT ON changedRoutes BEGIN
 	DELETE FROM plannedLengths WHERE projectId = new.projectId AND routeId = new.routeId;
 	DELETE FROM routeCoverages WHERE projectId = new.projectId AND routeId = new.routeId;
+END;
+--> statement-breakpoint
+-- Inserting into this view invalidates the routes that a task was linked to when it got its reports.
+CREATE VIEW changedTasks (taskId, featureId) AS SELECT NULL, NULL;
+--> statement-breakpoint
+CREATE TRIGGER changedTasks_insert INSTEAD OF INSERT ON changedTasks
+WHEN EXISTS (SELECT 1 FROM fieldReports WHERE taskId = new.taskId AND featureId IS NOT new.featureId)
+BEGIN
+	INSERT INTO changedRoutes SELECT projectId, featureId FROM fieldReports WHERE taskId = new.taskId;
 END;
 --> statement-breakpoint
 -- Inserting into this view invalidates the coverage of the route that a photo or scan is linked to.
@@ -34,31 +44,32 @@ CREATE TRIGGER features_delete AFTER DELETE ON features BEGIN
 	DELETE FROM evidenceGaps WHERE projectId = old.projectId AND routeId = old.id;
 END;
 --> statement-breakpoint
--- A task's reports may name a route that the task is no longer linked to.
 CREATE TRIGGER tasks_insert BEFORE INSERT ON tasks BEGIN
-	INSERT INTO changedRoutes SELECT new.projectId, new.featureId
-	UNION ALL SELECT projectId, featureId FROM tasks WHERE id = new.id
-	UNION ALL SELECT projectId, featureId FROM fieldReports WHERE taskId = new.id;
+	INSERT INTO changedRoutes VALUES (new.projectId, new.featureId);
+	INSERT INTO changedRoutes VALUES (new.projectId, (SELECT featureId FROM tasks WHERE id = new.id));
+	INSERT INTO changedTasks VALUES (new.id, new.featureId);
 END;
 --> statement-breakpoint
 CREATE TRIGGER tasks_update AFTER UPDATE ON tasks BEGIN
-	INSERT INTO changedRoutes SELECT new.projectId, new.featureId
-	UNION ALL SELECT old.projectId, old.featureId
-	UNION ALL SELECT projectId, featureId FROM fieldReports WHERE taskId = new.id;
+	INSERT INTO changedRoutes VALUES (new.projectId, new.featureId);
+	INSERT INTO changedRoutes VALUES (old.projectId, old.featureId);
+	INSERT INTO changedTasks VALUES (new.id, new.featureId);
 END;
 --> statement-breakpoint
 CREATE TRIGGER tasks_delete AFTER DELETE ON tasks BEGIN
-	INSERT INTO changedRoutes SELECT old.projectId, old.featureId
-	UNION ALL SELECT projectId, featureId FROM fieldReports WHERE taskId = old.id;
+	INSERT INTO changedRoutes VALUES (old.projectId, old.featureId);
+	INSERT INTO changedTasks VALUES (old.id, old.featureId);
 END;
 --> statement-breakpoint
 CREATE TRIGGER fieldReports_insert BEFORE INSERT ON fieldReports BEGIN
-	INSERT INTO changedRoutes SELECT new.projectId, new.featureId
-	UNION ALL SELECT projectId, featureId FROM fieldReports WHERE id = new.id;
+	INSERT INTO changedRoutes VALUES (new.projectId, new.featureId);
+	INSERT INTO changedRoutes
+	VALUES (new.projectId, (SELECT featureId FROM fieldReports WHERE id = new.id));
 END;
 --> statement-breakpoint
 CREATE TRIGGER fieldReports_update AFTER UPDATE ON fieldReports BEGIN
-	INSERT INTO changedRoutes VALUES (new.projectId, new.featureId), (old.projectId, old.featureId);
+	INSERT INTO changedRoutes VALUES (new.projectId, new.featureId);
+	INSERT INTO changedRoutes VALUES (old.projectId, old.featureId);
 END;
 --> statement-breakpoint
 CREATE TRIGGER fieldReports_delete AFTER DELETE ON fieldReports BEGIN
@@ -66,12 +77,17 @@ CREATE TRIGGER fieldReports_delete AFTER DELETE ON fieldReports BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER documents_insert BEFORE INSERT ON documents BEGIN
-	INSERT INTO changedEvidence SELECT new.projectId, new.featureId, new.taskId
-	UNION ALL SELECT projectId, featureId, taskId FROM documents WHERE id = new.id;
+	INSERT INTO changedEvidence VALUES (new.projectId, new.featureId, new.taskId);
+	INSERT INTO changedEvidence VALUES (
+		new.projectId,
+		(SELECT featureId FROM documents WHERE id = new.id),
+		(SELECT taskId FROM documents WHERE id = new.id)
+	);
 END;
 --> statement-breakpoint
 CREATE TRIGGER documents_update AFTER UPDATE ON documents BEGIN
-	INSERT INTO changedEvidence VALUES (new.projectId, new.featureId, new.taskId), (old.projectId, old.featureId, old.taskId);
+	INSERT INTO changedEvidence VALUES (new.projectId, new.featureId, new.taskId);
+	INSERT INTO changedEvidence VALUES (old.projectId, old.featureId, old.taskId);
 END;
 --> statement-breakpoint
 CREATE TRIGGER documents_delete AFTER DELETE ON documents BEGIN
@@ -79,12 +95,17 @@ CREATE TRIGGER documents_delete AFTER DELETE ON documents BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER scans_insert BEFORE INSERT ON scans BEGIN
-	INSERT INTO changedEvidence SELECT new.projectId, new.featureId, new.taskId
-	UNION ALL SELECT projectId, featureId, taskId FROM scans WHERE id = new.id;
+	INSERT INTO changedEvidence VALUES (new.projectId, new.featureId, new.taskId);
+	INSERT INTO changedEvidence VALUES (
+		new.projectId,
+		(SELECT featureId FROM scans WHERE id = new.id),
+		(SELECT taskId FROM scans WHERE id = new.id)
+	);
 END;
 --> statement-breakpoint
 CREATE TRIGGER scans_update AFTER UPDATE ON scans BEGIN
-	INSERT INTO changedEvidence VALUES (new.projectId, new.featureId, new.taskId), (old.projectId, old.featureId, old.taskId);
+	INSERT INTO changedEvidence VALUES (new.projectId, new.featureId, new.taskId);
+	INSERT INTO changedEvidence VALUES (old.projectId, old.featureId, old.taskId);
 END;
 --> statement-breakpoint
 CREATE TRIGGER scans_delete AFTER DELETE ON scans BEGIN

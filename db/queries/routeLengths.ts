@@ -104,17 +104,13 @@ export function listCachedBuiltLengths(
   db: Database,
   projectId: string,
   cutoffs: (string | undefined)[],
-  workPackageId?: string,
 ): number[] {
   const totals = cutoffs.map(
     (before) => sql`total(${builtLengthSpans.builtLengthM}) filter (where ${matchSpansAt(before)})`,
   );
-  const isInScope = workPackageId
-    ? eq(builtLengthSpans.workPackageId, workPackageId)
-    : eq(builtLengthSpans.countsForProject, true);
   const [lengthsM] = db.values<number[]>(sql`
     select ${sql.join(totals, sql`, `)} from ${builtLengthSpans}
-    where ${eq(builtLengthSpans.projectId, projectId)} and ${isInScope}`);
+    where ${eq(builtLengthSpans.projectId, projectId)} and ${builtLengthSpans.countsForProject}`);
   return lengthsM!;
 }
 

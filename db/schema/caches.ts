@@ -7,8 +7,8 @@ import type { Overlays } from '@/domain/map/overlays';
 // in `migrations/*_cache_triggers.sql` invalidate a row when one of its sources is written. After
 // a change to a rule or a stored format, empty the table in a migration.
 
-// Routes are cached in the order of their ids. An index in any other order would make each
-// transaction write hundreds of pages.
+// Routes are cached in the order of their ids, and each index continues with `routeId`. Any other
+// order would make each transaction write hundreds of pages.
 const routeColumns = { projectId: text().notNull(), routeId: text().notNull() };
 
 /**
@@ -19,10 +19,11 @@ export const plannedLengths = sqliteTable(
   'plannedLengths',
   { ...routeColumns, workPackageId: text(), lengthM: real() },
   (table) => [
-    index('plannedLengths_route').on(
+    index('plannedLengths_route').on(table.projectId, table.routeId),
+    index('plannedLengths_package').on(
       table.projectId,
-      table.routeId,
       table.workPackageId,
+      table.routeId,
       table.lengthM,
     ),
   ],
@@ -40,14 +41,15 @@ export const builtLengthSpans = sqliteTable(
     builtLengthM: real().notNull(),
   },
   (table) => [
-    index('builtLengthSpans_route').on(
+    index('builtLengthSpans_route').on(table.projectId, table.routeId),
+    index('builtLengthSpans_package').on(
       table.projectId,
+      table.workPackageId,
       table.routeId,
       table.endAt,
       table.startAt,
       table.countsForProject,
       table.builtLengthM,
-      table.workPackageId,
     ),
   ],
 );

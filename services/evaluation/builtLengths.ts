@@ -8,14 +8,7 @@ import { plannedLengths } from '@/db/schema';
 
 import type { SlicedReader } from './slicedReader';
 
-const ROUTE_BATCH_SIZE = 250;
-
-interface BuiltLengthScope {
-  /** Only the reports of this package's tasks count. */
-  workPackageId?: string;
-  /** ISO 8601 instant; only reports captured before it count. */
-  before?: string;
-}
+const ROUTE_BATCH_SIZE = 150;
 
 /** Recomputes the cached lengths of the routes that have changed. */
 export async function refreshRouteLengths(reader: SlicedReader, projectId: string): Promise<void> {
@@ -30,15 +23,9 @@ export async function refreshRouteLengths(reader: SlicedReader, projectId: strin
 }
 
 /** The sum of the routes' built lengths. It depends on `LENGTH_TABLES`. */
-export async function loadBuiltLength(
-  reader: SlicedReader,
-  projectId: string,
-  { workPackageId, before }: BuiltLengthScope = {},
-): Promise<number> {
+export async function loadBuiltLength(reader: SlicedReader, projectId: string): Promise<number> {
   await refreshRouteLengths(reader, projectId);
-  return reader.runQuery(
-    (db) => listCachedBuiltLengths(db, projectId, [before], workPackageId)[0]!,
-  );
+  return reader.runQuery((db) => listCachedBuiltLengths(db, projectId, [undefined])[0]!);
 }
 
 /** By package id; packages without a built length are absent. It depends on `LENGTH_TABLES`. */
