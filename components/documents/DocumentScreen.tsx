@@ -7,7 +7,7 @@ import { PendingScreen } from '@/components/navigation/PendingScreen';
 import { PhotoPager } from '@/components/photos/PhotoPager';
 import { DarkScreen } from '@/components/scan/DarkScreen';
 import { SavedScanScreen } from '@/components/scan/SavedScanScreen';
-import { EmptyState, goBack, IconButton, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, goBack, IconButton, NoticeScreen, Screen, StackHeader } from '@/components/ui';
 import type { Document } from '@/db/types';
 import { getFileKind, isRasterImage } from '@/domain/documents/fileKind';
 import { getExtension, splitFileName } from '@/domain/documents/fileName';
@@ -101,16 +101,12 @@ function MissingDocumentScreen() {
   const isFirstSync = useIsFirstSync();
   if (isFirstSync) return <PendingScreen title={t('documents.title')} />;
   return (
-    <Screen>
-      <StackHeader title={t('documents.title')} />
-      <EmptyState
+    <NoticeScreen header={{ title: t('documents.title') }} 
         icon="trash-outline"
         tone="neutral"
         title={t('documents.preview.missingTitle')}
         message={t('documents.preview.missing')}
-        action={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}
       />
-    </Screen>
   );
 }
 

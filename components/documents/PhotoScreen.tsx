@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CameraCapture } from '@/components/camera/CameraCapture';
-import { EmptyState, goBack, Screen, showToast, StackHeader } from '@/components/ui';
+import { goBack, NoticeScreen, showToast } from '@/components/ui';
 import type { Folder } from '@/domain/entities';
 import { getPermissions } from '@/domain/permissions';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -38,15 +38,12 @@ export function PhotoScreen({ folder = 'photos', featureId, taskId }: PhotoScree
 
   if (!getPermissions(role).canContribute) {
     return (
-      <Screen>
-        <StackHeader title={t('navigation.capture.photo')} />
-        <EmptyState
+      <NoticeScreen header={{ title: t('navigation.capture.photo') }} 
           icon="lock-closed-outline"
           tone="neutral"
           title={t('documents.camera.readOnlyTitle')}
           message={t('errors.permission_denied')}
         />
-      </Screen>
     );
   }
   return (

@@ -18,9 +18,8 @@ export function DraftSection({ drafts, onOpen }: DraftSectionProps) {
     const parts = [
       subject.taskId && subject.feature?.name,
       photos.length > 0 && t('camera.photoCount', { count: photos.length }),
-      formatDayAndTime(updatedAt),
     ];
-    return parts.filter(Boolean).join(' · ');
+    return [parts.filter(Boolean).join(' · '), formatDayAndTime(updatedAt)].join('\n').trim();
   }
 
   if (drafts.length === 0) return null;

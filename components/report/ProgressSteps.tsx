@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const STEPS = [0, 25, 50, 75, 100];
 
@@ -14,10 +13,8 @@ interface ProgressStepsProps {
 export function ProgressSteps(props: ProgressStepsProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
-  const hasLargeText = useHasLargeText();
   return (
     <SegmentedControl
-      hasEqualWidths={!hasLargeText}
       label={t('report.progressSteps')}
       options={STEPS.map((step) => ({ value: step, label: formatPercent(step) }))}
       {...props}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, goBack, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, NoticeScreen } from '@/components/ui';
 import { getPermissions } from '@/domain/permissions';
 import type { ReportTarget } from '@/domain/report';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
@@ -23,10 +23,7 @@ function setTarget({ taskId, featureId, correctsReportId }: ReportTarget): void 
 function ReportNotice(props: ComponentProps<typeof EmptyState>) {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <StackHeader leading="close" title={t('report.title')} />
-      <EmptyState {...props} />
-    </Screen>
+    <NoticeScreen header={{ title: t('report.title'), leading: 'close' }} {...props} />
   );
 }
 
@@ -89,7 +86,6 @@ export function ReportScreen({ taskId, featureId, correctsReportId }: ReportTarg
         icon="eye-outline"
         title={t('report.readOnlyTitle')}
         message={t('report.readOnlyMessage')}
-        action={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}
       />
     );
   }

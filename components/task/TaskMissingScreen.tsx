@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PendingScreen } from '@/components/navigation/PendingScreen';
-import { EmptyState, goBack, Screen, StackHeader } from '@/components/ui';
+import { NoticeScreen } from '@/components/ui';
 import { useIsFirstSync } from '@/hooks/useIsFirstSync';
 
 export function TaskMissingScreen() {
@@ -9,15 +9,11 @@ export function TaskMissingScreen() {
   const isFirstSync = useIsFirstSync();
   if (isFirstSync) return <PendingScreen title={t('task.title')} />;
   return (
-    <Screen>
-      <StackHeader title={t('task.title')} />
-      <EmptyState
+    <NoticeScreen header={{ title: t('task.title') }} 
         icon="trash-outline"
         tone="neutral"
         title={t('task.missingTitle')}
         message={t('task.missingMessage')}
-        action={{ label: t('common.ok'), variant: 'tinted', onPress: goBack }}
       />
-    </Screen>
   );
 }

@@ -88,7 +88,7 @@ export function StackHeader({
         variant="headline"
         color={color}
         numberOfLines={1}
-        className={hasTwoActions ? 'max-w-[48%]' : 'max-w-[60%]'}
+        className={hasTwoActions ? 'max-w-[48%]' : 'max-w-[68%]'}
       >
         {title}
       </Text>

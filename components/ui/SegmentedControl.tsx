@@ -9,13 +9,11 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange(value: Value): void;
-  /** For short labels of similar length. They shrink to fit instead of wrapping. */
-  hasEqualWidths?: boolean;
 }
 
 /** A row of large radio buttons that share the width, and wrap only if their labels do not fit. */
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
-  const { label, options, value, onChange, hasEqualWidths = false } = props;
+  const { label, options, value, onChange } = props;
   const { haptics } = useDevice();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
@@ -30,14 +28,13 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>) {
               haptics.notifySelection();
               onChange(option.value);
             }}
-            className={`min-h-12 min-w-11 grow items-center justify-center rounded-control px-1 active:opacity-70 ${hasEqualWidths ? 'basis-0' : ''} ${isSelected ? 'bg-ink' : 'bg-border/60'}`}
+            className={`min-h-12 grow items-center justify-center rounded-control px-1 active:opacity-70 ${isSelected ? 'bg-ink' : 'bg-border/60'}`}
           >
             <Text
               variant="callout"
               weight="semibold"
               color={isSelected ? 'white' : 'ink'}
-              numberOfLines={1}
-              adjustsFontSizeToFit={hasEqualWidths}
+              className="min-w-11 text-center"
             >
               {option.label}
             </Text>

@@ -7,7 +7,7 @@ import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { Icon } from './Icon';
 
 /** A toast appears below the header, so that it never covers the Back button. */
-const HEADER_CLEARANCE = 48;
+const HEADER_CLEARANCE = 52;
 const DURATION_MS = 3000;
 /** Leaves time to reach the button. */
 const ACTION_DURATION_MS = 6000;
@@ -50,11 +50,13 @@ export function ToastHost() {
       visibleToasts={2}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       icons={{
-        success: <Icon name="checkmark-circle" color="success" />,
-        error: <Icon name="alert-circle" color="danger" />,
+        success: <Icon name="checkmark-circle" color="white" />,
+        error: <Icon name="alert-circle" color="white" />,
       }}
       toastOptions={{
         style: { borderRadius: radii.card, minHeight: 56, paddingVertical: 6 },
+        success: { backgroundColor: colors.ink },
+        error: { backgroundColor: tones.danger.text },
         toastContentStyle: { alignItems: 'center' },
         textContainerStyle: {
           flexDirection: 'row',
@@ -71,7 +73,7 @@ export function ToastHost() {
           backgroundColor: tones.primary.tint,
         },
         actionButtonTextStyle: { ...TEXT_STYLE, color: tones.primary.text },
-        titleStyle: { ...TEXT_STYLE, maxWidth: '100%', color: colors.ink },
+        titleStyle: { ...TEXT_STYLE, maxWidth: '100%', color: colors.white },
       }}
     />
   );

@@ -17,6 +17,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Input';
 export * from './List';
+export * from './NoticeScreen';
 export { confirmAction } from './overlayStore';
 export * from './PickerField';
 export * from './Pill';
