@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,12 @@ interface SearchScope {
   paddingBottom: number;
 }
 
-function SearchResults({ text, folder, paddingBottom }: SearchScope & { text: string }) {
+/** Memoized, so that a keystroke renders the results only with the deferred text. */
+const SearchResults = memo(function SearchResults({
+  text,
+  folder,
+  paddingBottom,
+}: SearchScope & { text: string }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const query = useDocumentSearch(useCurrentProject().projectId, text, folder);
@@ -43,7 +48,7 @@ function SearchResults({ text, folder, paddingBottom }: SearchScope & { text: st
       }
     />
   );
-}
+});
 
 /** A search field whose results replace `children` while it has text. */
 export function DocumentSearch({ children, ...scope }: SearchScope & { children: ReactNode }) {

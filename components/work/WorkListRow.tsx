@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Divider, IconButton } from '@/components/ui';
-import { INITIAL_ROW_LIMIT, type PackageSummary } from '@/db/queries/work';
+import { INITIAL_ROW_LIMIT } from '@/db/queries/work';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { PackageHeader } from './PackageHeader';
 import { TaskRow } from './TaskRow';
 import type { WorkRow } from './workRows';
+import type { WorkSheet } from './WorkSheets';
 
 const ROW_LIMIT_STEP = 100;
 
@@ -18,11 +20,11 @@ interface WorkListRowProps {
   isFiltered: boolean;
   userNames: ReadonlyMap<string, string>;
   onRowLimitChange(workPackageId: string, limit: number): void;
-  onOpenMenu(summary: PackageSummary): void;
+  onOpenSheet(sheet: WorkSheet): void;
 }
 
 function RowContent(props: WorkListRowProps) {
-  const { row, today, isFiltered, userNames, onRowLimitChange, onOpenMenu } = props;
+  const { row, today, isFiltered, userNames, onRowLimitChange, onOpenSheet } = props;
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
 
@@ -76,7 +78,7 @@ function RowContent(props: WorkListRowProps) {
             color="muted"
             icon="ellipsis-horizontal"
             label={t('work.package.options', { name })}
-            onPress={() => onOpenMenu(row.summary)}
+            onPress={() => onOpenSheet({ kind: 'packageMenu', summary: row.summary })}
           />
         </View>
       );
@@ -84,8 +86,11 @@ function RowContent(props: WorkListRowProps) {
   }
 }
 
-/** One slice of a package's card. It has a border, since shadows would show between slices. */
-export function WorkListRow(props: WorkListRowProps) {
+/**
+ * One slice of a package's card. It has a border, since shadows would show between slices.
+ * Memoized, so that a keystroke in the search field renders no rows.
+ */
+export const WorkListRow = memo(function WorkListRow(props: WorkListRowProps) {
   const { kind, isLast } = props.row;
   const top = kind === 'package' ? 'rounded-t-card border-t' : '';
   const bottom = isLast ? 'mb-3 rounded-b-card border-b' : '';
@@ -94,4 +99,4 @@ export function WorkListRow(props: WorkListRowProps) {
       <RowContent {...props} />
     </View>
   );
-}
+});

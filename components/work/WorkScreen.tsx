@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
 import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
@@ -35,9 +35,14 @@ function useRowLimits(filterKey: string) {
   const [state, setState] = useState<{ filterKey: string; limits: RowLimits } | null>(null);
   const rowLimits = state?.filterKey === filterKey ? state.limits : {};
 
-  function setRowLimit(workPackageId: string, limit: number): void {
-    setState({ filterKey, limits: { ...rowLimits, [workPackageId]: limit } });
-  }
+  const setRowLimit = useCallback(
+    (workPackageId: string, limit: number) =>
+      setState((previous) => {
+        const limits = previous?.filterKey === filterKey ? previous.limits : {};
+        return { filterKey, limits: { ...limits, [workPackageId]: limit } };
+      }),
+    [filterKey],
+  );
 
   return { rowLimits, setRowLimit };
 }
@@ -131,7 +136,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
         getItemType={(row) => row.kind}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingTop: 4, paddingBottom }}
         ListHeaderComponent={search ? null : WorkInbox}
@@ -143,7 +148,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
             isFiltered={isFilterActive(filter)}
             userNames={userNames}
             onRowLimitChange={setRowLimit}
-            onOpenMenu={(summary) => setSheet({ kind: 'packageMenu', summary })}
+            onOpenSheet={setSheet}
           />
         )}
         {...manualSync}
