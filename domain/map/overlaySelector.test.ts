@@ -42,3 +42,9 @@ it.each([
     await selectOverlays(index, viewport, MAX_OVERLAY_COUNT, NO_SLICING),
   );
 });
+
+it('keeps the overlays of a zoom level for a return to it', async () => {
+  const { selector, initialOverlays } = await createSelector(16);
+  await selector.loadOverlays(createViewport(18), NO_SLICING);
+  expect(await selector.loadOverlays(createViewport(16), NO_SLICING)).toBe(initialOverlays);
+});

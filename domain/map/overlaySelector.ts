@@ -33,7 +33,7 @@ export interface OverviewStorage {
  * after the features have changed.
  */
 export class OverlaySelector {
-  private selection: { zoom: number; box: Box; overlays: Overlays } | null = null;
+  private readonly selectionsByZoom = new Map<number, { box: Box; overlays: Overlays }>();
 
   constructor(
     private readonly index: FeatureIndex,
@@ -68,14 +68,14 @@ export class OverlaySelector {
 
   private setSelection(viewport: Viewport, overlays: Overlays): void {
     const box = getViewBox(this.index, viewport);
-    this.selection = { zoom: getDetailZoom(viewport), box, overlays };
+    this.selectionsByZoom.set(getDetailZoom(viewport), { box, overlays });
   }
 
   private getCoveringOverlays(viewport: Viewport): Overlays | undefined {
-    const { index, selection } = this;
+    const { index } = this;
+    const selection = this.selectionsByZoom.get(getDetailZoom(viewport));
     const isCovered =
-      selection?.zoom === getDetailZoom(viewport) &&
-      index.isBoxCovered(getViewBox(index, viewport, 0), selection.box);
+      selection && index.isBoxCovered(getViewBox(index, viewport, 0), selection.box);
     return isCovered ? selection.overlays : undefined;
   }
 
