@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -23,6 +23,11 @@ type PackageReport = LengthReport & { workPackageId: string | null };
 /** The counted reports of each of `routeIds` that has any, in the order of capture. */
 function listRouteReports(db: Database, projectId: string, routeIds: string[], before?: string) {
   const { taskId, capturedAt, builtLengthM } = fieldReports;
+  // A pull may delete a route before it unlinks the route's reports.
+  const existingIds = db
+    .select({ id: features.id })
+    .from(features)
+    .where(and(isInList(features.id, routeIds), eq(features.kind, 'route')));
   const columns = { taskId, capturedAt, builtLengthM, workPackageId: tasks.workPackageId };
   return db
     .select({
@@ -32,7 +37,7 @@ function listRouteReports(db: Database, projectId: string, routeIds: string[], b
     .from(fieldReports)
     .leftJoin(tasks, eq(tasks.id, taskId))
     .where(
-      and(isInList(fieldReports.featureId, routeIds), matchCountedReports(projectId, { before })),
+      and(inArray(fieldReports.featureId, existingIds), matchCountedReports(projectId, { before })),
     )
     .groupBy(fieldReports.featureId)
     .all();

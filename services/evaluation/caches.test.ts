@@ -1,3 +1,4 @@
+import { cacheRouteLengths } from '@/db/queries/routeLengths';
 import { deleteEntityRows, findRow, upsertEntityRows } from '@/db/rows';
 import { builtLengthSpans, evidenceGaps, plannedLengths, routeCoverages } from '@/db/schema';
 import {
@@ -14,6 +15,7 @@ import type { EntityName, Fields } from '@/domain/entities';
 import { getCutoff } from '@/domain/period';
 
 import { deleteProjectRows } from '../sync/removal';
+import { loadBuiltLength } from './builtLengths';
 import { loadProjectEvidence, loadVisibleGaps } from './projectEvidence';
 import { loadBuiltTrend, loadProjectFigures } from './projectFigures';
 import { loadAllRouteEvidence } from './routeEvidence';
@@ -144,6 +146,15 @@ it('keep the rows of the routes that did not change', async () => {
     .all()
     .map(({ routeId }) => routeId);
   expect(new Set(routeIds)).toEqual(new Set([fixture.featureId, otherRouteId]));
+});
+
+it('leave out a route that a pull deletes during a refresh', async () => {
+  const { db, projectId, routeId } = await setUpCachedProject();
+  deleteEntityRows(db, 'feature', [routeId]);
+
+  cacheRouteLengths(db, projectId, [routeId]);
+
+  expect(await loadBuiltLength(createReader(db), projectId)).toBe(0);
 });
 
 it('are wiped with the project', async () => {
