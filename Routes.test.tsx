@@ -3,7 +3,12 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { TEST_PASSWORD } from '@/dev/testing/fakeServer/fakeAuth';
-import { createFakeServer, disposeAfterTest, launchServices } from '@/dev/testing/services';
+import {
+  createFakeServer,
+  disposeAfterTest,
+  launchServices,
+  signInServices,
+} from '@/dev/testing/services';
 import { createTestDevice } from '@/dev/testing/testDevice';
 import { ServicesContext } from '@/hooks/useServices';
 
@@ -24,8 +29,9 @@ async function launchApp({ isSignedIn = false, location = '/' } = {}) {
   const account = server.auth.addAccount({ email: EMAIL, displayName: 'Jana Keller' });
   server.rows.createProject(account);
   const device = disposeAfterTest(createTestDevice());
-  const services = await launchServices(device, server);
-  if (isSignedIn) await services.auth.signIn(EMAIL, TEST_PASSWORD);
+  const services = isSignedIn
+    ? (await signInServices(device, server, account)).services
+    : await launchServices(device, server);
   await render(
     <ServicesContext value={{ device, services }}>
       <ExpoRoot context={routes} location={location} />

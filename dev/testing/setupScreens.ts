@@ -1,14 +1,8 @@
-import { notifyManager } from '@tanstack/react-query';
+// First, because React's scheduler keeps the setImmediate that it finds when it loads.
+import './timersInAct';
+
 import { configure } from '@testing-library/react-native';
-import { act } from 'react';
 import 'react-native-gesture-handler/jestSetup';
-
-declare const globalThis: { IS_REACT_ACT_ENVIRONMENT?: boolean };
-
-// React Query notifies from a timer. Testing Library turns the act environment off while it waits.
-notifyManager.setNotifyFunction((notify) =>
-  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
-);
 
 // Screens are rendered without a navigator; a test reads their navigation from these mocks.
 jest.mock('expo-router', () => ({
