@@ -1,3 +1,4 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { Viewport } from '@/domain/map/camera';
@@ -9,24 +10,28 @@ import { useUserServices } from './useServices';
 
 const NO_OVERLAYS: Overlays = { areas: [], routes: [], objects: [], clusters: [], labels: [] };
 
-/** Keeps the previous overlays, or at first a stored overview, until the next are selected. */
-export function useOverlays(selector: OverlaySelector, viewport: Viewport): Overlays {
+/**
+ * Keeps the previous overlays, or at first a stored overview, until the next are selected. Without
+ * `onError`, a failed selection is thrown.
+ */
+export function useOverlays(
+  selector: OverlaySelector,
+  viewport: Viewport,
+  onError?: (error: Error) => void,
+): Overlays {
   const { db } = useUserServices();
-  const [overlays, setOverlays] = useState(
-    () => selector.findStoredOverlays(viewport) ?? NO_OVERLAYS,
-  );
-  const [error, setError] = useState<unknown>();
-
+  const [initialOverlays] = useState(() => selector.findStoredOverlays(viewport) ?? NO_OVERLAYS);
+  const { data, error } = useQuery({
+    queryKey: ['overlays', selector.id, viewport],
+    queryFn: ({ signal }) => selector.loadOverlays(viewport, new SlicedReader(db, signal)),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    staleTime: Infinity,
+    gcTime: 0,
+    throwOnError: !onError,
+  });
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    selector.loadOverlays(viewport, new SlicedReader(db, signal)).then(
-      (result) => !signal.aborted && setOverlays(result),
-      (reason) => !signal.aborted && setError(reason),
-    );
-    return () => controller.abort();
-  }, [db, selector, viewport]);
-
-  if (error) throw error;
-  return overlays;
+    if (error) onError?.(error);
+  }, [error, onError]);
+  return data ?? initialOverlays;
 }

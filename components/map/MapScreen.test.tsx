@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 import { router } from 'expo-router';
 
 import { tasks, features, units } from '@/db/schema';
@@ -41,10 +42,14 @@ async function createMapContext(role: Role) {
 
 type MapContext = Awaited<ReturnType<typeof createMapContext>>;
 
-async function renderMap(context: MapContext) {
-  await renderScreen(<MapScreen />, context);
+async function layOutMap() {
   const container = await screen.findByTestId('map-container');
   await fireEvent(container, 'layout', { nativeEvent: { layout: PHONE_SIZE } });
+}
+
+async function renderMap(context: MapContext) {
+  await renderScreen(<MapScreen />, context);
+  await layOutMap();
   await screen.findByRole('button', { name: 'Layers and legend' });
   return context;
 }
@@ -209,17 +214,35 @@ describe('layers', () => {
     await openMap('field');
     await pressButton('Layers and legend');
     await fireEvent(screen.getByLabelText('Only my tasks'), 'valueChange', true);
-    await waitFor(() => expect(getMapProps().shapes.lines).toHaveLength(1));
-    expect(screen.queryByLabelText('Birkenweg 12')).toBeNull();
+    await waitFor(() => {
+      expect(getMapProps().shapes.lines).toHaveLength(1);
+      expect(screen.queryByLabelText('Birkenweg 12')).toBeNull();
+    });
+  });
+
+  it('offers to try again when a feature cannot be read', async () => {
+    const context = await createMapContext('field');
+    context.user.db.run(sql`update features set geometry = 'x' || geometry`);
+    await renderScreen(<MapScreen />, context);
+    await layOutMap();
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    context.user.db.run(sql`update features set geometry = substr(geometry, 2)`);
+
+    await fireEvent.press(retryButton);
+    await layOutMap();
+
+    expect(await screen.findByLabelText('Birkenweg 12')).toBeOnTheScreen();
   });
 
   it('draws the features on the grid when offline', async () => {
     const { device } = await openMap('field');
     await act(() => device.controls.setNetwork('none'));
-    expect(getMapProps()).toMatchObject({
-      basemap: { type: 'offline', tiles: null },
-      shapes: { lines: [{ isDashed: true }] },
-    });
+    await waitFor(() =>
+      expect(getMapProps()).toMatchObject({
+        basemap: { type: 'offline', tiles: null },
+        shapes: { lines: [{ isDashed: true }] },
+      }),
+    );
   });
 });
 

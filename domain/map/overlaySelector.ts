@@ -13,6 +13,8 @@ import {
 /** Fewer features are selected about as quickly as their overview is read. */
 const MIN_OVERVIEW_FEATURE_COUNT = 200;
 
+let selectorCount = 0;
+
 /** The unfiltered overlays for a view that contains every feature. */
 export interface Overview {
   zoom: number;
@@ -33,6 +35,8 @@ export interface OverviewStorage {
  * after the features have changed.
  */
 export class OverlaySelector {
+  /** Tells this selector from the others in a query key. */
+  readonly id = ++selectorCount;
   private readonly selectionsByZoom = new Map<number, { box: Box; overlays: Overlays }>();
 
   constructor(

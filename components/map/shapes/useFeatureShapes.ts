@@ -36,7 +36,7 @@ export function useFeatureShapes(
     () => new OverlaySelector(snapshot.index, maxCount, isVisible, snapshot.overviews),
     [snapshot, maxCount, isVisible],
   );
-  const overlays = useOverlays(selector, viewport);
+  const overlays = useOverlays(selector, viewport, snapshot.onError);
   const featureShapes = useMemo(() => {
     const labels = hasLabels ? overlays.labels : [];
     return createFeatureShapes({ ...overlays, labels }, formatter, isOnImagery);
