@@ -1,4 +1,4 @@
-import { and, eq, isNull, like, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, like, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { getDistanceToGeometryM } from '@/domain/geometry/proximity';
 import type { Geometry, Position } from '@/domain/geometry/types';
@@ -84,10 +84,14 @@ function matchNearbyFeatures(projectId: string, origin: Position): SQL {
     order by ${getBoxDistance(origin)} limit ${NEARBY_FEATURE_COUNT}))`;
 }
 
+function matchAssignee(column: SQLWrapper, { userId, isAssigned }: TaskChoiceFilter): SQL {
+  return isAssigned ? sql`${column} = ${userId}` : sql`${column} is not ${userId}`;
+}
+
 function listCandidates(
   db: Database,
   condition: SQL | undefined,
-  { userId, isAssigned, origin, search, limit }: TaskChoiceFilter,
+  { origin, search, limit }: TaskChoiceFilter,
 ) {
   const sortKey = origin
     ? sql`(select ${getBoxDistance(origin)} from features where id = tasks.featureId)`
@@ -101,15 +105,7 @@ function listCandidates(
       featureName: taskFeatureName,
     })
     .from(tasks)
-    .where(
-      and(
-        isAssigned
-          ? eq(tasks.assigneeId, userId)
-          : or(isNull(tasks.assigneeId), ne(tasks.assigneeId, userId)),
-        search ? undefined : ne(tasks.status, 'done'),
-        condition,
-      ),
-    )
+    .where(and(search ? undefined : ne(tasks.status, 'done'), condition))
     .orderBy(sql`${sortKey} nulls last`, tasks.title)
     .limit(limit)
     .all();
@@ -120,12 +116,19 @@ function listFirstCandidates(db: Database, projectId: string, filter: TaskChoice
   const { origin, search, limit } = filter;
   if (origin) {
     const isMatch = or(containsText(tasks.title, search), containsText(taskFeatureName, search));
-    const condition = and(matchNearbyFeatures(projectId, origin), search ? isMatch : undefined);
+    // The unary plus keeps SQLite from reading the user's tasks of all projects.
+    const isOfAssignee = matchAssignee(sql`+${tasks.assigneeId}`, filter);
+    const condition = and(
+      matchNearbyFeatures(projectId, origin),
+      isOfAssignee,
+      search ? isMatch : undefined,
+    );
     const nearbyRows = listCandidates(db, condition, filter);
     if (nearbyRows.length === limit) return nearbyRows;
   }
   const isMatch = search ? matchTaskText(db, projectId, search) : undefined;
-  return listCandidates(db, and(eq(tasks.projectId, projectId), isMatch), filter);
+  const isOfAssignee = matchAssignee(tasks.assigneeId, filter);
+  return listCandidates(db, and(eq(tasks.projectId, projectId), isOfAssignee, isMatch), filter);
 }
 
 /** Nearest first, or by due date without an `origin`. Tasks without a feature come last. */
