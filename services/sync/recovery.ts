@@ -10,7 +10,7 @@ import { documents, historyEntries, localFiles, outboxItems, uploads } from '@/d
 import type { Store } from '@/db/store';
 import { markRowsUnconfirmed, takeUnconfirmedIds } from '@/db/unconfirmedRows';
 import { insertUpload } from '@/db/uploads';
-import { FEATURE_STATUSES, type EntityName, type Fields } from '@/domain/entities';
+import { ENTITY_NAMES, FEATURE_STATUSES, type EntityName, type Fields } from '@/domain/entities';
 
 import { ErrorCode } from '../api/errors';
 import { getLastRestore } from '../api/generated';
@@ -19,19 +19,6 @@ import { validateResponse } from '../api/responses';
 import type { UserContext } from '../context';
 import { getLabel, parseCreatePayload } from '../writes/payloads';
 
-/** Each entity follows those that it refers to. */
-const RESENT_ENTITIES: EntityName[] = [
-  'project',
-  'feature',
-  'unit',
-  'workPackage',
-  'task',
-  'fieldReport',
-  'comment',
-  'document',
-  'scan',
-  'measurement',
-];
 const DROPPED_ENTITIES: EntityName[] = ['membership', 'export'];
 /** Rows that stay on the device even if it cannot resend them, because it may hold the last copy. */
 const KEPT_ENTITIES: EntityName[] = ['project', 'fieldReport', 'document', 'scan', 'measurement'];
@@ -63,7 +50,7 @@ export function startRecovery(store: Store, projectId: string): void {
 export function finishRecovery(context: UserContext, projectId: string): void {
   const { store } = context;
   const resentRows: LostRow[] = [];
-  for (const entity of [...RESENT_ENTITIES, ...DROPPED_ENTITIES]) {
+  for (const entity of ENTITY_NAMES) {
     const rows = listRows(store.db, entity, takeUnconfirmedIds(store.db, projectId, entity));
     rows.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
     const otherRows: LostRow['row'][] = [];
@@ -93,7 +80,7 @@ function createUnsentRow(row: LostRow['row']): LostRow['row'] {
 function canResendRow({ store, userId }: UserContext, { entity, row }: LostRow): boolean {
   const isOwnRow = (row.authorId ?? row.uploadedBy ?? row.createdBy) === userId;
   const lacksFile = entity === 'document' && !findLocalPath(store.db, String(row.fileRef));
-  return RESENT_ENTITIES.includes(entity) && isOwnRow && !row.importId && !lacksFile;
+  return !DROPPED_ENTITIES.includes(entity) && isOwnRow && !row.importId && !lacksFile;
 }
 
 function createPayload({ entity, row }: LostRow): Fields {
