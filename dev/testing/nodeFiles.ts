@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, existsSync, statSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -21,6 +21,7 @@ async function readRange(absolutePath: string, { offset, length }: ByteRange) {
 
 export function createNodeFiles(rootDirectory: string, isDiskFull: () => boolean): FilesAdapter {
   const resolvePath = (path: string) => join(rootDirectory, path);
+  const findStats = (path: string) => statSync(resolvePath(path), { throwIfNoEntry: false });
 
   async function createParent(path: string): Promise<string> {
     await fs.mkdir(dirname(resolvePath(path)), { recursive: true });
@@ -44,9 +45,7 @@ export function createNodeFiles(rootDirectory: string, isDiskFull: () => boolean
       if (range) return readRange(resolvePath(path), range);
       return new Uint8Array(await fs.readFile(resolvePath(path)));
     },
-    async getSize(path) {
-      return existsSync(resolvePath(path)) ? (await fs.stat(resolvePath(path))).size : null;
-    },
+    getSize: async (path) => findStats(path)?.size ?? null,
     async computeSha256(path) {
       const hash = createHash('sha256');
       for await (const chunk of createReadStream(resolvePath(path))) hash.update(chunk);
@@ -54,14 +53,13 @@ export function createNodeFiles(rootDirectory: string, isDiskFull: () => boolean
     },
     async listDirectory(path) {
       if (!existsSync(resolvePath(path))) return [];
-      const names = await fs.readdir(resolvePath(path));
-      return Promise.all(
-        names.map(async (name) => {
-          const stats = await fs.stat(join(resolvePath(path), name));
-          const isDirectory = stats.isDirectory();
-          return { name, isDirectory, sizeBytes: isDirectory ? 0 : stats.size };
-        }),
-      );
+      return (await fs.readdir(resolvePath(path))).flatMap((name) => {
+        // A concurrent removal may delete an entry after `readdir` has listed it.
+        const stats = findStats(join(path, name));
+        if (!stats) return [];
+        const isDirectory = stats.isDirectory();
+        return { name, isDirectory, sizeBytes: isDirectory ? 0 : stats.size };
+      });
     },
     copy: async (sourcePath, destinationPath) =>
       fs.copyFile(resolvePath(sourcePath), await prepareWrite(destinationPath)),
