@@ -101,12 +101,13 @@ function MissingDocumentScreen() {
   const isFirstSync = useIsFirstSync();
   if (isFirstSync) return <PendingScreen title={t('documents.title')} />;
   return (
-    <NoticeScreen header={{ title: t('documents.title') }} 
-        icon="trash-outline"
-        tone="neutral"
-        title={t('documents.preview.missingTitle')}
-        message={t('documents.preview.missing')}
-      />
+    <NoticeScreen
+      header={{ title: t('documents.title') }}
+      icon="trash-outline"
+      tone="neutral"
+      title={t('documents.preview.missingTitle')}
+      message={t('documents.preview.missing')}
+    />
   );
 }
 

@@ -38,12 +38,13 @@ export function PhotoScreen({ folder = 'photos', featureId, taskId }: PhotoScree
 
   if (!getPermissions(role).canContribute) {
     return (
-      <NoticeScreen header={{ title: t('navigation.capture.photo') }} 
-          icon="lock-closed-outline"
-          tone="neutral"
-          title={t('documents.camera.readOnlyTitle')}
-          message={t('errors.permission_denied')}
-        />
+      <NoticeScreen
+        header={{ title: t('navigation.capture.photo') }}
+        icon="lock-closed-outline"
+        tone="neutral"
+        title={t('documents.camera.readOnlyTitle')}
+        message={t('errors.permission_denied')}
+      />
     );
   }
   return (

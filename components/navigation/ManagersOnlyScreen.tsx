@@ -6,10 +6,11 @@ import { NoticeScreen } from '@/components/ui';
 export function ManagersOnlyScreen({ title }: { title: string }) {
   const { t } = useTranslation();
   return (
-    <NoticeScreen header={{ title }} 
-        icon="lock-closed-outline"
-        title={t('navigation.managersOnly.title')}
-        message={t('navigation.managersOnly.message')}
-      />
+    <NoticeScreen
+      header={{ title }}
+      icon="lock-closed-outline"
+      title={t('navigation.managersOnly.title')}
+      message={t('navigation.managersOnly.message')}
+    />
   );
 }

@@ -22,9 +22,7 @@ function setTarget({ taskId, featureId, correctsReportId }: ReportTarget): void 
 
 function ReportNotice(props: ComponentProps<typeof EmptyState>) {
   const { t } = useTranslation();
-  return (
-    <NoticeScreen header={{ title: t('report.title'), leading: 'close' }} {...props} />
-  );
+  return <NoticeScreen header={{ title: t('report.title'), leading: 'close' }} {...props} />;
 }
 
 /** A link can open the form before the sync has delivered its task or feature. */

@@ -63,7 +63,7 @@ export function TaskFooter({ task, canContribute, onCommentAdded }: TaskFooterPr
           minHeight={52}
           textAlignVertical="center"
           label={t('task.comment.label')}
-          placeholder={t('task.comment.label')}
+          placeholder={t('task.comment.placeholder')}
           value={field.value}
           invalid={fieldState.invalid}
           onChangeText={changeText}

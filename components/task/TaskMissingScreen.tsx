@@ -9,11 +9,12 @@ export function TaskMissingScreen() {
   const isFirstSync = useIsFirstSync();
   if (isFirstSync) return <PendingScreen title={t('task.title')} />;
   return (
-    <NoticeScreen header={{ title: t('task.title') }} 
-        icon="trash-outline"
-        tone="neutral"
-        title={t('task.missingTitle')}
-        message={t('task.missingMessage')}
-      />
+    <NoticeScreen
+      header={{ title: t('task.title') }}
+      icon="trash-outline"
+      tone="neutral"
+      title={t('task.missingTitle')}
+      message={t('task.missingMessage')}
+    />
   );
 }

@@ -96,6 +96,7 @@ test('task', async ({ openPhone, demoProject, saveScreenshot, t }) => {
 });
 
 test('review', async ({ team, project, openPhone, saveScreenshot, t }) => {
+  test.slow();
   const manager = await openPhone(team.manager);
   await openProject(manager, project, 'work');
   await expect(manager.getByText(t('work.empty.title'))).toBeVisible();

@@ -47,7 +47,8 @@ export const task: Translation<typeof english> = {
     noPackageMessage: 'Jede Aufgabe gehört zu einem, etwa Tiefbau oder Verteiler.',
   },
   comment: {
-    label: 'Kommentar',
+    label: 'Kommentar hinzufügen',
+    placeholder: 'Kommentar',
     send: 'Senden',
     unsent: 'noch nicht gesendet',
   },

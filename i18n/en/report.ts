@@ -74,7 +74,7 @@ export const report = {
     cancel: 'Not yet',
   },
   chooser: {
-    title: 'Report on',
+    title: 'New report',
     search: 'Search tasks',
     drafts: 'Drafts, not sent yet',
     mine: 'Your tasks',

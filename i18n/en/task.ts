@@ -43,6 +43,7 @@ export const task = {
   },
   comment: {
     label: 'Add a comment',
+    placeholder: 'Comment',
     send: 'Send',
     unsent: 'not sent yet',
   },
