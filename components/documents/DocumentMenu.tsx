@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionSheet, Banner, IconButton, Pill } from '@/components/ui';
+import { ActionSheet, Banner, IconButton, Pill, showErrorToast } from '@/components/ui';
 import type { DocumentEntry } from '@/db/queries/documents';
 import type { Document } from '@/db/types';
 import { canEditUpload } from '@/domain/permissions';
+import { requiresWifi } from '@/domain/transfers';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDocumentTransfer } from '@/hooks/useDocumentTransfer';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -60,6 +61,9 @@ function DocumentActions({ entry, onEdit, onDelete, onClose }: DocumentActionsPr
   const canEdit = canEditUpload(role, userId, document.uploadedBy);
   const isPinnedWithPlans = document.folder === 'plans' && project.keepsPlansOffline;
   const size = formatBytes(sizeBytes);
+  // A large file is downloaded from its preview, which asks before it uses mobile data.
+  const canDownload = document.isUploaded && !requiresWifi(sizeBytes);
+  const canShare = files.length === 1 && (localPath !== null || canDownload);
 
   return (
     <ActionSheet
@@ -82,12 +86,11 @@ function DocumentActions({ entry, onEdit, onDelete, onClose }: DocumentActionsPr
             tone: 'warning',
             onPress: () => sync.sendNow(pendingItem),
           },
-        localPath !== null &&
-          files.length === 1 && {
-            label: t('common.share'),
-            icon: 'share-outline',
-            onPress: () => shareDocument(localPath),
-          },
+        canShare && {
+          label: t('common.share'),
+          icon: 'share-outline',
+          onPress: () => downloads.downloadFile(document).then(shareDocument, showErrorToast),
+        },
         !isPinnedWithPlans && {
           label: t(isPinned ? 'documents.offline.release' : 'documents.offline.keep'),
           description: isPinned ? undefined : t('documents.offline.keepDescription'),

@@ -8,6 +8,7 @@ import type { Document } from '@/db/types';
 import { createPickedFile, seedDocuments } from '@/dev/testing/documentFixtures';
 import { createRowFactory } from '@/dev/testing/evaluationFixtures';
 import { fillField, pressButton } from '@/dev/testing/interactions';
+import { createRemoteDocument } from '@/dev/testing/remoteDocuments';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
 import type { Role } from '@/domain/entities';
 import { addDocument } from '@/services/documents/addDocuments';
@@ -192,4 +193,14 @@ test("shows a file's feature on the map", async () => {
   await pressButton('Show on the map');
   const expectedRoute = `/projects/${projectId}/map?featureId=${featureId}`;
   await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith(expectedRoute));
+});
+
+test('downloads a file in order to share it from its menu', async () => {
+  const context = await createScreenContext('viewer');
+  const { folder, name } = await createRemoteDocument(context);
+  await renderScreen(<FolderScreen folder={folder} />, context);
+  await pressButton(/^Options for .*Not downloaded$/);
+  await pressButton('Share');
+  const expectedFile = expect.objectContaining({ name });
+  await waitFor(() => expect(context.device.sharing.shareFile).toHaveBeenCalledWith(expectedFile));
 });

@@ -19,23 +19,19 @@ function PdfPage({ pdf, pageNumber }: { pdf: PDFDocumentProxy; pageNumber: numbe
   const canvasRef = useRef<HTMLCanvasElement>(null);
 
   useEffect(() => {
-    void pdf.getPage(pageNumber).then((page) => {
+    void pdf.getPage(pageNumber).then(async (page) => {
       const canvas = canvasRef.current;
       if (!canvas) return;
       const viewport = page.getViewport({ scale: RENDER_SCALE });
       canvas.width = viewport.width;
       canvas.height = viewport.height;
-      return page.render({ canvas, viewport }).promise;
+      await page.render({ canvas, viewport }).promise;
+      // Set last, so that a test that finds the page finds it drawn.
+      canvas.dataset.testid = 'pdf-page';
     });
   }, [pdf, pageNumber]);
 
-  return (
-    <canvas
-      ref={canvasRef}
-      data-testid="pdf-page"
-      style={{ display: 'block', width: '100%', marginBottom: 10 }}
-    />
-  );
+  return <canvas ref={canvasRef} style={{ display: 'block', width: '100%', marginBottom: 10 }} />;
 }
 
 export function BrowserPdfView({ uri, style, onLoad, onPageChange, onError }: PdfViewProps) {

@@ -26,6 +26,11 @@ async function tapScreen(page: Page, ...points: [number, number][]): Promise<voi
   for (const [x, y] of points) await page.mouse.click(x * width, y * height);
 }
 
+async function countClusteredObjects(page: Page): Promise<number> {
+  const texts = await page.getByTestId('map').getByRole('img', { name: /^\d/ }).allInnerTexts();
+  return texts.reduce((sum, text) => sum + Number(text), 0);
+}
+
 test('map and feature sheet', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   const page = await openPhone(getDemoAccount('manager'));
   await openProject(page, demoProject);
@@ -143,6 +148,7 @@ test('empty and large projects', async ({ openPhone, team, project, saveScreensh
   await createRows(team.manager, project.id, 'feature', payloads);
   const viewerPage = await openPhone(team.viewer);
   await openProject(viewerPage, project);
-  await expect(viewerPage.getByTestId('map-line').first()).toBeAttached();
+  const objectCount = payloads.filter(({ kind }) => kind === 'object').length;
+  await expect.poll(() => countClusteredObjects(viewerPage)).toBe(objectCount);
   await saveScreenshot(viewerPage, 'map-large-network');
 });

@@ -7,7 +7,7 @@ export const exportJob: Translation<typeof english> = {
   running: '{{percent}} fertig. Sie können weiterarbeiten.',
   queuedOffline: 'Vorgemerkt. Es startet, sobald Sie Empfang haben.',
   sentOffline: 'Der Server hat Ihren Auftrag. Das Ergebnis sehen Sie, sobald Sie Empfang haben.',
-  failed: 'Nicht erstellt: {{title}}',
+  failed: 'Nicht erstellt:\n{{title}}',
   stored: 'in Dokumente › Berichte',
   downloadAndShare: 'Herunterladen und teilen',
 };

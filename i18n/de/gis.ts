@@ -149,7 +149,7 @@ export const gis: Translation<typeof english> = {
     hint: {
       geopackage: 'Eine Datei für QGIS und ArcGIS, ohne Kürzungen.',
       shapefile: 'Ein ZIP für ältere Systeme. Spaltennamen werden auf 10 Zeichen gekürzt.',
-      geojson: 'Für Webkarten und Skripte. Die meisten erwarten WGS 84.',
+      geojson: 'Für Webkarten und Skripte. Die meisten erwarten WGS\u00a084.',
     },
   },
   skipReason: {

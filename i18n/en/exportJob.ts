@@ -4,7 +4,7 @@ export const exportJob = {
   running: '{{percent}} done. You can keep working.',
   queuedOffline: 'Queued. It starts when you have a signal.',
   sentOffline: 'The server has your request. You will see the result when you have a signal.',
-  failed: 'Not created: {{title}}',
+  failed: 'Not created:\n{{title}}',
   stored: 'in Documents › Reports',
   downloadAndShare: 'Download and share',
 } as const;

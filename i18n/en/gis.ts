@@ -144,7 +144,7 @@ export const gis = {
     hint: {
       geopackage: 'One file for QGIS and ArcGIS, with everything in full.',
       shapefile: 'A ZIP for older systems. Column names are cut to 10 characters.',
-      geojson: 'For web maps and scripts. Most of them expect WGS 84.',
+      geojson: 'For web maps and scripts. Most of them expect WGS\u00a084.',
     },
   },
   skipReason: {

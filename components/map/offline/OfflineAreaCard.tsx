@@ -36,11 +36,9 @@ export function OfflineAreaCard({ area, source }: OfflineAreaCardProps) {
   const isReady = area.state === 'ready';
   const subtitles = {
     ready: [
-      t('map.offline.ready'),
-      formatQuantity(areaKm2, 'km²', 1),
-      size,
-      formatShortDate(area.createdAt),
-    ].join(' · '),
+      `${t('map.offline.ready')} · ${formatShortDate(area.createdAt)}`,
+      `${formatQuantity(areaKm2, 'km²', 1)} · ${size}`,
+    ].join('\n'),
     downloading: t('map.offline.progress', { percent: formatPercent(percent), size }),
     paused: t('map.offline.paused', { percent: formatPercent(percent) }),
   };
