@@ -102,8 +102,8 @@ export function ImportListScreen() {
         <Button
           icon="folder-open-outline"
           label={t('gis.list.choose')}
-          disabled={isOffline}
-          loading={mutation.isPending}
+          disabled={isOffline || mutation.isPending}
+          loading={mutation.isPending && !activeFile}
           onPress={choosePlan}
         />
       }

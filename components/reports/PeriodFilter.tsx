@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
-import { Chip, ChipRow, DateField, FormSheet } from '@/components/ui';
+import { Chip, ChipRow, DateField, FormSheet, IconButton } from '@/components/ui';
 import { getRecentPeriod, type Period } from '@/domain/period';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -90,12 +90,17 @@ export function PeriodFilter(props: PeriodFilterProps) {
   const isCustom = typeof choice === 'object';
   const isIconOnly = !isCustom && width / fontScale < MIN_LABELLED_WIDTH;
   // The chosen range comes first, where a narrow screen cannot cut it off.
-  const customChip = (
+  const customChip = isIconOnly ? (
+    <IconButton
+      variant="tinted"
+      icon="calendar-outline"
+      label={t('reports.period.custom')}
+      onPress={() => setIsEditing(true)}
+    />
+  ) : (
     <Chip
       role="radio"
       selected={isCustom}
-      icon={isIconOnly ? 'calendar-outline' : undefined}
-      iconOnly={isIconOnly}
       label={
         isCustom
           ? `${formatShortDate(choice.start)} – ${formatShortDate(choice.end)}`

@@ -26,7 +26,7 @@ async function tapScreen(page: Page, ...points: [number, number][]): Promise<voi
   for (const [x, y] of points) await page.mouse.click(x * width, y * height);
 }
 
-async function countClusteredObjects(page: Page): Promise<number> {
+async function countClusteredFeatures(page: Page): Promise<number> {
   const texts = await page.getByTestId('map').getByRole('img', { name: /^\d/ }).allInnerTexts();
   return texts.reduce((sum, text) => sum + Number(text), 0);
 }
@@ -148,7 +148,7 @@ test('empty and large projects', async ({ openPhone, team, project, saveScreensh
   await createRows(team.manager, project.id, 'feature', payloads);
   const viewerPage = await openPhone(team.viewer);
   await openProject(viewerPage, project);
-  const objectCount = payloads.filter(({ kind }) => kind === 'object').length;
-  await expect.poll(() => countClusteredObjects(viewerPage)).toBe(objectCount);
+  const clusteredCount = payloads.filter(({ kind }) => kind !== 'route').length;
+  await expect.poll(() => countClusteredFeatures(viewerPage)).toBe(clusteredCount);
   await saveScreenshot(viewerPage, 'map-large-network');
 });

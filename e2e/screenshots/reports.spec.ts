@@ -41,7 +41,7 @@ test('charts', async ({ openPhone, demoProject, saveScreenshot, t }) => {
   await saveScreenshot(page, 'reports-tasks');
   await pressButton(page, t('common.close'));
 
-  await page.getByRole('radio', { name: t('reports.period.custom') }).click();
+  await page.getByLabel(t('reports.period.custom')).click();
   await chooseDate(page, t, t('reports.period.end'), getDateInDays(-6));
   await saveScreenshot(page, 'reports-period-form');
   await pressButton(page, t('reports.period.apply'));
