@@ -6,6 +6,7 @@ import { createPage } from '@/db/queries/paging';
 import { listWorkPackages } from '@/db/queries/work';
 import type { Database, WorkPackage } from '@/db/types';
 import { createScreenContext, renderScreen } from '@/dev/testing/renderScreen';
+import { yieldToUi } from '@/services/yieldToUi';
 
 import { usePagedQuery } from './usePagedQuery';
 
@@ -66,4 +67,34 @@ it('reads the changes made while its screen was hidden once, on return', async (
 
   await screen.findByText('AB');
   expect(getPage).toHaveBeenCalledTimes(2);
+});
+
+it('keeps a change that preceded a request for more on a hidden screen', async () => {
+  const { createPackage, loadMore, rerender } = await renderList();
+  await screen.findByText('BC');
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  await rerender();
+  await act(async () => createPackage('A'));
+  await loadMore();
+  await act(yieldToUi);
+
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  await rerender();
+
+  expect(await screen.findByText('ABCD')).toBeOnTheScreen();
+});
+
+it('loads a page that was requested while a change was being read', async () => {
+  const { createPackage, getPage, loadMore } = await renderList();
+  await loadMore();
+  const requestMore = (await screen.findByText('BCDE')).props.onPress;
+  const readPage = getPage.getMockImplementation()!;
+  getPage.mockImplementationOnce((...parameters) => {
+    requestMore();
+    return readPage(...parameters);
+  });
+
+  await act(async () => createPackage('A'));
+
+  expect(await screen.findByText('ABCDEF')).toBeOnTheScreen();
 });

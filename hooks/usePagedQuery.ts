@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Page } from '@/db/queries/paging';
 import type { Database, TableName } from '@/db/types';
@@ -26,21 +26,31 @@ interface PagedQueryOptions<Item> {
 export function usePagedQuery<Item>(options: PagedQueryOptions<Item>) {
   const { pageSize, firstPageSize = pageSize, getPage, getId } = options;
   const { userId, db } = useUserServices();
-  const { data, error, isPending, isPlaceholderData, hasNextPage, fetchNextPage, refetch } =
-    useInfiniteQuery({
-      queryKey: [...options.queryKey, userId],
-      async queryFn({ pageParam: { limit, offset } }) {
-        if (offset > 0) await yieldToUi();
-        return getPage(db, limit, offset);
-      },
-      initialPageParam: { offset: 0, limit: firstPageSize },
-      getNextPageParam: ({ hasMore }, _pages, { offset, limit }) =>
-        hasMore ? { offset: offset + limit, limit: pageSize } : null,
-      meta: { tables: options.tables },
-      enabled: useIsFocused(),
-      placeholderData: keepPreviousData,
-      staleTime: Infinity,
-    });
+  const isFocused = useIsFocused();
+  const [isMoreRequested, setIsMoreRequested] = useState(false);
+  const query = useInfiniteQuery({
+    queryKey: [...options.queryKey, userId],
+    async queryFn({ pageParam: { limit, offset } }) {
+      if (offset > 0) await yieldToUi();
+      return getPage(db, limit, offset);
+    },
+    initialPageParam: { offset: 0, limit: firstPageSize },
+    getNextPageParam: ({ hasMore }, _pages, { offset, limit }) =>
+      hasMore ? { offset: offset + limit, limit: pageSize } : null,
+    meta: { tables: options.tables },
+    enabled: isFocused,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  });
+  const { data, error, isPending, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = query;
+
+  // React Query ignores `fetchNextPage` during a refetch, and on a hidden screen it would mark the
+  // outdated pages as fresh.
+  const isNextPageDue = isMoreRequested && isFocused && !query.isRefetching;
+  useEffect(() => {
+    if (!isNextPageDue) return;
+    void fetchNextPage({ cancelRefetch: false }).then(() => setIsMoreRequested(false));
+  }, [isNextPageDue, fetchNextPage]);
 
   // A pull stores rows before it reports the change, which can shift an item into the next page.
   const items = useMemo(() => {
@@ -49,7 +59,7 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>) {
   }, [data, getId]);
 
   function loadMore(): void {
-    if (hasNextPage && !isPlaceholderData) void fetchNextPage({ cancelRefetch: false });
+    if (hasNextPage && !isPlaceholderData) setIsMoreRequested(true);
   }
 
   return { items, hasMore: hasNextPage, loadMore, error, isPending, refetch };
