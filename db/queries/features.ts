@@ -18,7 +18,7 @@ import { listPlainRows } from '../rows';
 import { documents, features, fieldReports, scans, tasks, units } from '../schema';
 import { FEATURE_ORDER } from '../schema/sortKeys';
 import type { Database, Feature } from '../types';
-import { containsText } from './textSearch';
+import { containsText, splitWords } from './textSearch';
 
 export type FeatureListItem = Pick<
   Feature,
@@ -46,8 +46,7 @@ export function searchFeatures(
   limit: number,
   extraCondition?: SQL,
 ): FeatureListItem[] {
-  const words = text.split(/\s+/).filter(Boolean);
-  const conditions = words.map((word) => containsText(features.name, word));
+  const conditions = splitWords(text).map((word) => containsText(features.name, word));
   const query = db
     .select({ ...listColumns, areaM2: features.areaM2 })
     .from(features)

@@ -1,6 +1,7 @@
+import { createRowFactory } from '@/dev/testing/evaluationFixtures';
 import { createSignedInServices } from '@/dev/testing/services';
 
-import { searchLinkFeatures } from './links';
+import { searchLinkFeatures, searchLinkTasks } from './links';
 
 describe('searchLinkFeatures', () => {
   it.each([
@@ -21,6 +22,21 @@ describe('searchLinkFeatures', () => {
 
     expect(searchLinkFeatures(user.db, projectId, searchText)).toMatchObject([
       { name: expectedName },
+    ]);
+  });
+});
+
+describe('searchLinkTasks', () => {
+  it("finds a task by its title followed by its feature's name", async () => {
+    const { user, projectId } = await createSignedInServices();
+    const rows = createRowFactory(user.db, projectId, user.userId);
+    const workPackageId = rows.insertPackage();
+    for (const name of ['Lindenallee', 'Birkenweg']) {
+      rows.insertTask(workPackageId, { title: 'Dig', featureId: rows.insertRoute(100, { name }) });
+    }
+
+    expect(searchLinkTasks(user.db, projectId, 'dig linden')).toMatchObject([
+      { title: 'Dig', featureName: 'Lindenallee' },
     ]);
   });
 });

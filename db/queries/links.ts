@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { features, tasks } from '../schema';
 import type { Database } from '../types';
 import { searchFeatures } from './features';
-import { matchTaskText } from './textSearch';
+import { matchTaskText, splitWords } from './textSearch';
 import { taskFeatureName } from './work';
 
 export interface Link {
@@ -18,6 +18,7 @@ export function searchLinkFeatures(db: Database, projectId: string, text: string
 }
 
 export function searchLinkTasks(db: Database, projectId: string, text: string) {
+  const conditions = splitWords(text).map((word) => matchTaskText(db, projectId, word));
   return db
     .select({
       id: tasks.id,
@@ -26,12 +27,7 @@ export function searchLinkTasks(db: Database, projectId: string, text: string) {
       featureName: taskFeatureName,
     })
     .from(tasks)
-    .where(
-      and(
-        eq(tasks.projectId, projectId),
-        text.trim() ? matchTaskText(db, projectId, text) : undefined,
-      ),
-    )
+    .where(and(eq(tasks.projectId, projectId), ...conditions))
     .orderBy(sql`${tasks.status} = 'done'`, tasks.title)
     .limit(MAX_LINK_OPTION_COUNT)
     .all();

@@ -11,6 +11,10 @@ function toGlobPattern(character: string): string {
   return hasTwoCases ? `[${lowerCase}${upperCase}]` : character;
 }
 
+export function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
 /** Uses GLOB because SQLite's LIKE ignores the case of ASCII letters only. */
 export function containsText(column: SQLWrapper, text: string): SQL {
   const pattern = Array.from(text.trim().normalize(), toGlobPattern).join('');
