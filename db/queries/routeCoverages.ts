@@ -53,15 +53,18 @@ export function replaceCurrentCoverages(
   upsertRows(db, evidenceGaps, gaps);
 }
 
-/** Replaces the routes' rows for any other past cutoff, and keeps their current rows. */
+/**
+ * Replaces the routes' rows for any other past cutoff. It keeps their current rows, except one that
+ * a concurrent load has written and that also matches `key`: that route would count twice.
+ */
 export function replacePastCoverages(
   db: Database,
-  projectId: string,
+  key: CoverageKey,
   coverages: RouteCoverage[],
 ): void {
   const routeIds = coverages.map(({ routeId }) => routeId);
-  const isPast = ne(routeCoverages.cutoffAt, END_OF_TIME);
-  deleteCachedRows(db, routeCoverages, projectId, routeIds, isPast);
+  const isReplaced = or(ne(routeCoverages.cutoffAt, END_OF_TIME), matchCoverages(key));
+  deleteCachedRows(db, routeCoverages, key.projectId, routeIds, isReplaced);
   upsertRows(db, routeCoverages, coverages);
 }
 

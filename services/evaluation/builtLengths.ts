@@ -2,23 +2,33 @@ import { listRouteIds, matchUncached } from '@/db/queries/routeCaches';
 import {
   cacheRouteLengths,
   getCachedPackageBuiltLengths,
+  getCachedPackageRouteLengths,
   listCachedBuiltLengths,
 } from '@/db/queries/routeLengths';
 import { plannedLengths } from '@/db/schema';
 
-import type { SlicedReader } from './slicedReader';
+import type { CacheRefresh, SlicedReader } from './slicedReader';
 
 const ROUTE_BATCH_SIZE = 150;
 
+function createLengthRefresh(projectId: string): CacheRefresh {
+  return {
+    listStaleIds: (db) => listRouteIds(db, projectId, matchUncached(db, plannedLengths)),
+    update: (db, ids) => cacheRouteLengths(db, projectId, ids),
+    batchSize: ROUTE_BATCH_SIZE,
+  };
+}
+
 /** Recomputes the cached lengths of the routes that have changed. */
 export async function refreshRouteLengths(reader: SlicedReader, projectId: string): Promise<void> {
-  const routeIds = await reader.runQuery((db) =>
-    listRouteIds(db, projectId, matchUncached(db, plannedLengths)),
-  );
-  await reader.updateInBatches(
-    routeIds,
-    (db, ids) => cacheRouteLengths(db, projectId, ids),
-    ROUTE_BATCH_SIZE,
+  const { listStaleIds, update, batchSize } = createLengthRefresh(projectId);
+  await reader.updateInBatches(await reader.runQuery(listStaleIds), update, batchSize);
+}
+
+/** By package id, the length of the routes that its tasks are linked to. Also refreshes the cache. */
+export function loadPackageRouteLengths(reader: SlicedReader, projectId: string) {
+  return reader.queryCache(createLengthRefresh(projectId), (db) =>
+    getCachedPackageRouteLengths(db, projectId),
   );
 }
 

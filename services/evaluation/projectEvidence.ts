@@ -20,7 +20,7 @@ import {
   type EvidenceProject,
   type RouteEvidence,
 } from './routeEvidence';
-import type { SlicedReader } from './slicedReader';
+import type { CacheRefresh, SlicedReader } from './slicedReader';
 
 const MAX_LISTED_ROUTE_COUNT = 4;
 /** The gaps' share of MAX_OVERLAY_COUNT. */
@@ -85,7 +85,7 @@ function cachePastEvidence(
   const routes = evaluateRoutes(db, project, routeIds, before);
   const routesById = new Map(routes.map((route) => [route.id, route]));
   const rows = routeIds.map((id) => createCoverageRow(key, id, routesById.get(id)));
-  replacePastCoverages(db, project.id, rows);
+  replacePastCoverages(db, key, rows);
 }
 
 /** The evidence of all routes as it was at `before`. Only changed routes are evaluated. */
@@ -95,11 +95,12 @@ export async function loadProjectEvidence(
   before?: string,
 ): Promise<ProjectEvidence> {
   const key = getCoverageKey(project, before);
-  const unevaluatedIds = await reader.runQuery((db) => listUnevaluatedRouteIds(db, key));
-  await reader.updateInBatches(unevaluatedIds, (db, ids) =>
-    before ? cachePastEvidence(db, project, ids, before) : cacheCurrentEvidence(db, project, ids),
-  );
-  return reader.runQuery((db) => {
+  const refresh: CacheRefresh = {
+    listStaleIds: (db) => listUnevaluatedRouteIds(db, key),
+    update: (db, ids) =>
+      before ? cachePastEvidence(db, project, ids, before) : cacheCurrentEvidence(db, project, ids),
+  };
+  return reader.queryCache(refresh, (db) => {
     const routeIds = listIncompleteRouteIds(db, key, MAX_LISTED_ROUTE_COUNT);
     return {
       ...getCoverageTotals(db, key),

@@ -1,14 +1,10 @@
 import { findFirstReportTime, getRouteTotals } from '@/db/queries/figures';
-import {
-  getCachedPackageBuiltLengths,
-  getCachedPackageRouteLengths,
-  listCachedBuiltLengths,
-} from '@/db/queries/routeLengths';
+import { getCachedPackageBuiltLengths, listCachedBuiltLengths } from '@/db/queries/routeLengths';
 import { listWorkPackages } from '@/db/queries/work';
 import { getCutoff, getDayStart, sampleDays, shiftDay, type Period } from '@/domain/period';
 import { getLocalDate } from '@/domain/progress';
 
-import { refreshRouteLengths } from './builtLengths';
+import { loadPackageRouteLengths, refreshRouteLengths } from './builtLengths';
 import type { SlicedReader } from './slicedReader';
 import { loadTaskFigures, NO_TASKS, type TaskFigures } from './taskFigures';
 
@@ -47,7 +43,7 @@ export async function loadProjectFigures(
   const { project, byPackage } = await loadTaskFigures(reader, projectId, cutoff);
   const routeTotals = await reader.runQuery((db) => getRouteTotals(db, projectId, cutoff));
 
-  await refreshRouteLengths(reader, projectId);
+  const routeLengths = await loadPackageRouteLengths(reader, projectId);
   const cutoffs = period.start ? [cutoff.before, getDayStart(period.start)] : [cutoff.before];
   const [builtLengthM = 0, initialLengthM = 0] = await reader.runQuery((db) =>
     listCachedBuiltLengths(db, projectId, cutoffs),
@@ -55,7 +51,6 @@ export async function loadProjectFigures(
   const builtLengths = await reader.runQuery((db) =>
     getCachedPackageBuiltLengths(db, projectId, cutoff.before),
   );
-  const routeLengths = await reader.runQuery((db) => getCachedPackageRouteLengths(db, projectId));
 
   const workPackages = await reader.runQuery((db) => listWorkPackages(db, projectId));
   const packages = workPackages.map(({ id, name, plannedLengthM }) => ({

@@ -3,6 +3,13 @@ import type { TimeSlicer } from '@/domain/timeSlicer';
 
 const SLICE_BUDGET_MS = 12;
 const DEFAULT_BATCH_SIZE = 100;
+const MAX_SLICED_PASS_COUNT = 3;
+
+export interface CacheRefresh {
+  listStaleIds(db: Database): string[];
+  update(db: Database, ids: string[]): void;
+  batchSize?: number;
+}
 
 /** Runs the many synchronous queries of one evaluation without blocking the UI. */
 export class SlicedReader implements TimeSlicer {
@@ -47,6 +54,25 @@ export class SlicedReader implements TimeSlicer {
     const updateAtomically = (db: Database, batchIds: string[]) =>
       db.transaction(() => update(db, batchIds));
     return this.runInBatches(ids, updateAtomically, batchSize);
+  }
+
+  /**
+   * Refreshes a cache and runs `query` while no id is stale. A write between two slices makes ids
+   * stale again, so the refresh repeats, and its last pass does not yield.
+   */
+  async queryCache<Result>(
+    { listStaleIds, update, batchSize }: CacheRefresh,
+    query: (db: Database) => Result,
+  ): Promise<Result> {
+    const { db } = this;
+    for (let passCount = 0; passCount < MAX_SLICED_PASS_COUNT; passCount++) {
+      await this.yieldIfDue();
+      const staleIds = listStaleIds(db);
+      if (staleIds.length === 0) return query(db);
+      await this.updateInBatches(staleIds, update, batchSize);
+    }
+    db.transaction(() => update(db, listStaleIds(db)));
+    return query(db);
   }
 
   throwIfAborted(): void {
