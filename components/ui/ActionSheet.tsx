@@ -41,7 +41,7 @@ export function ActionSheet({ actions, onClose, children, ...sheetProps }: Actio
         {actions
           .filter((action) => action !== false)
           .map(({ label, description, onPress, ...rowProps }, index) => (
-            <View key={index}>
+            <View key={label}>
               {index > 0 && <Divider />}
               <ListRow
                 flush
