@@ -1,7 +1,7 @@
 import type { UserContext } from '../context';
 
-/** SQLite calls are synchronous, so a touch waits for this long plus one step at most. */
-const SLICE_BUDGET_MS = 12;
+/** SQLite calls are synchronous, so a touch waits for this long plus one step and the commit. */
+const SLICE_BUDGET_MS = 5;
 const ROWS_PER_STEP = 100;
 
 export type Step = () => void;
