@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
-import { EmptyState, SearchField, SectionHeading } from '@/components/ui';
+import { EmptyState, SearchField, SectionTitle } from '@/components/ui';
 import type { Folder } from '@/domain/entities';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDocumentSearch } from '@/hooks/useDocuments';
@@ -35,7 +35,7 @@ const SearchResults = memo(function SearchResults({
     <DocumentList
       entries={entries}
       paddingBottom={paddingBottom}
-      header={totalCount > 0 ? <SectionHeading title={title} /> : undefined}
+      header={totalCount > 0 ? <SectionTitle title={title} /> : undefined}
       emptyState={
         <ListPlaceholder query={query}>
           <EmptyState

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
-import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
+import { useTabBarInset } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
-import { Button, IconButton, Screen, SectionHeading, Text } from '@/components/ui';
+import { Button, IconButton, Screen, SectionTitle, Text } from '@/components/ui';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDocumentOverview } from '@/hooks/useDocuments';
 
@@ -17,7 +17,7 @@ import { useAddFiles } from './useAddFiles';
 export function DocumentsScreen() {
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
-  const paddingBottom = useTabBarSpace();
+  const paddingBottom = useTabBarInset();
   const overview = useDocumentOverview(projectId);
   const adding = useAddFiles({ projectId });
   const recent = overview.data?.recent ?? [];
@@ -47,7 +47,7 @@ export function DocumentsScreen() {
               <View className="pb-5">
                 <FolderTiles counts={overview.data?.counts} />
               </View>
-              {recent.length > 0 && <SectionHeading title={t('documents.recent')} />}
+              {recent.length > 0 && <SectionTitle title={t('documents.recent')} />}
             </>
           }
           emptyState={

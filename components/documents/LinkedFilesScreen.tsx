@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
-import { Screen, SectionHeading } from '@/components/ui';
+import { Screen, SectionTitle } from '@/components/ui';
 import { useBottomPadding } from '@/hooks/useBottomPadding';
 import { useCurrentProject } from '@/hooks/useCurrentProject';
 import { useDocuments } from '@/hooks/useDocuments';
@@ -29,7 +29,7 @@ export function LinkedFilesScreen({ featureId, taskId }: { featureId?: string; t
       <DocumentList
         entries={query.items}
         paddingBottom={paddingBottom}
-        header={linkLabel ? <SectionHeading title={linkLabel} /> : undefined}
+        header={linkLabel ? <SectionTitle title={linkLabel} /> : undefined}
         emptyState={
           <ListPlaceholder query={query}>
             <NoFilesState adding={adding} />

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { Icon, SectionHeading, Text } from '@/components/ui';
+import { Icon, SectionTitle, Text } from '@/components/ui';
 import { GUTTER } from '@/constants/theme';
 import type { DocumentEntry } from '@/db/queries/documents';
 import { getFileKind, isRasterImage } from '@/domain/documents/fileKind';
@@ -104,7 +104,7 @@ export function PhotoDayGrid(props: DocumentListProps) {
         onEndReached={onEndReached}
         renderItem={({ item: row }) => (
           <View className={row.startsDay ? 'pt-4' : ''}>
-            {row.startsDay && <SectionHeading title={formatWeekdayDate(row.day)} />}
+            {row.startsDay && <SectionTitle title={formatWeekdayDate(row.day)} />}
             <View className="flex-row">
               {row.entries.map((entry, column) => (
                 <PhotoTile

@@ -12,7 +12,7 @@ import {
   ListSection,
   Screen,
   ScreenScroll,
-  SectionHeading,
+  SectionTitle,
   showErrorToast,
   StackHeader,
 } from '@/components/ui';
@@ -92,7 +92,7 @@ export function GisExportScreen() {
         </ListSection>
         {jobs.length > 0 && (
           <View>
-            <SectionHeading title={t('gis.export.recent')} />
+            <SectionTitle title={t('gis.export.recent')} />
             <View className="gap-2.5">
               {jobs.map((job) => (
                 <Card key={job.id} className="p-3.5">

@@ -9,7 +9,7 @@ import {
   Divider,
   Icon,
   ListRow,
-  SectionHeading,
+  SectionTitle,
   Sheet,
   SwitchRow,
   Text,
@@ -120,11 +120,11 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
         />
       )}
       <View>
-        <SectionHeading title={t('map.layers.basemap')} />
+        <SectionTitle title={t('map.layers.basemap')} />
         <BasemapChoice layers={layers} />
       </View>
       <View>
-        <SectionHeading title={t('map.layers.kinds')} />
+        <SectionTitle title={t('map.layers.kinds')} />
         <View className="flex-row flex-wrap gap-x-2">
           {FEATURE_KINDS.map((kind) => (
             <Chip
@@ -138,7 +138,7 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
         </View>
       </View>
       <View>
-        <SectionHeading title={t('map.layers.statuses')} />
+        <SectionTitle title={t('map.layers.statuses')} />
         {FEATURE_STATUSES.map((status) => (
           <StatusToggle
             key={status}
@@ -172,7 +172,7 @@ export function LayersSheet({ layers, onClose }: { layers: MapLayers; onClose():
         <Divider />
       </View>
       <View>
-        <SectionHeading title={t('map.layers.objects')} />
+        <SectionTitle title={t('map.layers.objects')} />
         <ObjectLegend sector={project.sector} />
         <Text variant="caption" color="muted" className="mt-3 px-1">
           {t('map.layers.overviewHint')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGapShapes } from '@/components/evidence/useGapShapes';
-import { CAPTURE_BUTTON_RISE, useTabBarSpace } from '@/components/navigation/tabBarMetrics';
+import { CAPTURE_BUTTON_RISE, useTabBarInset } from '@/components/navigation/tabBarMetrics';
 import { useHideTabBar } from '@/components/navigation/useHideTabBar';
 import type { LocationFix } from '@/device/location/types';
 import { getPositionBounds } from '@/domain/geometry/bounds';
@@ -48,7 +48,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
   const isFocused = useIsFocused();
   const headerTop = useSafeAreaInsets().top + HEADER_MARGIN;
   const headerBottom = headerTop + MAP_HEADER_HEIGHT;
-  const tabBarSpace = useTabBarSpace();
+  const tabBarInset = useTabBarInset();
   const panelHeight = Math.min(FEATURE_PANEL_HEIGHT, size.height * MAX_FEATURE_PANEL_SHARE);
   const { index } = snapshot;
 
@@ -57,7 +57,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
   const fitInsets = {
     top: headerBottom + FIT_MARGIN,
     right: FIT_MARGIN,
-    bottom: drawing ? DRAWING_PANEL_HEIGHT + FIT_MARGIN : tabBarSpace,
+    bottom: drawing ? DRAWING_PANEL_HEIGHT + FIT_MARGIN : tabBarInset,
     left: FIT_MARGIN,
   };
   const camera = useMapCamera(
@@ -133,7 +133,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
         {...camera.viewProps}
         basemap={layers.basemap}
         shapes={shapes}
-        bottomInset={tabBarSpace - CAPTURE_BUTTON_RISE}
+        bottomInset={tabBarInset - CAPTURE_BUTTON_RISE}
         onPress={handleTap}
       />
       <StatusBarScrim />
@@ -163,7 +163,7 @@ export function ProjectMap({ snapshot, size }: { snapshot: IndexSnapshot; size: 
       <View
         pointerEvents="box-none"
         className="justify-end"
-        style={[StyleSheet.absoluteFill, isBrowsing && { paddingBottom: tabBarSpace }]}
+        style={[StyleSheet.absoluteFill, isBrowsing && { paddingBottom: tabBarInset }]}
       >
         {layers.attribution ? <TileAttribution text={layers.attribution} /> : null}
         {isBrowsing && index.featureCount === 0 && <EmptyMapCard onDraw={startRoute} />}

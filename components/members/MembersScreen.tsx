@@ -25,7 +25,7 @@ import { useManualSync } from '@/hooks/useManualSync';
 import { useMembers, useResendInvitation } from '@/hooks/useMembers';
 import { useCurrentUser } from '@/hooks/useSession';
 
-import { InviteSheet } from './InviteSheet';
+import { InvitationSheet } from './InvitationSheet';
 import { getMemberEmail, getMemberName } from './memberName';
 import { MemberSheet } from './MemberSheet';
 
@@ -136,7 +136,7 @@ export function MembersScreen() {
           </Text>
         )}
       </ScreenScroll>
-      {isInviting && <InviteSheet members={members} onClose={() => setIsInviting(false)} />}
+      {isInviting && <InvitationSheet members={members} onClose={() => setIsInviting(false)} />}
       {openMember && (
         <MemberSheet
           member={openMember}

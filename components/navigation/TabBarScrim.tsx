@@ -4,12 +4,12 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@/constants/theme';
 
-import { useTabBarSpace } from './tabBarMetrics';
+import { useTabBarInset } from './tabBarMetrics';
 
 /** Fades a list out behind the floating bar, so that no clipped row shows beneath the bar. */
 export function TabBarScrim() {
   const gradientId = useId();
-  const height = useTabBarSpace();
+  const height = useTabBarInset();
   return (
     <View pointerEvents="none" className="absolute inset-x-0 bottom-0">
       <Svg width="100%" height={height}>

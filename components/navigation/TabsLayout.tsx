@@ -2,13 +2,13 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { colors } from '@/constants/theme';
 
-import { FloatingTabBar, TAB_NAMES } from './FloatingTabBar';
+import { ProjectTabBar, TAB_NAMES } from './ProjectTabBar';
 
 export function TabsLayout() {
   return (
     <Tabs
       backBehavior="none"
-      tabBar={(props) => <FloatingTabBar {...props} />}
+      tabBar={(props) => <ProjectTabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
     >
       {TAB_NAMES.map((name) => (

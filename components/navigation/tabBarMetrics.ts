@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export const TAB_BAR_HEIGHT = 68;
+export const TAB_ROW_HEIGHT = 68;
 /** How far the Capture button rises above the bar. */
 export const CAPTURE_BUTTON_RISE = 22;
 
@@ -9,6 +9,6 @@ export function useTabBarOffset(): number {
 }
 
 /** The bottom padding that keeps a tab's content clear of the floating bar. */
-export function useTabBarSpace(): number {
-  return useTabBarOffset() + TAB_BAR_HEIGHT + CAPTURE_BUTTON_RISE + 8;
+export function useTabBarInset(): number {
+  return useTabBarOffset() + TAB_ROW_HEIGHT + CAPTURE_BUTTON_RISE + 8;
 }

@@ -14,7 +14,7 @@ import { useCurrentUser } from '@/hooks/useSession';
 import { useSyncStatus } from '@/hooks/useSync';
 
 import { FirstLoadState } from './FirstLoadState';
-import { ProjectCard, ProjectListSkeleton } from './ProjectCard';
+import { ProjectSummaryCard, ProjectListPlaceholder } from './ProjectSummaryCard';
 import { filterProjects, NO_FILTER, ProjectFilters } from './ProjectFilters';
 import { openNewProject, ProjectListNotices, ProjectListTopBar } from './ProjectListHeader';
 
@@ -64,7 +64,7 @@ function ProjectList({ projects }: { projects: ProjectWithRole[] }) {
         data={filterProjects(projects, filter)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ProjectCard project={item} onOpenMenu={() => setMenuProjectId(item.id)} />
+          <ProjectSummaryCard project={item} onOpenMenu={() => setMenuProjectId(item.id)} />
         )}
         ListHeaderComponent={
           <View className="gap-2.5 pb-2.5 pt-1.5">
@@ -108,7 +108,7 @@ export function ProjectListScreen() {
       ) : (
         <ScreenScroll {...refreshProps}>
           <ProjectListNotices />
-          {isPending && <ProjectListSkeleton />}
+          {isPending && <ProjectListPlaceholder />}
           {error && <ErrorState error={error} onRetry={refetch} />}
           {!isPending && !error && <NoProjectsState />}
         </ScreenScroll>

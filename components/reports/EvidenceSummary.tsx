@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { describeGaps } from '@/i18n/describeGaps';
 import type { ProjectEvidence } from '@/services/evaluation/projectEvidence';
 
-import { ChartMessage } from './ChartCard';
+import { ChartMessage } from './ChartPanel';
 
 /** The documented share, and the routes that lack the most evidence. */
 export function EvidenceSummary({ evidence }: { evidence: ProjectEvidence }) {

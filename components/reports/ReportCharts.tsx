@@ -15,7 +15,7 @@ import type {
 } from '@/services/evaluation/projectFigures';
 import type { ProjectEvidence } from '@/services/evaluation/projectEvidence';
 
-import { CHART_CARD_PADDING, ChartCard, ChartMessage } from './ChartCard';
+import { CHART_CARD_PADDING, ChartPanel, ChartMessage } from './ChartPanel';
 import { BuiltBars, hasLength } from './charts/BuiltBars';
 import { PackageBars, VISIBLE_PACKAGE_COUNT } from './charts/PackageBars';
 import { StatusDonut } from './charts/StatusDonut';
@@ -69,7 +69,7 @@ export function ReportCharts({ figures, trendQuery, evidenceQuery, onSelect }: R
   return (
     <>
       {(hasRoutes || measuredPackages.length > 0) && (
-        <ChartCard
+        <ChartPanel
           title={t('reports.built.title')}
           summary={hasRoutes ? routeSummary : undefined}
           scope={cutoff}
@@ -79,9 +79,9 @@ export function ReportCharts({ figures, trendQuery, evidenceQuery, onSelect }: R
           ) : (
             <ChartMessage message={t('reports.built.empty')} />
           )}
-        </ChartCard>
+        </ChartPanel>
       )}
-      <ChartCard title={t('reports.status.title')} scope={cutoff}>
+      <ChartPanel title={t('reports.status.title')} scope={cutoff}>
         {figures.taskCount > 0 ? (
           <StatusDonut
             figures={figures}
@@ -90,9 +90,9 @@ export function ReportCharts({ figures, trendQuery, evidenceQuery, onSelect }: R
         ) : (
           <ChartMessage message={t('reports.status.empty')} />
         )}
-      </ChartCard>
+      </ChartPanel>
       {packages.length > 0 && (
-        <ChartCard title={t('reports.packages.title')} scope={cutoff}>
+        <ChartPanel title={t('reports.packages.title')} scope={cutoff}>
           <PackageBars packages={packages.slice(0, packageLimit)} onSelect={selectPackage} />
           {packages.length > packageLimit && (
             <Button
@@ -104,11 +104,11 @@ export function ReportCharts({ figures, trendQuery, evidenceQuery, onSelect }: R
               onPress={() => setPackageLimit(packageLimit + PACKAGE_PAGE_SIZE)}
             />
           )}
-        </ChartCard>
+        </ChartPanel>
       )}
       {hasRoutes && (
         <>
-          <ChartCard
+          <ChartPanel
             title={t('reports.trend.title')}
             summary={formatLengthChange(figures.periodBuiltLengthM, formatter)}
             scope={describePeriod(period, formatter)}
@@ -122,12 +122,12 @@ export function ReportCharts({ figures, trendQuery, evidenceQuery, onSelect }: R
                 )
               }
             </QueryContent>
-          </ChartCard>
-          <ChartCard title={t('reports.evidence.title')} scope={cutoff}>
+          </ChartPanel>
+          <ChartPanel title={t('reports.evidence.title')} scope={cutoff}>
             <QueryContent query={evidenceQuery}>
               {(evidence) => <EvidenceSummary evidence={evidence} />}
             </QueryContent>
-          </ChartCard>
+          </ChartPanel>
         </>
       )}
     </>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
+import { useTabBarInset } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import {
   Banner,
@@ -28,7 +28,7 @@ import { useToday } from '@/hooks/useToday';
 
 import { ExportSheet } from './export/ExportSheet';
 import { KeyFigures } from './KeyFigures';
-import { PeriodFilter, resolvePeriod, type PeriodChoice } from './PeriodFilter';
+import { PeriodSelector, resolvePeriod, type PeriodChoice } from './PeriodSelector';
 import { ReportCharts } from './ReportCharts';
 import { SelectedTasksSheet } from './SelectedTasksSheet';
 
@@ -69,7 +69,7 @@ export function ReportsScreen() {
   const { t } = useTranslation();
   const { projectId } = useCurrentProject();
   const today = useToday();
-  const bottomSpace = useTabBarSpace();
+  const bottomSpace = useTabBarInset();
   const manualSync = useManualSync();
   const isFirstSync = useIsFirstSync();
   const [choice, setChoice] = useState<PeriodChoice>('month');
@@ -132,7 +132,7 @@ export function ReportsScreen() {
         }
       />
       <View className="-mt-1 px-gutter">
-        <PeriodFilter choice={choice} today={today} onChange={setChoice} />
+        <PeriodSelector choice={choice} today={today} onChange={setChoice} />
       </View>
       <ScreenScroll {...manualSync} bottomSpace={bottomSpace}>
         {isFirstSync && <Banner message={t('reports.incomplete')} />}

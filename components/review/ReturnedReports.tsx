@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CorrectionButton, ReturnReason } from '@/components/activity/ReviewResult';
-import { Card, SectionHeading, Text } from '@/components/ui';
+import { Card, SectionTitle, Text } from '@/components/ui';
 import { useUncorrectedReports } from '@/hooks/useActivity';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -16,7 +16,7 @@ export function ReturnedReports({ projectId }: { projectId: string }) {
   if (reports.length === 0) return null;
   return (
     <View className="pt-1">
-      <SectionHeading title={`${t('review.returnedToYou')} · ${reports.length}`} />
+      <SectionTitle title={`${t('review.returnedToYou')} · ${reports.length}`} />
       {reports.slice(0, MAX_VISIBLE_COUNT).map((report) => (
         <Card key={report.id} className="mb-3 gap-2.5 p-3.5">
           <View>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, Screen, SectionHeading, StackHeader } from '@/components/ui';
+import { Banner, Button, Card, Screen, SectionTitle, StackHeader } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import type { StoredPhoto } from '@/services/photos/storePhoto';
 import {
@@ -88,7 +88,7 @@ export function PhotoSeriesReview(props: PhotoSeriesReviewProps) {
               onChange={(values) => onChange({ ...draft, ...values })}
               suggestName={(link) => suggestScanName(context, { ...draft, link })}
             />
-            <SectionHeading title={t('scan.series.editHint')} />
+            <SectionTitle title={t('scan.series.editHint')} />
           </>
         }
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { Card, Screen, SectionHeading, StackHeader } from '@/components/ui';
+import { Card, Screen, SectionTitle, StackHeader } from '@/components/ui';
 import type { ScanDetails } from '@/db/queries/scans';
 
 import { ScanMenu } from './ScanMenu';
@@ -27,7 +27,7 @@ export function SeriesGallery({ details }: { details: ScanDetails }) {
             <Card className="gap-3 p-4">
               <ScanSummary details={details} />
             </Card>
-            <SectionHeading title={t('scan.photos')} />
+            <SectionTitle title={t('scan.photos')} />
           </>
         }
       />

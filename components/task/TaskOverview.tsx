@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressSteps } from '@/components/report/ProgressSteps';
-import { Banner, Card, Pill, ProgressBar, SectionHeading, StatusPill, Text } from '@/components/ui';
+import { Banner, Card, Pill, ProgressBar, SectionTitle, StatusPill, Text } from '@/components/ui';
 import { formatDueDate } from '@/components/work/formatDueDate';
 import type { TaskDetails } from '@/db/queries/taskDetails';
 import type { Task } from '@/db/types';
@@ -90,7 +90,7 @@ export function TaskOverview({ details, canContribute }: TaskOverviewProps) {
       {feature && <FeatureLink feature={feature} />}
       <Attachments details={details} />
       <View className="pt-1">
-        <SectionHeading title={t('activity.title')} />
+        <SectionTitle title={t('activity.title')} />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ export function Divider({ className = '' }: { className?: string }) {
   return <View className={`h-px bg-border ${className}`} />;
 }
 
-export function SectionHeading({ title, action }: { title: string; action?: ReactNode }) {
+export function SectionTitle({ title, action }: { title: string; action?: ReactNode }) {
   return (
     <View className="flex-row items-center justify-between px-1 pb-2">
       <Text
@@ -41,7 +41,7 @@ export function ListSection({ title, footer, children, className }: ListSectionP
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View className={className}>
-      {title ? <SectionHeading title={title} /> : null}
+      {title ? <SectionTitle title={title} /> : null}
       <Card>
         {rows.map((row, index) => (
           <Fragment key={row.key}>

@@ -100,7 +100,7 @@ export function StackHeader({
 interface ScreenScrollProps extends ScrollViewProps {
   refreshing?: boolean;
   onRefresh?(): void;
-  /** Replaces the default clearance of the home bar, for example with useTabBarSpace(). */
+  /** Replaces the default clearance of the home bar, for example with useTabBarInset(). */
   bottomSpace?: number;
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { ListPlaceholder } from '@/components/navigation/ListPlaceholder';
-import { useTabBarSpace } from '@/components/navigation/tabBarMetrics';
+import { useTabBarInset } from '@/components/navigation/tabBarMetrics';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { IconButton, Screen, SearchField } from '@/components/ui';
 import { INITIAL_ROW_LIMIT, type RowLimits } from '@/db/queries/work';
@@ -53,7 +53,7 @@ export function WorkScreen({ params, onParamsChange }: WorkScreenProps) {
   const { canManage } = getPermissions(role);
   const { userId } = useUserServices();
   const manualSync = useManualSync();
-  const paddingBottom = useTabBarSpace();
+  const paddingBottom = useTabBarInset();
   const userNames = useUserNames();
   const today = useToday();
   const [sheet, setSheet] = useState<WorkSheet | null>(null);

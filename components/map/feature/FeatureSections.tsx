@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FeatureActivity } from '@/components/activity/FeatureActivity';
-import { ListRow, SectionHeading, StatusPill, Text } from '@/components/ui';
+import { ListRow, SectionTitle, StatusPill, Text } from '@/components/ui';
 import { statusTones } from '@/constants/statusTones';
 import type { FeatureDetails } from '@/hooks/useFeatures';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -14,7 +14,7 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View>
       <View className="-mx-1">
-        <SectionHeading title={title} />
+        <SectionTitle title={title} />
       </View>
       {children}
     </View>

@@ -10,7 +10,7 @@ import {
   ListSkeleton,
   Screen,
   ScreenScroll,
-  SectionHeading,
+  SectionTitle,
   StackHeader,
   Text,
 } from '@/components/ui';
@@ -51,7 +51,7 @@ export function OfflineMapsScreen() {
     }
     return (
       <View>
-        <SectionHeading title={t('map.offline.saved')} />
+        <SectionTitle title={t('map.offline.saved')} />
         <View className="gap-2.5">
           {areas.map((area) => (
             <OfflineAreaCard key={area.id} area={area} source={source} />

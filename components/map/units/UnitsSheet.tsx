@@ -8,7 +8,7 @@ import {
   EmptyState,
   Icon,
   ProgressBar,
-  SectionHeading,
+  SectionTitle,
   Sheet,
   StatusPill,
   Text,
@@ -35,7 +35,7 @@ function UnitRow({ unit: { floor, name, status }, isFirstOnFloor, onPress }: Uni
     <View>
       {isFirstOnFloor && (
         <View className="pt-4">
-          <SectionHeading title={floor === 0 ? t('map.units.groundFloor') : floorName} />
+          <SectionTitle title={floor === 0 ? t('map.units.groundFloor') : floorName} />
         </View>
       )}
       <Pressable

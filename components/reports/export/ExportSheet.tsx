@@ -8,7 +8,7 @@ import {
   confirmAction,
   Divider,
   ListRow,
-  SectionHeading,
+  SectionTitle,
   Sheet,
 } from '@/components/ui';
 import type { ExportJob } from '@/db/types';
@@ -61,7 +61,7 @@ export function ExportSheet({ period, onClose }: { period: Period; onClose(): vo
     return (
       <View className="rounded-card bg-page p-3.5">
         <View className="-mx-1">
-          <SectionHeading title={t('reports.export.latestZip')} />
+          <SectionTitle title={t('reports.export.latestZip')} />
         </View>
         <ExportJobStatus
           job={job}

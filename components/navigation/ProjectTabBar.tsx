@@ -11,7 +11,7 @@ import { useDevice } from '@/hooks/useServices';
 
 import { CaptureButton } from './CaptureButton';
 import { FirstSyncNotice } from './FirstSyncNotice';
-import { CAPTURE_BUTTON_RISE, TAB_BAR_HEIGHT, useTabBarOffset } from './tabBarMetrics';
+import { CAPTURE_BUTTON_RISE, TAB_ROW_HEIGHT, useTabBarOffset } from './tabBarMetrics';
 import { TabBarScrim } from './TabBarScrim';
 
 export const TAB_NAMES = ['map', 'work', 'documents', 'reports'] as const;
@@ -40,7 +40,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
       aria-selected={isActive}
       onPress={onPress}
       className="flex-1 items-center pt-2.5 active:opacity-60"
-      style={{ height: TAB_BAR_HEIGHT }}
+      style={{ height: TAB_ROW_HEIGHT }}
     >
       <View
         className={`h-[26px] w-[42px] items-center justify-center rounded-control ${isActive ? 'bg-ink' : 'bg-transparent'}`}
@@ -67,7 +67,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
   );
 }
 
-export function FloatingTabBar({ state, descriptors, emitter, navigateToTab }: BottomTabBarProps) {
+export function ProjectTabBar({ state, descriptors, emitter, navigateToTab }: BottomTabBarProps) {
   const { haptics } = useDevice();
   const { role } = useCurrentProject();
   const bottom = useTabBarOffset();
@@ -108,11 +108,11 @@ export function FloatingTabBar({ state, descriptors, emitter, navigateToTab }: B
           role="tablist"
           pointerEvents="box-none"
           className="flex-row items-end px-1"
-          style={{ height: TAB_BAR_HEIGHT + CAPTURE_BUTTON_RISE }}
+          style={{ height: TAB_ROW_HEIGHT + CAPTURE_BUTTON_RISE }}
         >
           <View
             className="absolute inset-x-0 bottom-0 rounded-sheet bg-card"
-            style={{ height: TAB_BAR_HEIGHT, ...shadows.floating }}
+            style={{ height: TAB_ROW_HEIGHT, ...shadows.floating }}
           />
           {tabs.slice(0, 2)}
           {getPermissions(role).canContribute && <CaptureButton />}

@@ -41,7 +41,7 @@ function createPeriodSchema(today: string) {
     });
 }
 
-interface PeriodFilterProps {
+interface PeriodSelectorProps {
   choice: PeriodChoice;
   today: string;
   onChange(choice: PeriodChoice): void;
@@ -52,7 +52,7 @@ function CustomPeriodSheet({
   today,
   onChange,
   onClose,
-}: PeriodFilterProps & { onClose(): void }) {
+}: PeriodSelectorProps & { onClose(): void }) {
   const { t } = useTranslation();
   const { start, end } = resolvePeriod(choice === 'all' ? 'month' : choice, today);
   const { control, handleSubmit } = useZodForm(createPeriodSchema(today), {
@@ -81,7 +81,7 @@ function CustomPeriodSheet({
   );
 }
 
-export function PeriodFilter(props: PeriodFilterProps) {
+export function PeriodSelector(props: PeriodSelectorProps) {
   const { choice, onChange } = props;
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();

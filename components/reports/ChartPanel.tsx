@@ -5,7 +5,7 @@ import { Card, Text } from '@/components/ui';
 
 export const CHART_CARD_PADDING = 16;
 
-interface ChartCardProps {
+interface ChartPanelProps {
   title: string;
   /** The time that the figures refer to. */
   scope: string;
@@ -13,7 +13,7 @@ interface ChartCardProps {
   children: ReactNode;
 }
 
-export function ChartCard({ title, scope, summary, children }: ChartCardProps) {
+export function ChartPanel({ title, scope, summary, children }: ChartPanelProps) {
   return (
     <Card className="gap-2.5 p-4">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

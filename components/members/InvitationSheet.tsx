@@ -15,7 +15,7 @@ import { RoleField } from './RoleField';
 
 const invitationSchema = z.object({ invitedEmail: emailSchema, role: z.enum(ROLES) });
 
-export function InviteSheet({ members, onClose }: { members: Member[]; onClose(): void }) {
+export function InvitationSheet({ members, onClose }: { members: Member[]; onClose(): void }) {
   const { t } = useTranslation();
   const { writer } = useUserServices();
   const { projectId } = useCurrentProject();

@@ -12,12 +12,12 @@ import { ProjectFigures } from './ProjectFigures';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 
-interface ProjectCardProps {
+interface ProjectSummaryCardProps {
   project: ProjectWithRole;
   onOpenMenu(): void;
 }
 
-export function ProjectCard({ project, onOpenMenu }: ProjectCardProps) {
+export function ProjectSummaryCard({ project, onOpenMenu }: ProjectSummaryCardProps) {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
   const syncPill = useProjectSyncPill(project.id);
@@ -60,7 +60,7 @@ export function ProjectCard({ project, onOpenMenu }: ProjectCardProps) {
   );
 }
 
-export function ProjectListSkeleton() {
+export function ProjectListPlaceholder() {
   return (
     <SkeletonGroup>
       {[0, 1].map((index) => (
