@@ -76,6 +76,8 @@ test('acceptance 10: an exported PDF appears in Documents/Reports and opens', as
   await pressButton(page, 'Close');
   await openTab(page, 'Documents');
   await pressButton(page, /^Reports 1 file/);
+  // The tab lists the same file under Recent until the folder covers it.
+  await expect(page.getByRole('button', { name: /^Reports 1 file/ })).toBeHidden();
   await pressButton(page, /^Report Fibre Südstadt .*\.pdf/);
   await expect(page.getByTestId('pdf-page').first()).toBeVisible();
 });
